@@ -1,0 +1,13 @@
+//! Sign-in by emailed code, sessions, and the extractors that authenticate a request.
+
+pub mod codes;
+mod extractors;
+mod routes;
+pub mod sessions;
+mod tokens;
+
+pub use self::{
+    extractors::{CurrentUser, Moderator, PossiblySuspended},
+    routes::create_router,
+    tokens::TokenCodec,
+};

@@ -1,0 +1,82 @@
+//! A job queue in PostgreSQL. A job is inserted in the transaction that causes it and runs at
+//! least once, so its handler must be safe to repeat.
+
+mod scheduler;
+mod worker;
+
+use chrono::{DateTime, TimeDelta, Utc};
+use serde::{Deserialize, Serialize};
+use sqlx::{PgExecutor, types::Json};
+use uuid::Uuid;
+
+pub use self::{
+    scheduler::{enqueue_timed_jobs, run_scheduler},
+    worker::{run_due_jobs, run_worker},
+};
+use crate::{auth, rate_limits, state::AppState};
+
+const NOTIFICATION_CHANNEL: &str = "jobs";
+
+/// A payload holds ids, and never a code, an address or a user's text.
+#[derive(Debug, Deserialize, Serialize)]
+#[serde(tag = "type", rename_all = "snake_case")]
+pub enum Job {
+    SendCode { code_id: Uuid },
+    DeleteExpiredCodes,
+    DeleteExpiredSessions,
+    DeleteExpiredRateLimitCounters,
+}
+
+/// The jobs that recur, each with its interval.
+const TIMED_JOBS: &[(Job, TimeDelta)] = &[
+    (Job::DeleteExpiredCodes, TimeDelta::hours(1)),
+    (Job::DeleteExpiredSessions, TimeDelta::days(1)),
+    (Job::DeleteExpiredRateLimitCounters, TimeDelta::hours(1)),
+];
+
+async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
+    let (pool, now) = (&state.pool, state.now());
+    match job {
+        Job::SendCode { code_id } => auth::codes::send_code(state, code_id).await?,
+        Job::DeleteExpiredCodes => auth::codes::delete_expired_codes(pool, now).await?,
+        Job::DeleteExpiredSessions => auth::sessions::delete_expired_sessions(pool, now).await?,
+        Job::DeleteExpiredRateLimitCounters => {
+            rate_limits::delete_expired_counters(pool, now).await?;
+        }
+    }
+    Ok(())
+}
+
+/// Adds a job that is due at once, and wakes the workers when the transaction commits.
+pub async fn enqueue_job(
+    executor: impl PgExecutor<'_>,
+    job: &Job,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH job AS (INSERT INTO jobs (payload, run_at) VALUES ($1, $2))
+         SELECT FROM pg_notify($3, '')",
+        Json(job) as _,
+        now,
+        NOTIFICATION_CHANNEL,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+/// Adds a job that a worker's poll finds within a second of `run_at`.
+pub async fn schedule_job(
+    executor: impl PgExecutor<'_>,
+    job: &Job,
+    run_at: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO jobs (payload, run_at) VALUES ($1, $2)",
+        Json(job) as _,
+        run_at,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}

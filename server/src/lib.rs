@@ -1,0 +1,20 @@
+//! The Semestead API server. Each feature module holds its routes, types and queries.
+
+pub mod auth;
+pub mod clock;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod http;
+pub mod jobs;
+pub mod locale;
+pub mod mail;
+pub mod money;
+pub mod pagination;
+pub mod rate_limits;
+pub mod server;
+pub mod state;
+pub mod users;
+pub mod validation;
+
+rust_i18n::i18n!("locales", fallback = "en");

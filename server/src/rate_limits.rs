@@ -1,0 +1,121 @@
+//! Fixed-window counters in the database, so that limits hold across instances.
+
+use std::{collections::HashMap, fmt::Display, num::NonZeroU32};
+
+use chrono::{DateTime, TimeDelta, Utc};
+use sqlx::{PgExecutor, PgPool};
+
+use crate::{
+    config::Environment,
+    error::{ApiError, ApiResult, ErrorCode},
+    state::AppState,
+};
+
+#[derive(Clone, Copy)]
+pub struct RateLimit {
+    /// The environment variable that overrides `default_count`.
+    pub variable: &'static str,
+    default_count: u32,
+    window: TimeDelta,
+}
+
+const HOUR: TimeDelta = TimeDelta::hours(1);
+const DAY: TimeDelta = TimeDelta::days(1);
+
+impl RateLimit {
+    pub const SIGN_IN_CODES_PER_HOUR: Self =
+        Self::new("RATE_LIMIT_SIGN_IN_CODES_PER_HOUR", 5, HOUR);
+    pub const SIGN_IN_CODES_PER_DAY: Self = Self::new("RATE_LIMIT_SIGN_IN_CODES_PER_DAY", 15, DAY);
+    // The limits per IP address leave room for a campus behind one address.
+    pub const SIGN_IN_CODES_PER_IP: Self =
+        Self::new("RATE_LIMIT_SIGN_IN_CODES_PER_IP_PER_HOUR", 2_000, HOUR);
+    pub const SIGN_IN_ATTEMPTS_PER_IP: Self =
+        Self::new("RATE_LIMIT_SIGN_IN_ATTEMPTS_PER_IP_PER_HOUR", 4_000, HOUR);
+    pub const UPLOADS: Self = Self::new("RATE_LIMIT_UPLOADS_PER_DAY", 600, DAY);
+    pub const GEOCODING: Self = Self::new("RATE_LIMIT_GEOCODING_PER_HOUR", 120, HOUR);
+    pub const LISTINGS: Self = Self::new("RATE_LIMIT_LISTINGS_PER_DAY", 50, DAY);
+
+    pub const ALL: &[Self] = &[
+        Self::SIGN_IN_CODES_PER_HOUR,
+        Self::SIGN_IN_CODES_PER_DAY,
+        Self::SIGN_IN_CODES_PER_IP,
+        Self::SIGN_IN_ATTEMPTS_PER_IP,
+        Self::UPLOADS,
+        Self::GEOCODING,
+        Self::LISTINGS,
+    ];
+
+    const fn new(variable: &'static str, default_count: u32, window: TimeDelta) -> Self {
+        Self {
+            variable,
+            default_count,
+            window,
+        }
+    }
+}
+
+/// The counts that the environment overrides, by variable.
+#[derive(Clone)]
+pub struct RateLimitConfig(HashMap<&'static str, u32>);
+
+impl RateLimitConfig {
+    pub fn parse(environment: &Environment) -> anyhow::Result<Self> {
+        let mut overrides = HashMap::new();
+        for limit in RateLimit::ALL {
+            let count = environment.parse_optional(limit.variable, str::parse::<NonZeroU32>)?;
+            overrides.extend(count.map(|count| (limit.variable, count.get())));
+        }
+        Ok(Self(overrides))
+    }
+
+    fn get_max_count(&self, limit: RateLimit) -> u32 {
+        self.0
+            .get(limit.variable)
+            .copied()
+            .unwrap_or(limit.default_count)
+    }
+}
+
+/// Counts one use by `subject` (a user id, an email address, ...), or fails with 429. Inside a
+/// transaction, a use is counted only if the transaction commits.
+pub async fn enforce_rate_limit(
+    executor: impl PgExecutor<'_>,
+    state: &AppState,
+    limit: RateLimit,
+    subject: impl Display,
+) -> ApiResult<()> {
+    let now = state.now();
+    let counter = sqlx::query!(
+        "INSERT INTO rate_limit_counters AS counter (key, use_count, expires_at)
+         VALUES ($1, 1, $3)
+         ON CONFLICT (key) DO UPDATE SET
+             use_count = CASE WHEN counter.expires_at <= $2 THEN 1 ELSE counter.use_count + 1 END,
+             expires_at = CASE WHEN counter.expires_at <= $2 THEN $3 ELSE counter.expires_at END
+         RETURNING use_count, expires_at",
+        state.calculate_hmac(limit.variable, &subject.to_string()),
+        now,
+        now + limit.window,
+    )
+    .fetch_one(executor)
+    .await?;
+
+    let max_count = state.config.rate_limits.get_max_count(limit);
+    if counter.use_count <= i64::from(max_count) {
+        return Ok(());
+    }
+    let message = format!("{} of {max_count} exceeded", limit.variable);
+    Err(ApiError {
+        retry_after_seconds: Some((counter.expires_at - now).as_seconds_f64().ceil() as i64),
+        ..ApiError::new(ErrorCode::RateLimited, message)
+    })
+}
+
+pub async fn delete_expired_counters(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM rate_limit_counters WHERE expires_at <= $1",
+        now
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}

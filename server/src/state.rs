@@ -1,0 +1,80 @@
+use std::{num::NonZeroUsize, ops::Deref, sync::Arc, thread};
+
+use chrono::{DateTime, Utc};
+use hmac::{Hmac, KeyInit, Mac};
+use sha2::Sha256;
+use sqlx::PgPool;
+use tokio::sync::Semaphore;
+use tokio_util::sync::CancellationToken;
+
+use crate::{auth::TokenCodec, clock::Clock, config::Config, mail::Mailer};
+
+/// What handlers and jobs share. A clone copies one pointer.
+#[derive(Clone)]
+pub struct AppState(Arc<Services>);
+
+pub struct Services {
+    pub config: Config,
+    pub pool: PgPool,
+    pub mailer: Mailer,
+    pub token_codec: TokenCodec,
+    /// Cancelled when the process begins to shut down.
+    pub shutdown: CancellationToken,
+    clock: Arc<dyn Clock>,
+    cpu_permits: Arc<Semaphore>,
+}
+
+impl AppState {
+    pub fn new(config: Config, pool: PgPool, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
+        // Half the cores stay free for requests while hashes and photos queue.
+        let core_count = thread::available_parallelism().map_or(1, NonZeroUsize::get);
+        Ok(Self(Arc::new(Services {
+            pool,
+            mailer: Mailer::new(&config)?,
+            token_codec: TokenCodec::new(&config.jwt_secret)?,
+            shutdown: CancellationToken::new(),
+            clock,
+            cpu_permits: Arc::new(Semaphore::new(core_count.div_ceil(2))),
+            config,
+        })))
+    }
+
+    pub fn now(&self) -> DateTime<Utc> {
+        self.clock.now()
+    }
+
+    /// Runs CPU-bound work on a bounded number of blocking threads.
+    pub async fn run_cpu_task<T: Send + 'static>(
+        &self,
+        task: impl FnOnce() -> T + Send + 'static,
+    ) -> anyhow::Result<T> {
+        let permit = self.cpu_permits.clone().acquire_owned().await?;
+        // The thread owns the permit, because it keeps running when the request is cancelled.
+        let handle = tokio::task::spawn_blocking(move || {
+            let _permit = permit;
+            task()
+        });
+        Ok(handle.await?)
+    }
+
+    /// Returns a keyed hash, which can be stored to recognise an email or IP address without
+    /// keeping it. `purpose` keeps the hashes of different features apart.
+    pub fn calculate_hmac(&self, purpose: &str, value: &str) -> Vec<u8> {
+        Hmac::<Sha256>::new_from_slice(self.config.jwt_secret.as_bytes())
+            .expect("HMAC accepts a key of any length")
+            .chain_update(purpose)
+            .chain_update([0])
+            .chain_update(value)
+            .finalize()
+            .into_bytes()
+            .to_vec()
+    }
+}
+
+impl Deref for AppState {
+    type Target = Services;
+
+    fn deref(&self) -> &Services {
+        &self.0
+    }
+}
