@@ -1,0 +1,32 @@
+import { mkdtempDisposable, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import type { ServerCommandRunner } from './serverBinary.ts';
+
+const GRID_COLUMN_COUNT = 30;
+
+/**
+ * Imports a university in a new euro-area city and returns its name. Cities with different values
+ * of `index` (up to 999) lie over 50 km apart, beyond the reach of every distance filter.
+ */
+export async function importTestUniversity(
+  runServerCommand: ServerCommandRunner,
+  index: number,
+): Promise<string> {
+  const cityName = `Testheim ${String(index).padStart(3, '0')}`;
+  const name = `University of ${cityName}`;
+  const emailDomain = `uni-${index}.example`;
+  const latitude = 52 - Math.floor(index / GRID_COLUMN_COUNT) * 0.6;
+  const longitude = 7.5 + (index % GRID_COLUMN_COUNT);
+
+  await using directory = await mkdtempDisposable(path.join(tmpdir(), 'semestead-import-'));
+  const filePath = path.join(directory.path, 'universities.csv');
+  const rows = [
+    ['name', 'aliases', 'city', 'country_code', 'latitude', 'longitude', 'email_domains', 'source'],
+    [name, '', cityName, 'DE', latitude, longitude, emailDomain, `test:${index}`],
+  ];
+  await writeFile(filePath, rows.map((row) => row.join(',')).join('\n'));
+  await runServerCommand('import-universities', filePath);
+  return name;
+}

@@ -1,0 +1,96 @@
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Circle, Marker } from 'react-native-maps';
+
+import { useTheme } from '../../theme';
+import type { MapRegion, MapViewProps } from '../map';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+/** The alpha channel of the circle's fill, in hexadecimal. */
+const CIRCLE_FILL_ALPHA = '2E';
+
+export function DeviceMapView({ ref, ...props }: MapViewProps): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  const mapRef = useRef<MapView>(null);
+  const isMapReady = useRef(false);
+  const latestRegion = useRef(props.initialRegion);
+
+  useImperativeHandle(ref, () => ({
+    moveToRegion(region) {
+      latestRegion.current = region;
+      if (isMapReady.current) {
+        mapRef.current?.animateToRegion(region);
+      }
+    },
+  }));
+
+  // The native map drops a movement that is requested before it is ready.
+  function handleMapReady(): void {
+    isMapReady.current = true;
+    if (latestRegion.current !== props.initialRegion) {
+      mapRef.current?.animateToRegion(latestRegion.current, 0);
+    }
+    props.onRegionChange?.(latestRegion.current);
+  }
+
+  function handleRegionChange(region: MapRegion): void {
+    if (isMapReady.current) {
+      latestRegion.current = region;
+      props.onRegionChange?.(region);
+    }
+  }
+
+  return (
+    <View style={[styles.container, !props.isInteractive && styles.inert, props.style]}>
+      <MapView
+        // Android reads userInterfaceStyle only when it creates the view.
+        key={colorScheme}
+        ref={mapRef}
+        accessibilityLabel={props.accessibilityLabel}
+        userInterfaceStyle={colorScheme}
+        initialRegion={props.initialRegion}
+        showsUserLocation={props.showsUserLocation}
+        scrollEnabled={props.isInteractive}
+        zoomEnabled={props.isInteractive}
+        // A region describes the visible area only while north is up and the view is flat.
+        rotateEnabled={false}
+        pitchEnabled={false}
+        moveOnMarkerPress={false}
+        showsMyLocationButton={false}
+        toolbarEnabled={false}
+        onMapReady={handleMapReady}
+        onRegionChangeComplete={handleRegionChange}
+        style={StyleSheet.absoluteFill}
+      >
+        {props.circle && (
+          <Circle
+            center={props.circle.center}
+            radius={props.circle.radiusMeters}
+            strokeWidth={2}
+            strokeColor={colors.brand}
+            fillColor={colors.brand + CIRCLE_FILL_ALPHA}
+          />
+        )}
+        {props.markers?.map((marker) => (
+          <Marker
+            key={marker.id}
+            accessible
+            role={marker.onPress ? 'button' : 'img'}
+            accessibilityLabel={marker.accessibilityLabel}
+            coordinate={marker.coordinate}
+            anchor={CENTER_ANCHOR}
+            onPress={() => marker.onPress?.()}
+          >
+            {/* Android measures a marker by its first native child, so this one must stay. */}
+            <View collapsable={false}>{marker.content}</View>
+          </Marker>
+        ))}
+      </MapView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden' },
+  inert: { pointerEvents: 'none' },
+});

@@ -1,0 +1,71 @@
+import * as DocumentPicker from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import type { LocalFile, PhotoPickResult, PhotoSource } from '../files';
+import { moveIntoStorage } from './fileStorage';
+
+const MAX_PHOTO_EDGE = 1600;
+const JPEG_QUALITY = 0.8;
+const PDF_MIME_TYPE = 'application/pdf';
+
+/** Replaces the picker's copy of an image, which still has its metadata, with a resized JPEG. */
+async function storeAsJpeg(uri: string, displayName: string): Promise<LocalFile> {
+  // The limits apply while decoding, so a 50-megapixel photo is never in memory at full size.
+  const context = ImageManipulator.manipulate(uri, {
+    maxWidth: MAX_PHOTO_EDGE,
+    maxHeight: MAX_PHOTO_EDGE,
+  });
+  const image = await context.renderAsync();
+  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  image.release();
+  context.release();
+  new File(uri).delete();
+  return moveIntoStorage(jpeg.uri, displayName, 'image/jpeg');
+}
+
+/** The system's library picker runs outside the app, so it needs no permission. */
+function launchPicker(
+  source: PhotoSource,
+  maxCount: number,
+): Promise<ImagePicker.ImagePickerResult> {
+  return source === 'camera'
+    ? ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
+    : ImagePicker.launchImageLibraryAsync({
+        mediaTypes: 'images',
+        allowsMultipleSelection: maxCount > 1,
+        selectionLimit: maxCount,
+        orderedSelection: true,
+      });
+}
+
+export async function pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult> {
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    return { status: 'permissionDenied' };
+  }
+  const result = await launchPicker(source, maxCount);
+  if (result.canceled) {
+    return { status: 'cancelled' };
+  }
+  // Older Android pickers ignore selectionLimit. One photo at a time bounds the memory in use.
+  const files: LocalFile[] = [];
+  for (const asset of result.assets.slice(0, maxCount)) {
+    files.push(await storeAsJpeg(asset.uri, asset.fileName ?? new File(asset.uri).name));
+  }
+  return { status: 'picked', files };
+}
+
+export async function pickDocument(): Promise<LocalFile | null> {
+  const result = await DocumentPicker.getDocumentAsync({
+    type: [PDF_MIME_TYPE, 'image/*'],
+    copyToCacheDirectory: true,
+  });
+  const asset = result.assets?.[0];
+  if (!asset) {
+    return null;
+  }
+  return asset.mimeType?.startsWith('image/')
+    ? storeAsJpeg(asset.uri, asset.name)
+    : moveIntoStorage(asset.uri, asset.name, PDF_MIME_TYPE);
+}

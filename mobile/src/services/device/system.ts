@@ -1,0 +1,50 @@
+import NetInfo from '@react-native-community/netinfo';
+import * as Haptics from 'expo-haptics';
+import * as WebBrowser from 'expo-web-browser';
+import { Appearance, AppState, Linking } from 'react-native';
+
+import type { HapticKind, SystemService } from '../system';
+
+const HAPTIC_EFFECTS: Record<HapticKind, () => Promise<void>> = {
+  selection: () => Haptics.selectionAsync(),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+};
+
+export function createDeviceSystemService(apiUrl: string): SystemService {
+  // By default NetInfo probes a Google address, and Android reports its own probe of one.
+  NetInfo.configure({
+    useNativeReachability: false,
+    reachabilityUrl: `${apiUrl}/health`,
+    // A failing server is no reason to tell users that they are offline.
+    reachabilityTest: async (response) => response.ok || response.status >= 500,
+  });
+
+  return {
+    subscribeToConnectivity(listener) {
+      // Both values are null until they are known, which counts as online.
+      return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+        listener(isConnected !== false && isInternetReachable !== false),
+      );
+    },
+    subscribeToForeground(listener) {
+      // iOS reports "inactive" under a permission prompt, while the app is still on screen.
+      listener(AppState.currentState !== 'background');
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state !== 'inactive') {
+          listener(state === 'active');
+        }
+      });
+      return () => subscription.remove();
+    },
+    applyAppearance(preference) {
+      Appearance.setColorScheme(preference === 'system' ? 'auto' : preference);
+    },
+    openAppSettings: () => Linking.openSettings(),
+    async openWebPage(url) {
+      await WebBrowser.openBrowserAsync(url);
+    },
+    playHaptic(kind) {
+      void HAPTIC_EFFECTS[kind]();
+    },
+  };
+}
