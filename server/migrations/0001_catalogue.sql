@@ -4,7 +4,9 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 -- "st gallen".
 CREATE FUNCTION normalize_search_text(value text) RETURNS text
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN btrim(regexp_replace(lower(unaccent('unaccent', value)), '[\s.,''"()/|-]+', ' ', 'g'));
+RETURN btrim(regexp_replace(
+    replace(lower(unaccent('unaccent', value)), '''', ''), '[\s.,"()/|-]+', ' ', 'g'
+));
 
 -- Returns the normalized names as "| first name | second name |", so that a substring search can
 -- anchor on a whole name or on a word. A name with an umlaut is also listed in its "ae" spelling.
@@ -54,3 +56,20 @@ CREATE TABLE universities (
 );
 
 CREATE INDEX universities_city_id_idx ON universities (city_id);
+
+-- Returns one LIKE pattern per word of the query. "%" and "_" in the query stay literal.
+CREATE FUNCTION build_search_patterns(query text) RETURNS text[]
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN ARRAY(
+    SELECT '%' || regexp_replace(word, '[%_\\]', '\\\&', 'g') || '%'
+    FROM string_to_table(normalize_search_text(query), ' ') AS word
+);
+
+-- 0 if the query is a whole name, 1 if it starts at a word, else 2.
+CREATE FUNCTION rank_search_match(search_text text, normalized_query text) RETURNS integer
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE
+    WHEN strpos(search_text, '| ' || normalized_query || ' |') > 0 THEN 0
+    WHEN strpos(search_text, ' ' || normalized_query) > 0 THEN 1
+    ELSE 2
+END;

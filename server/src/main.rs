@@ -1,12 +1,13 @@
 use std::{
     io::{self, IsTerminal},
+    path::PathBuf,
     process::ExitCode,
 };
 
 use clap::{Parser, Subcommand};
 use semestead_server::{
     config::{Config, Environment},
-    database, http, server, users,
+    database, http, server, universities, users,
 };
 use sqlx::PgPool;
 use tracing_subscriber::EnvFilter;
@@ -29,6 +30,8 @@ enum Command {
     GrantModerator { email: String },
     /// Take the moderator role from the account with this email address
     RevokeModerator { email: String },
+    /// Add and update universities from a CSV file: see docs/catalogue.md
+    ImportUniversities { file: PathBuf },
     /// Print the OpenAPI document
     ExportOpenapi,
 }
@@ -68,6 +71,11 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
         Command::RevokeModerator { email } => {
             users::revoke_moderator_role(&open_database(&environment).await?, &email).await?;
             println!("{email} is not a moderator");
+        }
+        Command::ImportUniversities { file } => {
+            let pool = open_database(&environment).await?;
+            universities::load_starter_catalogue(&pool).await?;
+            println!("{}", universities::import_universities(&pool, &file).await?);
         }
         Command::ExportOpenapi => println!("{}", http::build_openapi().to_pretty_json()?),
     }

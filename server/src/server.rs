@@ -6,12 +6,15 @@ use anyhow::Context;
 use axum::serve::ListenerExt;
 use tokio::{net::TcpListener, signal, time};
 
-use crate::{clock::SystemClock, config::Config, database, http, jobs, state::AppState};
+use crate::{
+    clock::SystemClock, config::Config, database, http, jobs, state::AppState, universities,
+};
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 
 pub async fn serve(config: Config) -> anyhow::Result<()> {
     let pool = database::connect_and_migrate(&config.database).await?;
+    universities::load_starter_catalogue(&pool).await?;
     let state = AppState::new(config, pool, Arc::new(SystemClock))?;
     let bind_address = state.config.bind_address;
     let listener = TcpListener::bind(bind_address)

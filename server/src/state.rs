@@ -7,7 +7,9 @@ use sqlx::PgPool;
 use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 
-use crate::{auth::TokenCodec, clock::Clock, config::Config, mail::Mailer};
+use crate::{auth::TokenCodec, clock::Clock, config::Config, mail::Mailer, media::MediaStore};
+
+const USER_AGENT: &str = concat!("semestead-server/", env!("CARGO_PKG_VERSION"));
 
 /// What handlers and jobs share. A clone copies one pointer.
 #[derive(Clone)]
@@ -17,6 +19,9 @@ pub struct Services {
     pub config: Config,
     pub pool: PgPool,
     pub mailer: Mailer,
+    pub media_store: MediaStore,
+    /// For the operator's geocoder and push gateway.
+    pub http_client: reqwest::Client,
     pub token_codec: TokenCodec,
     /// Cancelled when the process begins to shut down.
     pub shutdown: CancellationToken,
@@ -31,6 +36,8 @@ impl AppState {
         Ok(Self(Arc::new(Services {
             pool,
             mailer: Mailer::new(&config)?,
+            media_store: MediaStore::new(&config.media_storage_url)?,
+            http_client: reqwest::Client::builder().user_agent(USER_AGENT).build()?,
             token_codec: TokenCodec::new(&config.jwt_secret)?,
             shutdown: CancellationToken::new(),
             clock,

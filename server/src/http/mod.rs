@@ -30,8 +30,9 @@ use crate::{
     auth,
     config::Config,
     error::{ApiError, ErrorCode},
+    geocoding, media,
     state::AppState,
-    users,
+    universities, users,
 };
 
 const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
@@ -40,7 +41,10 @@ const CORS_MAX_AGE: Duration = Duration::from_secs(3600);
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(auth::create_router())
+        .merge(geocoding::create_router())
         .merge(health::create_router())
+        .merge(media::create_router())
+        .merge(universities::create_router())
         .merge(users::create_router())
 }
 

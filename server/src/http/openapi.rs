@@ -7,7 +7,7 @@ use utoipa::{
     },
 };
 
-use crate::error::ApiError;
+use crate::{error::ApiError, media::ImageSize};
 
 /// `components` lists the schemas that no request or response body refers to, such as the enums
 /// of query parameters.
@@ -15,7 +15,7 @@ use crate::error::ApiError;
 #[openapi(
     info(title = "Semestead API"),
     security(("bearer" = [])),
-    components(schemas(ApiError))
+    components(schemas(ApiError, ImageSize))
 )]
 struct BaseDocument;
 

@@ -13,7 +13,7 @@ pub use self::{
     scheduler::{enqueue_timed_jobs, run_scheduler},
     worker::{run_due_jobs, run_worker},
 };
-use crate::{auth, rate_limits, state::AppState};
+use crate::{auth, geocoding, media, rate_limits, state::AppState};
 
 const NOTIFICATION_CHANNEL: &str = "jobs";
 
@@ -22,6 +22,9 @@ const NOTIFICATION_CHANNEL: &str = "jobs";
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Job {
     SendCode { code_id: Uuid },
+    DeleteFiles { keys: Vec<Uuid> },
+    DeleteUnattachedUploads,
+    DeleteExpiredGeocodingResults,
     DeleteExpiredCodes,
     DeleteExpiredSessions,
     DeleteExpiredRateLimitCounters,
@@ -29,6 +32,8 @@ pub enum Job {
 
 /// The jobs that recur, each with its interval.
 const TIMED_JOBS: &[(Job, TimeDelta)] = &[
+    (Job::DeleteUnattachedUploads, TimeDelta::hours(1)),
+    (Job::DeleteExpiredGeocodingResults, TimeDelta::days(1)),
     (Job::DeleteExpiredCodes, TimeDelta::hours(1)),
     (Job::DeleteExpiredSessions, TimeDelta::days(1)),
     (Job::DeleteExpiredRateLimitCounters, TimeDelta::hours(1)),
@@ -38,6 +43,9 @@ async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
     let (pool, now) = (&state.pool, state.now());
     match job {
         Job::SendCode { code_id } => auth::codes::send_code(state, code_id).await?,
+        Job::DeleteFiles { keys } => state.media_store.delete_objects(&keys).await?,
+        Job::DeleteUnattachedUploads => media::delete_unattached_uploads(pool, now).await?,
+        Job::DeleteExpiredGeocodingResults => geocoding::delete_expired_results(pool, now).await?,
         Job::DeleteExpiredCodes => auth::codes::delete_expired_codes(pool, now).await?,
         Job::DeleteExpiredSessions => auth::sessions::delete_expired_sessions(pool, now).await?,
         Job::DeleteExpiredRateLimitCounters => {

@@ -1,0 +1,19 @@
+//! Uploaded photos and proof documents.
+
+mod access;
+mod attachments;
+mod images;
+mod routes;
+mod storage;
+mod types;
+mod upload;
+
+pub use self::{
+    attachments::{
+        Attachment, create_expired_error, delete_unattached_uploads, delete_user_media,
+        replace_attachments,
+    },
+    routes::create_router,
+    storage::MediaStore,
+    types::{ImageSize, MediaCategory},
+};

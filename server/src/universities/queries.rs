@@ -1,0 +1,142 @@
+use sqlx::{PgExecutor, PgPool};
+use uuid::Uuid;
+
+use super::{City, University};
+use crate::{
+    money::get_price_cap,
+    pagination::{Page, PageRequest},
+};
+
+/// The rank and id of a search result. Results of equal rank are sorted by name.
+pub type SearchSortKey = (i32, Uuid);
+
+pub async fn find_city_by_id(
+    executor: impl PgExecutor<'_>,
+    id: Uuid,
+) -> sqlx::Result<Option<City>> {
+    let row = sqlx::query!(
+        "SELECT name, country, lat, lng, currency, time_zone FROM cities WHERE id = $1",
+        id,
+    )
+    .fetch_optional(executor)
+    .await?;
+    Ok(row.map(|row| City {
+        id,
+        name: row.name,
+        country: row.country,
+        lat: row.lat,
+        lng: row.lng,
+        price_cap: get_price_cap(&row.currency),
+        currency: row.currency,
+        time_zone: row.time_zone,
+    }))
+}
+
+pub async fn find_university_by_id(
+    executor: impl PgExecutor<'_>,
+    id: Uuid,
+) -> sqlx::Result<Option<University>> {
+    sqlx::query_as!(
+        University,
+        "SELECT u.id, u.name, u.short_name, u.city_id, c.name AS city, c.country, u.lat, u.lng,
+                u.email_domains
+         FROM universities u JOIN cities c ON c.id = u.city_id
+         WHERE u.id = $1",
+        id,
+    )
+    .fetch_optional(executor)
+    .await
+}
+
+/// Every word of `query` must occur in a name of the university or of its city.
+pub(super) async fn search_universities(
+    pool: &PgPool,
+    query: &str,
+    city_id: Option<Uuid>,
+    page: &PageRequest<SearchSortKey>,
+) -> sqlx::Result<Page<University>> {
+    let (after_rank, after_id) = page.after.unzip();
+    let rows = sqlx::query!(
+        r#"WITH input AS MATERIALIZED (
+               SELECT normalize_search_text($1) AS query, build_search_patterns($1) AS patterns
+           ), matches AS (
+               SELECT u.id, u.name, u.short_name, u.city_id, c.name AS city, c.country, u.lat,
+                      u.lng, u.email_domains,
+                      2 * least(
+                          rank_search_match(u.search_text, query),
+                          rank_search_match(c.search_text, query) + 1
+                      ) + (NOT u.is_featured)::integer AS rank
+               FROM input, universities u JOIN cities c ON c.id = u.city_id
+               WHERE u.search_text || c.search_text LIKE ALL (patterns)
+                 AND ($2::uuid IS NULL OR u.city_id = $2)
+           )
+           SELECT id, name, short_name, city_id, city, country, lat, lng, email_domains,
+                  rank AS "rank!"
+           FROM matches
+           WHERE $3::integer IS NULL
+              OR (rank, name, id) > ($3, (SELECT name FROM universities WHERE id = $4), $4)
+           ORDER BY rank, name, id LIMIT $5"#,
+        query,
+        city_id,
+        after_rank,
+        after_id,
+        page.row_limit(),
+    )
+    .fetch_all(pool)
+    .await?;
+    let page = page.build_page(rows, |row| (row.rank, row.id));
+    Ok(page.map(|row| University {
+        id: row.id,
+        name: row.name,
+        short_name: row.short_name,
+        city_id: row.city_id,
+        city: row.city,
+        country: row.country,
+        lat: row.lat,
+        lng: row.lng,
+        email_domains: row.email_domains,
+    }))
+}
+
+/// Among equal matches, the city with more universities is first. A featured one counts tenfold.
+pub(super) async fn search_cities(
+    pool: &PgPool,
+    query: &str,
+    page: &PageRequest<SearchSortKey>,
+) -> sqlx::Result<Page<City>> {
+    let (after_rank, after_id) = page.after.unzip();
+    let rows = sqlx::query!(
+        r#"WITH input AS MATERIALIZED (
+               SELECT normalize_search_text($1) AS query, build_search_patterns($1) AS patterns
+           ), matches AS MATERIALIZED (
+               SELECT id, name, country, lat, lng, currency, time_zone,
+                      100000 * rank_search_match(search_text, query) - (
+                          SELECT count(*) + 9 * count(*) FILTER (WHERE is_featured)
+                          FROM universities WHERE city_id = cities.id
+                      )::integer AS rank
+               FROM input, cities WHERE search_text LIKE ALL (patterns)
+           )
+           SELECT id, name, country, lat, lng, currency, time_zone, rank AS "rank!"
+           FROM matches
+           WHERE $2::integer IS NULL
+              OR (rank, name, id) > ($2, (SELECT name FROM cities WHERE id = $3), $3)
+           ORDER BY rank, name, id LIMIT $4"#,
+        query,
+        after_rank,
+        after_id,
+        page.row_limit(),
+    )
+    .fetch_all(pool)
+    .await?;
+    let page = page.build_page(rows, |row| (row.rank, row.id));
+    Ok(page.map(|row| City {
+        id: row.id,
+        name: row.name,
+        country: row.country,
+        lat: row.lat,
+        lng: row.lng,
+        price_cap: get_price_cap(&row.currency),
+        currency: row.currency,
+        time_zone: row.time_zone,
+    }))
+}
