@@ -1,0 +1,79 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+
+import { ACCOUNT_KEY_PREFIX } from '../stores/persistedStore';
+import { useSessionStore } from '../stores/session';
+
+/** Increase it when a cached response changes shape, so that an updated app drops the old cache. */
+const CACHE_VERSION = 1;
+const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+
+// Android cannot read a stored value over 2 MB.
+const MAX_QUERY_COUNT = 60;
+const MAX_PAGE_COUNT = 2;
+
+type StoredQuery = DehydratedState['queries'][number];
+
+/** Stores the latest results of `userId` for offline use, for as long as that user is signed in. */
+export function createPersistOptions(
+  userId: string | undefined,
+): PersistQueryClientProviderProps['persistOptions'] {
+  const isSignedIn = (): boolean =>
+    userId !== undefined && useSessionStore.getState().session?.userId === userId;
+  const persister = createAsyncStoragePersister({
+    key: `${ACCOUNT_KEY_PREFIX}query-cache`,
+    serialize: serializeCache,
+    storage: {
+      getItem: (key) => (isSignedIn() ? AsyncStorage.getItem(key) : null),
+      // Writes are throttled, so the last one can follow the sign-out.
+      setItem: (key, value) => isSignedIn() && AsyncStorage.setItem(key, value),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+    },
+  });
+  return {
+    persister,
+    buster: `${CACHE_VERSION}/${userId}`,
+    maxAge: MAX_AGE_MS,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
+    },
+  };
+}
+
+function serializeCache(cache: PersistedClient): string {
+  const queries = [...cache.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    // The app cannot start offline without the current user.
+    .filter((query, index) => index < MAX_QUERY_COUNT || query.queryKey[0] === 'currentUser')
+    .map(toStoredQuery);
+  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+/** Keeps the last good result of a query whose refetch failed, and marks it for a new fetch. */
+function toStoredQuery(query: StoredQuery): StoredQuery {
+  const { data } = query.state;
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: isPaged(data) ? takeFirstPages(data) : data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  };
+}
+
+function isPaged(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function takeFirstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return { pages: pages.slice(0, MAX_PAGE_COUNT), pageParams: pageParams.slice(0, MAX_PAGE_COUNT) };
+}

@@ -1,0 +1,17 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** Spread into `useInfiniteQuery` for a route that returns `{ items, nextCursor }`. */
+export const cursorPaging = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: <Result extends Page<unknown>>(page: Result): string | null => page.nextCursor,
+};
+
+/** Use as `select`, so that the query's `data` is one array. */
+export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { getErrorText } from '../api/errorText';
+import { ApiError } from '../api/errors';
+import { useCountdown } from '../hooks/useCountdown';
+import { translate } from '../locales';
+import { showToast } from '../stores/toast';
+import { sizes, useColors } from '../theme';
+import { CodeField } from './ui/CodeField';
+import { SubmitError } from './ui/SubmitError';
+import { TextButton } from './ui/TextButton';
+
+const RESEND_DELAY_SECONDS = 30;
+
+interface CodeEntryProps {
+  submitCode: (code: string) => Promise<unknown>;
+  resendCode: () => Promise<unknown>;
+}
+
+/** Takes an emailed code, submits it on the last digit, and offers a new one after a countdown. */
+export function CodeEntry({ submitCode, resendCode }: CodeEntryProps): ReactElement {
+  const colors = useColors();
+  const [code, setCode] = useState('');
+  const [isBusy, setIsBusy] = useState(false);
+  const [failure, setFailure] = useState<{ error: Error; retry: () => void } | null>(null);
+  const { remainingSeconds, restart: restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const isCodeRefused = isCodeRefusal(failure?.error);
+
+  async function runStep(step: () => Promise<unknown>): Promise<void> {
+    setFailure(null);
+    setIsBusy(true);
+    await step().catch((error: Error) => {
+      setFailure({ error, retry: () => runStep(step) });
+      if (isCodeRefusal(error)) {
+        setCode('');
+      }
+    });
+    setIsBusy(false);
+  }
+
+  async function requestNewCode(): Promise<void> {
+    await resendCode();
+    setCode('');
+    restartCountdown();
+    showToast({ message: translate('common.codeResent') });
+  }
+
+  return (
+    <>
+      <CodeField
+        value={code}
+        error={isCodeRefused ? getErrorText(failure?.error) : undefined}
+        onChange={(digits) => !isBusy && setCode(digits)}
+        onComplete={(digits) => !isBusy && runStep(() => submitCode(digits))}
+      />
+      {failure && !isCodeRefused && <SubmitError error={failure.error} onRetry={failure.retry} />}
+      <View style={{ minHeight: sizes.touchTarget, justifyContent: 'center' }}>
+        {isBusy ? (
+          <ActivityIndicator aria-label={translate('common.loading')} color={colors.brand} />
+        ) : (
+          <TextButton
+            label={
+              remainingSeconds > 0
+                ? translate('common.resendCodeIn', { seconds: remainingSeconds })
+                : translate('common.resendCode')
+            }
+            color={remainingSeconds > 0 ? 'foreground' : 'brand'}
+            isDisabled={remainingSeconds > 0}
+            onPress={() => runStep(requestNewCode)}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+function isCodeRefusal(error: Error | undefined): boolean {
+  return error instanceof ApiError && error.status === 422;
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { sizes, spacing } from '../../theme';
+import { ActionBar } from './ActionBar';
+import { Screen } from './Screen';
+
+interface ScrollScreenProps {
+  header?: ReactNode;
+  /** Buttons that stay at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen whose content scrolls, and keeps the focused field clear of the keyboard. */
+export function ScrollScreen({ header, footer, children }: ScrollScreenProps): ReactElement {
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const bottomClearance = useBottomClearance();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <Screen header={header}>
+      <KeyboardAwareScrollView
+        // The margin leaves room for the error text under the focused field.
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: footer ? spacing.xl : bottomClearance },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <ActionBar>{footer}</ActionBar>
+        </KeyboardStickyView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.xl,
+    paddingTop: spacing.xs,
+    paddingHorizontal: sizes.sideInset,
+  },
+});

@@ -1,0 +1,34 @@
+import { translate } from '../locales';
+import { useServices } from '../services';
+import type { LocalFile, PhotoSource } from '../services/files';
+import { requestConfirmation } from '../stores/confirmation';
+import { showToast } from '../stores/toast';
+
+type PickPhotos = (source: PhotoSource, maxCount: number) => Promise<LocalFile[]>;
+
+/** Returns a picker that gives no files when cancelled, and links to settings when denied. */
+export function usePhotoPicker(): PickPhotos {
+  const { files, system } = useServices();
+
+  async function offerSettings(source: PhotoSource): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: translate(`photos.denied.${source}`),
+      message: translate('photos.denied.message'),
+      confirmLabel: translate('common.openSettings'),
+      cancelLabel: translate('common.notNow'),
+    });
+    if (isConfirmed) {
+      await system.openAppSettings();
+    }
+  }
+
+  return async function pickPhotos(source, maxCount) {
+    const result = await files.pickPhotos(source, maxCount).catch(() => null);
+    if (!result) {
+      showToast({ message: translate('photos.unreadable'), tone: 'error' });
+    } else if (result.status === 'permissionDenied') {
+      await offerSettings(source);
+    }
+    return result?.status === 'picked' ? result.files : [];
+  };
+}

@@ -1,0 +1,42 @@
+import { Gabarito_700Bold } from '@expo-google-fonts/gabarito/700Bold';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+
+import { setApiUrl } from '../api/client';
+import { useServices, type Services } from '../services';
+import { hydrateStores } from '../stores/persistedStore';
+import { useSessionStore } from '../stores/session';
+import { restoreSession } from '../stores/sessionLifecycle';
+import { DISPLAY_FONT } from '../theme';
+
+/** Connects the app to the phone's services. Returns true once the first screen can be shown. */
+export function useStartup(): boolean {
+  const services = useServices();
+  const { showBoundary } = useErrorBoundary();
+  const [isRestored, setIsRestored] = useState(false);
+  const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: Gabarito_700Bold });
+
+  useEffect(() => {
+    setApiUrl(services.apiUrl);
+    const subscriptions = [
+      services.system.subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline)),
+      services.system.subscribeToForeground((isFocused) => focusManager.setFocused(isFocused)),
+      useSessionStore.subscribe(({ wasRevoked }) => {
+        if (wasRevoked) {
+          void services.tokenStorage.deleteToken();
+        }
+      }),
+    ];
+    restoreState(services).then(() => setIsRestored(true), showBoundary);
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [services, showBoundary]);
+
+  return isRestored && (isFontLoaded || fontError !== null);
+}
+
+async function restoreState(services: Services): Promise<void> {
+  await hydrateStores();
+  await restoreSession(services);
+}

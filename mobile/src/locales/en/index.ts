@@ -1,0 +1,13 @@
+import * as account from './account';
+import * as common from './common';
+import * as errors from './errors';
+import * as search from './search';
+import * as signIn from './signIn';
+
+export const en = {
+  ...account,
+  ...common,
+  ...errors,
+  ...search,
+  ...signIn,
+};

@@ -1,0 +1,5 @@
+export const search = {
+  empty: {
+    title: 'No places match these filters',
+  },
+} as const;

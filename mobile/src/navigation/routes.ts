@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Search: undefined;
+  MyListings: undefined;
+};
+
+type SignInRoutes = {
+  Welcome: undefined;
+  SignInEmail: undefined;
+  SignInCode: { email: string };
+  Onboarding: undefined;
+};
+
+type ListingRoutes = {
+  ListingDetail: { listingId: string; universityId?: string };
+  ListingEditor: { listingId?: string } | undefined;
+  ListingMap: undefined;
+  SavedListings: undefined;
+};
+
+type AccountRoutes = {
+  Account: undefined;
+};
+
+export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & SignInRoutes &
+  ListingRoutes &
+  AccountRoutes;
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}
