@@ -1,4 +1,5 @@
-use sqlx::{PgExecutor, PgPool};
+use serde::Deserialize;
+use sqlx::{PgExecutor, PgPool, types::Json};
 use uuid::Uuid;
 
 use super::{City, University};
@@ -10,42 +11,68 @@ use crate::{
 /// The rank and id of a search result. Results of equal rank are sorted by name.
 pub type SearchSortKey = (i32, Uuid);
 
+#[derive(Deserialize)]
+struct CityRow {
+    id: Uuid,
+    name: String,
+    country: String,
+    lat: f64,
+    lng: f64,
+    currency: String,
+    time_zone: String,
+}
+
+impl From<CityRow> for City {
+    fn from(row: CityRow) -> Self {
+        Self {
+            id: row.id,
+            name: row.name,
+            country: row.country,
+            lat: row.lat,
+            lng: row.lng,
+            price_cap: get_price_cap(&row.currency),
+            currency: row.currency,
+            time_zone: row.time_zone,
+        }
+    }
+}
+
 pub async fn find_city_by_id(
     executor: impl PgExecutor<'_>,
     id: Uuid,
 ) -> sqlx::Result<Option<City>> {
-    let row = sqlx::query!(
-        "SELECT name, country, lat, lng, currency, time_zone FROM cities WHERE id = $1",
+    let row = sqlx::query_as!(
+        CityRow,
+        "SELECT id, name, country, lat, lng, currency, time_zone FROM cities WHERE id = $1",
         id,
     )
     .fetch_optional(executor)
     .await?;
-    Ok(row.map(|row| City {
-        id,
-        name: row.name,
-        country: row.country,
-        lat: row.lat,
-        lng: row.lng,
-        price_cap: get_price_cap(&row.currency),
-        currency: row.currency,
-        time_zone: row.time_zone,
-    }))
+    Ok(row.map(City::from))
 }
 
 pub async fn find_university_by_id(
     executor: impl PgExecutor<'_>,
     id: Uuid,
 ) -> sqlx::Result<Option<University>> {
-    sqlx::query_as!(
-        University,
-        "SELECT u.id, u.name, u.short_name, u.city_id, c.name AS city, c.country, u.lat, u.lng,
-                u.email_domains
-         FROM universities u JOIN cities c ON c.id = u.city_id
-         WHERE u.id = $1",
+    let row = sqlx::query!(
+        r#"SELECT u.name, short_name, u.lat, u.lng, email_domains,
+                  to_json(c) AS "city!: Json<CityRow>"
+           FROM universities u JOIN cities c ON c.id = u.city_id
+           WHERE u.id = $1"#,
         id,
     )
     .fetch_optional(executor)
-    .await
+    .await?;
+    Ok(row.map(|row| University {
+        id,
+        name: row.name,
+        short_name: row.short_name,
+        city: row.city.0.into(),
+        lat: row.lat,
+        lng: row.lng,
+        email_domains: row.email_domains,
+    }))
 }
 
 /// Every word of `query` must occur in a name of the university or of its city.
@@ -60,18 +87,17 @@ pub(super) async fn search_universities(
         r#"WITH input AS MATERIALIZED (
                SELECT normalize_search_text($1) AS query, build_search_patterns($1) AS patterns
            ), matches AS (
-               SELECT u.id, u.name, u.short_name, u.city_id, c.name AS city, c.country, u.lat,
-                      u.lng, u.email_domains,
+               SELECT u.id, u.name, short_name, city_id, u.lat, u.lng, email_domains,
                       2 * least(
                           rank_search_match(u.search_text, query),
-                          rank_search_match(c.search_text, query) + 1
-                      ) + (NOT u.is_featured)::integer AS rank
+                          greatest(rank_search_match(c.search_text, query), 1)
+                      ) + (NOT is_featured)::integer AS rank
                FROM input, universities u JOIN cities c ON c.id = u.city_id
                WHERE u.search_text || c.search_text LIKE ALL (patterns)
-                 AND ($2::uuid IS NULL OR u.city_id = $2)
+                 AND ($2::uuid IS NULL OR city_id = $2)
            )
-           SELECT id, name, short_name, city_id, city, country, lat, lng, email_domains,
-                  rank AS "rank!"
+           SELECT id, name, short_name, lat, lng, email_domains, rank AS "rank!",
+                  (SELECT to_json(c) FROM cities c WHERE c.id = city_id) AS "city!: Json<CityRow>"
            FROM matches
            WHERE $3::integer IS NULL
               OR (rank, name, id) > ($3, (SELECT name FROM universities WHERE id = $4), $4)
@@ -89,9 +115,7 @@ pub(super) async fn search_universities(
         id: row.id,
         name: row.name,
         short_name: row.short_name,
-        city_id: row.city_id,
-        city: row.city,
-        country: row.country,
+        city: row.city.0.into(),
         lat: row.lat,
         lng: row.lng,
         email_domains: row.email_domains,
@@ -108,15 +132,16 @@ pub(super) async fn search_cities(
     let rows = sqlx::query!(
         r#"WITH input AS MATERIALIZED (
                SELECT normalize_search_text($1) AS query, build_search_patterns($1) AS patterns
-           ), matches AS MATERIALIZED (
-               SELECT id, name, country, lat, lng, currency, time_zone,
-                      100000 * rank_search_match(search_text, query) - (
-                          SELECT count(*) + 9 * count(*) FILTER (WHERE is_featured)
-                          FROM universities WHERE city_id = cities.id
-                      )::integer AS rank
-               FROM input, cities WHERE search_text LIKE ALL (patterns)
+           ), matches AS (
+               SELECT c.id, c.name,
+                      100000 * min(rank_search_match(c.search_text, query))
+                          - (count(u.id) + 9 * count(*) FILTER (WHERE is_featured))::integer AS rank
+               FROM input, cities c LEFT JOIN universities u ON u.city_id = c.id
+               WHERE c.search_text LIKE ALL (patterns)
+               GROUP BY c.id
            )
-           SELECT id, name, country, lat, lng, currency, time_zone, rank AS "rank!"
+           SELECT rank AS "rank!",
+                  (SELECT to_json(c) FROM cities c WHERE c.id = matches.id) AS "city!: Json<CityRow>"
            FROM matches
            WHERE $2::integer IS NULL
               OR (rank, name, id) > ($2, (SELECT name FROM cities WHERE id = $3), $3)
@@ -128,15 +153,6 @@ pub(super) async fn search_cities(
     )
     .fetch_all(pool)
     .await?;
-    let page = page.build_page(rows, |row| (row.rank, row.id));
-    Ok(page.map(|row| City {
-        id: row.id,
-        name: row.name,
-        country: row.country,
-        lat: row.lat,
-        lng: row.lng,
-        price_cap: get_price_cap(&row.currency),
-        currency: row.currency,
-        time_zone: row.time_zone,
-    }))
+    let page = page.build_page(rows, |row| (row.rank, row.city.id));
+    Ok(page.map(|row| row.city.0.into()))
 }

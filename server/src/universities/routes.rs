@@ -7,8 +7,8 @@ use uuid::Uuid;
 use super::{City, University, queries};
 use crate::{
     auth::CurrentUser,
-    error::{ApiError, ApiResult},
-    http::{Json, Path, Query},
+    error::ApiResult,
+    http::{Json, Query},
     pagination::{Page, PageQuery},
     state::AppState,
     validation::{is_blank, is_invisible, validate_single_line},
@@ -19,9 +19,7 @@ const MAX_QUERY_LENGTH: usize = 120;
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(search_universities))
-        .routes(routes!(get_university))
         .routes(routes!(search_cities))
-        .routes(routes!(get_city))
 }
 
 #[derive(Deserialize, IntoParams)]
@@ -64,19 +62,6 @@ async fn search_universities(
     Ok(Json(universities.await?))
 }
 
-/// Returns one university.
-#[utoipa::path(get, path = "/universities/{id}", tag = "catalogue", params(("id" = Uuid, Path)), responses((status = OK, body = University)))]
-async fn get_university(
-    State(state): State<AppState>,
-    _user: CurrentUser,
-    Path(id): Path<Uuid>,
-) -> ApiResult<Json<University>> {
-    let university = queries::find_university_by_id(&state.pool, id).await?;
-    university
-        .map(Json)
-        .ok_or_else(|| ApiError::not_found("university"))
-}
-
 /// Finds cities, best match first.
 #[utoipa::path(get, path = "/cities", tag = "catalogue", params(SearchQuery, PageQuery), responses((status = OK, body = Page<City>)))]
 async fn search_cities(
@@ -89,15 +74,4 @@ async fn search_cities(
     Ok(Json(
         queries::search_cities(&state.pool, &query, &page).await?,
     ))
-}
-
-/// Returns one city.
-#[utoipa::path(get, path = "/cities/{id}", tag = "catalogue", params(("id" = Uuid, Path)), responses((status = OK, body = City)))]
-async fn get_city(
-    State(state): State<AppState>,
-    _user: CurrentUser,
-    Path(id): Path<Uuid>,
-) -> ApiResult<Json<City>> {
-    let city = queries::find_city_by_id(&state.pool, id).await?;
-    city.map(Json).ok_or_else(|| ApiError::not_found("city"))
 }

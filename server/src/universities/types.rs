@@ -26,11 +26,7 @@ pub struct University {
     pub name: String,
     /// The name for cards, such as "RWTH Aachen".
     pub short_name: String,
-    pub city_id: Uuid,
-    /// The city's name.
-    pub city: String,
-    /// ISO 3166-1 alpha-2.
-    pub country: String,
+    pub city: City,
     pub lat: f64,
     pub lng: f64,
     /// The domains whose addresses verify a student, with their subdomains.
