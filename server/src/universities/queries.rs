@@ -11,7 +11,7 @@ use crate::{
 /// The rank and id of a search result. Results of equal rank are sorted by name.
 pub type SearchSortKey = (i32, Uuid);
 
-#[derive(Deserialize)]
+#[derive(Debug, Deserialize)]
 struct CityRow {
     id: Uuid,
     name: String,
