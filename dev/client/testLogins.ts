@@ -42,6 +42,8 @@ export const TEST_LOGINS = {
   },
 } satisfies Record<string, TestLogin>;
 
+export type TestLoginName = keyof typeof TEST_LOGINS;
+
 /** Signs in with an emailed code like any user. The first call sets the account up, in Aachen. */
 export async function signInTestLogin(
   stack: StackAddress,

@@ -1,0 +1,47 @@
+import type { Page } from '@playwright/test';
+
+import type { LaunchOptions } from '../../dev/app/browser/launchOptions.ts';
+import type { SignedInUser } from '../../dev/client/users.ts';
+
+export interface OpenAppOptions extends Pick<LaunchOptions, 'photoPermission'> {
+  path?: string;
+}
+
+export interface PickedFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+/** Starts the app, signed in as `user` if one is given. `page.reload()` then acts as a restart. */
+export async function openApp(
+  page: Page,
+  user?: SignedInUser,
+  { path = '/', ...launchOptions }: OpenAppOptions = {},
+): Promise<void> {
+  const session = user && { token: user.token, userId: user.id };
+  // A navigation that changes only the fragment would not load the page again.
+  await page.goto('about:blank');
+  await page.goto(`${path}#${new URLSearchParams({ ...launchOptions, ...session })}`);
+}
+
+/** Runs `openPicker`, and answers the photo or document picker that it opens with `files`. */
+export async function pickFiles(
+  page: Page,
+  files: PickedFile[],
+  openPicker: () => Promise<unknown>,
+): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
+  await chooser.setFiles(files);
+}
+
+/** Acts as a move to the background or back, which a headless browser never makes. */
+export async function setForeground(page: Page, isForeground: boolean): Promise<void> {
+  await page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    isForeground ? 'visible' : 'hidden',
+  );
+}

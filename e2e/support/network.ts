@@ -1,0 +1,38 @@
+import type { Page, Route } from '@playwright/test';
+
+import type { Schemas } from '../../dev/client/api.ts';
+import { getStackAddress } from '../../dev/client/stackAddress.ts';
+
+/** An exact API path such as `/listings`, or a pattern for one. The query string is ignored. */
+type ApiPath = string | RegExp;
+
+/** Ends an interception, so that the requests reach the server again. */
+type Restore = () => Promise<void>;
+
+async function interceptRequests(
+  page: Page,
+  apiPath: ApiPath,
+  handleRoute: (route: Route) => Promise<void>,
+): Promise<Restore> {
+  function isMatch({ origin, pathname }: URL): boolean {
+    const matchesPath = typeof apiPath === 'string' ? pathname === apiPath : apiPath.test(pathname);
+    return matchesPath && origin === getStackAddress().apiUrl;
+  }
+  await page.route(isMatch, handleRoute);
+  return () => page.unroute(isMatch, handleRoute);
+}
+
+/** Leaves requests unanswered, which holds the app in its loading state. */
+export function stallRequests(page: Page, apiPath: ApiPath): Promise<Restore> {
+  return interceptRequests(page, apiPath, async () => {});
+}
+
+/** Answers requests with a server error. */
+export function failRequests(page: Page, apiPath: ApiPath): Promise<Restore> {
+  const json: Schemas['ApiError'] = { code: 'internal_error', message: 'injected failure' };
+  return interceptRequests(page, apiPath, (route) => route.fulfill({ status: 500, json }));
+}
+
+export async function setOffline(page: Page, isOffline = true): Promise<void> {
+  await page.context().setOffline(isOffline);
+}
