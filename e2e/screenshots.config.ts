@@ -18,8 +18,10 @@ export default defineConfig({
     locale: language === 'en' ? 'en-GB' : language,
     screenshot: 'only-on-failure',
   },
-  projects: PHONES.filter(({ viewport }) => widths.includes(viewport.width)).map(({ viewport }) => ({
-    name: String(viewport.width),
-    use: { viewport },
-  })),
+  projects: PHONES.filter(({ viewport }) => widths.includes(viewport.width)).map(
+    ({ viewport }) => ({
+      name: String(viewport.width),
+      use: { viewport },
+    }),
+  ),
 });

@@ -16,7 +16,11 @@ import { writeContactSheets } from './support/contactSheets.ts';
 import { PHONES, type ScreenshotOptions } from './support/screenshotOptions.ts';
 
 /** Returns all of `choices`, or only the one that the option `name` selects. */
-function selectChoices<Choice>(name: string, value: string | undefined, choices: Choice[]): Choice[] {
+function selectChoices<Choice>(
+  name: string,
+  value: string | undefined,
+  choices: Choice[],
+): Choice[] {
   const selection = choices.filter((choice) => value === undefined || String(choice) === value);
   if (selection.length === 0) {
     throw new SetupError(`--${name} must be ${choices.join(' or ')}, got ${value}`);

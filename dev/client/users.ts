@@ -45,7 +45,7 @@ export async function completeOnboarding(
       displayName,
       roles: roles.filter((role) => role !== 'moderator'),
       universityId: roles.includes('seeker') ? university.id : null,
-      cityId: university.cityId,
+      cityId: university.city.id,
     },
   });
   if (roles.includes('moderator')) {

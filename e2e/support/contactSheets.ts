@@ -27,7 +27,10 @@ async function writeContactSheet(imagePaths: string[], outputPath: string): Prom
       ];
     }),
   );
-  const size = { width: GAP + imagePaths.length * (width + GAP), height: LABEL_HEIGHT + height + GAP };
+  const size = {
+    width: GAP + imagePaths.length * (width + GAP),
+    height: LABEL_HEIGHT + height + GAP,
+  };
   await sharp({ create: { ...size, channels: 3, background: '#C9D2CF' } })
     .composite(layers.flat())
     .toFile(outputPath);

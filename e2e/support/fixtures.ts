@@ -24,7 +24,10 @@ interface Fixtures {
 }
 
 /** Lends `context` to a test, which fails if a page throws an uncaught error meanwhile. */
-async function useWithoutPageErrors(context: BrowserContext, use: () => Promise<void>): Promise<void> {
+async function useWithoutPageErrors(
+  context: BrowserContext,
+  use: () => Promise<void>,
+): Promise<void> {
   const pageErrors: Error[] = [];
   context.on('weberror', (webError) => pageErrors.push(webError.error()));
   await use();
@@ -33,7 +36,9 @@ async function useWithoutPageErrors(context: BrowserContext, use: () => Promise<
 
 export const test = baseTest.extend<Fixtures>({
   stack: ({}, use) => use(getStackAddress()),
-  baseURL: ({ stack }, use) => use(stack.devServiceUrl),
+  async baseURL({}, use) {
+    await use(getStackAddress().devServiceUrl);
+  },
   context: ({ context }, use) => useWithoutPageErrors(context, () => use(context)),
   async otherPage({ browser }, use) {
     await using context = await browser.newContext();
