@@ -65,3 +65,9 @@ export async function grantModerator(stack: StackAddress, email: string): Promis
 export function importTestUniversity(stack: StackAddress): Promise<string> {
   return callDevService(`${stack.devServiceUrl}/dev/universities`, {});
 }
+
+/** Returns a JPEG drawing of a room. It differs from call to call. */
+export async function fetchRoomPhoto(stack: StackAddress): Promise<Blob> {
+  const response = await fetch(`${stack.devServiceUrl}/dev/room-photo`);
+  return response.blob();
+}

@@ -11,6 +11,7 @@ import { cors } from 'hono/cors';
 import pWaitFor from 'p-wait-for';
 
 import type { DevConfig, Mail } from '../client/devService.ts';
+import { drawRoom } from '../seed/pictures/rooms.ts';
 import { createFakeGeocoder } from './fakeGeocoder.ts';
 import type { ServerCommandRunner } from './serverBinary.ts';
 import { importTestUniversity } from './testUniversities.ts';
@@ -65,6 +66,15 @@ function createOperatorRoutes(runServerCommand: ServerCommandRunner): Hono {
     );
 }
 
+function createPhotoRoutes(): Hono {
+  let photoCount = 0;
+
+  return new Hono().get('/room-photo', async (context) => {
+    const photo = await drawRoom('bedroom', photoCount++);
+    return context.body(new Uint8Array(photo), 200, { 'Content-Type': 'image/jpeg' });
+  });
+}
+
 function createRoutes(options: DevServiceOptions): Hono {
   const routes = new Hono()
     .use(cors({ origin: options.allowedOrigins }))
@@ -80,6 +90,7 @@ function createRoutes(options: DevServiceOptions): Hono {
     })
     .route('/dev', createMailRoutes(options.mails))
     .route('/dev', createOperatorRoutes(options.runServerCommand))
+    .route('/dev', createPhotoRoutes())
     .route('/geocoder', createFakeGeocoder(options.databaseUrl));
 
   const root = options.webDirectory;
