@@ -45,8 +45,8 @@ export default defineConfig([
     },
   },
   {
-    // Playwright's fixtures call a parameter named `use`, which is no React hook.
+    // A Playwright fixture destructures its dependencies, even none, and calls a `use` that is no hook.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);

@@ -15,7 +15,7 @@ export function createFakeFileService(): jest.Mocked<FileService> {
 
   return {
     pickPhotos: jest.fn(async (_source, _maxCount) => ({
-      status: 'picked',
+      status: 'picked' as const,
       files: [await createPhoto()],
     })),
     pickDocument: jest.fn(createPhoto),
