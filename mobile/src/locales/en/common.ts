@@ -46,6 +46,13 @@ export const tabs = {
 
 export const photos = {
   addTitle: { one: 'Add a photo', other: 'Add photos' },
+  viewer: 'Photos',
+  position: '%{position} of %{total}',
+  photoLabel: 'Photo %{position} of %{total}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
   library: 'Choose from library',
   camera: 'Take a photo',
   unreadable: 'That photo couldn’t be opened. Try another one.',
