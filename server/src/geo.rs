@@ -1,6 +1,9 @@
 /// The mean radius of the Earth.
 const EARTH_RADIUS_KM: f64 = 6371.0088;
 
+/// How far from its city's centre an address may lie.
+pub const MAX_CITY_DISTANCE_KM: f64 = 50.0;
+
 /// A position in degrees.
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct Point {

@@ -1,7 +1,7 @@
 //! Amounts are integers in hundredths of the currency's unit, also for currencies without cents.
 
 pub const MIN_PRICE: i64 = 100;
-const BASE_PRICE_CAP: i64 = 10_000 * 100;
+pub const BASE_PRICE_CAP: i64 = 10_000 * 100;
 
 /// Returns the highest monthly price in an ISO 4217 `currency`: 10,000, times a power of ten where
 /// that would refuse an ordinary rent. docs/product-rules.md repeats the table.

@@ -64,6 +64,14 @@ pub struct Page<T> {
 }
 
 impl<T> Page<T> {
+    /// Keeps the cursor, for a page of ids whose records were loaded by a second query.
+    pub fn replace_items<U>(self, items: Vec<U>) -> Page<U> {
+        Page {
+            items,
+            next_cursor: self.next_cursor,
+        }
+    }
+
     pub fn map<U>(self, convert: impl FnMut(T) -> U) -> Page<U> {
         Page {
             items: self.items.into_iter().map(convert).collect(),

@@ -2,6 +2,7 @@
 
 use std::collections::BTreeMap;
 
+use chrono::{Datelike, NaiveDate};
 use lettre::Address;
 use serde::Serialize;
 use url::Host;
@@ -54,6 +55,10 @@ impl FieldError {
 
     pub fn required() -> Self {
         Self::new(FieldErrorCode::Required, "is required")
+    }
+
+    pub fn not_found() -> Self {
+        Self::new(FieldErrorCode::NotFound, "must name an existing record")
     }
 
     pub fn with_limit(self, limit: i64) -> Self {
@@ -157,6 +162,15 @@ pub fn validate_range(value: i64, min: i64, max: i64) -> Result<i64, FieldError>
         return Err(FieldError::new(FieldErrorCode::TooLarge, message).with_limit(max));
     }
     Ok(value)
+}
+
+/// Refuses a mistyped year, such as 0027 or 20270.
+pub fn validate_date(date: NaiveDate) -> Result<NaiveDate, FieldError> {
+    if !(2000..2100).contains(&date.year()) {
+        let message = format!("must be in the years 2000 to 2099, got {date}");
+        return Err(FieldError::new(FieldErrorCode::Invalid, message));
+    }
+    Ok(date)
 }
 
 /// Returns `items` in their order, without repetitions.

@@ -7,11 +7,13 @@ use serde::Deserialize;
 use url::Url;
 
 use super::types::GeocodedAddress;
-use crate::{geo::Point, universities::City};
+use crate::{
+    geo::{MAX_CITY_DISTANCE_KM, Point},
+    universities::City,
+};
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(4);
 const MAX_RESULT_COUNT: usize = 5;
-const MAX_CITY_DISTANCE_KM: f64 = 50.0;
 const KM_PER_DEGREE_OF_LATITUDE: f64 = 111.0;
 
 /// Which key holds an address part depends on how the place is tagged. The first one wins.

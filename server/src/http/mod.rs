@@ -30,7 +30,7 @@ use crate::{
     auth,
     config::Config,
     error::{ApiError, ErrorCode},
-    geocoding, media,
+    geocoding, listings, media, moderation,
     state::AppState,
     universities, users,
 };
@@ -43,7 +43,9 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(auth::create_router())
         .merge(geocoding::create_router())
         .merge(health::create_router())
+        .merge(listings::create_router())
         .merge(media::create_router())
+        .merge(moderation::create_router())
         .merge(universities::create_router())
         .merge(users::create_router())
 }

@@ -7,7 +7,7 @@ use utoipa::{
     },
 };
 
-use crate::{error::ApiError, media::ImageSize};
+use crate::{error::ApiError, listings::search::ListingSort, media::ImageSize};
 
 /// `components` lists the schemas that no request or response body refers to, such as the enums
 /// of query parameters.
@@ -15,7 +15,7 @@ use crate::{error::ApiError, media::ImageSize};
 #[openapi(
     info(title = "Semestead API"),
     security(("bearer" = [])),
-    components(schemas(ApiError, ImageSize))
+    components(schemas(ApiError, ImageSize, ListingSort))
 )]
 struct BaseDocument;
 

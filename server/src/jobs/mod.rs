@@ -13,7 +13,7 @@ pub use self::{
     scheduler::{enqueue_timed_jobs, run_scheduler},
     worker::{run_due_jobs, run_worker},
 };
-use crate::{auth, geocoding, media, rate_limits, state::AppState};
+use crate::{auth, geocoding, listings, media, rate_limits, state::AppState};
 
 const NOTIFICATION_CHANNEL: &str = "jobs";
 
@@ -25,6 +25,7 @@ pub enum Job {
     DeleteFiles { keys: Vec<Uuid> },
     DeleteUnattachedUploads,
     DeleteExpiredGeocodingResults,
+    DeleteExpiredProofs,
     DeleteExpiredCodes,
     DeleteExpiredSessions,
     DeleteExpiredRateLimitCounters,
@@ -34,6 +35,7 @@ pub enum Job {
 const TIMED_JOBS: &[(Job, TimeDelta)] = &[
     (Job::DeleteUnattachedUploads, TimeDelta::hours(1)),
     (Job::DeleteExpiredGeocodingResults, TimeDelta::days(1)),
+    (Job::DeleteExpiredProofs, TimeDelta::hours(1)),
     (Job::DeleteExpiredCodes, TimeDelta::hours(1)),
     (Job::DeleteExpiredSessions, TimeDelta::days(1)),
     (Job::DeleteExpiredRateLimitCounters, TimeDelta::hours(1)),
@@ -46,6 +48,7 @@ async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
         Job::DeleteFiles { keys } => state.media_store.delete_objects(&keys).await?,
         Job::DeleteUnattachedUploads => media::delete_unattached_uploads(pool, now).await?,
         Job::DeleteExpiredGeocodingResults => geocoding::delete_expired_results(pool, now).await?,
+        Job::DeleteExpiredProofs => listings::delete_expired_proofs(pool, now).await?,
         Job::DeleteExpiredCodes => auth::codes::delete_expired_codes(pool, now).await?,
         Job::DeleteExpiredSessions => auth::sessions::delete_expired_sessions(pool, now).await?,
         Job::DeleteExpiredRateLimitCounters => {

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::{MediaCategory, types::Media};
-use crate::auth::CurrentUser;
+use crate::{auth::CurrentUser, listings};
 
 /// Returns `None` both for an unknown key and for a file that `viewer` may not read.
 pub async fn find_readable_media(
@@ -26,17 +26,17 @@ pub async fn find_readable_media(
     }
 }
 
-async fn can_read_media(_pool: &PgPool, viewer: &CurrentUser, media: &Media) -> sqlx::Result<bool> {
+async fn can_read_media(pool: &PgPool, viewer: &CurrentUser, media: &Media) -> sqlx::Result<bool> {
     if media.owner_id == viewer.id && media.category != MediaCategory::Proof {
         return Ok(true);
     }
-    let Some(_record_id) = media.attached_to else {
+    let Some(record_id) = media.attached_to else {
         return Ok(false);
     };
     match media.category {
         MediaCategory::Avatar => Ok(true),
         MediaCategory::Proof => Ok(viewer.is_moderator()),
-        MediaCategory::Listing => Ok(viewer.is_moderator()),
+        MediaCategory::Listing => listings::can_view_listing(pool, viewer, record_id).await,
         MediaCategory::Message => Ok(false),
         MediaCategory::Profile => Ok(false),
     }

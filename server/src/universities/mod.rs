@@ -10,7 +10,9 @@ mod types;
 
 pub use self::{
     import::{ImportSummary, import_universities},
-    queries::{find_city_by_id, find_university_by_id},
+    queries::{
+        find_cities_by_ids, find_city_by_id, find_universities_by_ids, find_university_by_id,
+    },
     routes::create_router,
     starter::load_starter_catalogue,
     types::{City, University},

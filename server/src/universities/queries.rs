@@ -41,38 +41,52 @@ pub async fn find_city_by_id(
     executor: impl PgExecutor<'_>,
     id: Uuid,
 ) -> sqlx::Result<Option<City>> {
-    let row = sqlx::query_as!(
+    Ok(find_cities_by_ids(executor, &[id]).await?.pop())
+}
+
+pub async fn find_cities_by_ids(
+    executor: impl PgExecutor<'_>,
+    ids: &[Uuid],
+) -> sqlx::Result<Vec<City>> {
+    sqlx::query_as!(
         CityRow,
-        "SELECT id, name, country, lat, lng, currency, time_zone FROM cities WHERE id = $1",
-        id,
+        "SELECT id, name, country, lat, lng, currency, time_zone FROM cities WHERE id = ANY ($1)",
+        ids,
     )
-    .fetch_optional(executor)
-    .await?;
-    Ok(row.map(City::from))
+    .map(City::from)
+    .fetch_all(executor)
+    .await
 }
 
 pub async fn find_university_by_id(
     executor: impl PgExecutor<'_>,
     id: Uuid,
 ) -> sqlx::Result<Option<University>> {
-    let row = sqlx::query!(
-        r#"SELECT u.name, short_name, u.lat, u.lng, email_domains,
+    Ok(find_universities_by_ids(executor, &[id]).await?.pop())
+}
+
+pub async fn find_universities_by_ids(
+    executor: impl PgExecutor<'_>,
+    ids: &[Uuid],
+) -> sqlx::Result<Vec<University>> {
+    sqlx::query!(
+        r#"SELECT u.id, u.name, short_name, u.lat, u.lng, email_domains,
                   to_json(c) AS "city!: Json<CityRow>"
            FROM universities u JOIN cities c ON c.id = u.city_id
-           WHERE u.id = $1"#,
-        id,
+           WHERE u.id = ANY ($1)"#,
+        ids,
     )
-    .fetch_optional(executor)
-    .await?;
-    Ok(row.map(|row| University {
-        id,
+    .map(|row| University {
+        id: row.id,
         name: row.name,
         short_name: row.short_name,
         city: row.city.0.into(),
         lat: row.lat,
         lng: row.lng,
         email_domains: row.email_domains,
-    }))
+    })
+    .fetch_all(executor)
+    .await
 }
 
 /// Every word of `query` must occur in a name of the university or of its city.

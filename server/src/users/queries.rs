@@ -2,8 +2,12 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::{Role, User, types::UserPatch};
-use crate::{error::ApiResult, locale::Locale};
+use super::{PublicUser, Role, User, types::UserPatch};
+use crate::{
+    error::ApiResult,
+    locale::Locale,
+    universities::{find_cities_by_ids, find_universities_by_ids},
+};
 
 /// `email` must be in the canonical form of `validate_email`.
 pub async fn find_or_create_user(
@@ -36,19 +40,37 @@ pub async fn load_user(connection: &mut PgConnection, user_id: Uuid) -> ApiResul
     )
     .fetch_one(&mut *connection)
     .await?;
+    let mut universities =
+        find_universities_by_ids(&mut *connection, row.university_id.as_slice()).await?;
+    let mut cities = find_cities_by_ids(connection, row.city_id.as_slice()).await?;
     Ok(User {
         id: user_id,
         email: row.email,
         display_name: row.display_name,
         roles: row.roles,
         university_id: row.university_id,
+        university: universities.pop(),
         city_id: row.city_id,
+        city: cities.pop(),
         student_verified: row.student_verified,
         avatar_key: row.avatar_key,
         locale: row.locale,
         suspension_reason: row.suspension_reason,
         created_at: row.created_at,
     })
+}
+
+pub async fn find_public_users_by_ids(
+    executor: impl PgExecutor<'_>,
+    ids: &[Uuid],
+) -> sqlx::Result<Vec<PublicUser>> {
+    sqlx::query_as!(
+        PublicUser,
+        "SELECT id, first_name, avatar_key, student_verified FROM users WHERE id = ANY ($1)",
+        ids,
+    )
+    .fetch_all(executor)
+    .await
 }
 
 /// Applies a validated patch.

@@ -1,4 +1,5 @@
 use axum::extract::State;
+use sqlx::PgConnection;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::{Role, User, queries, types::UserPatch};
@@ -6,7 +7,9 @@ use crate::{
     auth::{CurrentUser, PossiblySuspended},
     error::ApiResult,
     http::Json,
+    media::{self, Attachment, MediaCategory},
     state::AppState,
+    universities::{find_city_by_id, find_university_by_id},
     validation::{FieldError, FieldErrorCode, FieldErrors, validate_single_line},
 };
 
@@ -34,14 +37,28 @@ async fn update_current_user(
     Json(patch): Json<UserPatch>,
 ) -> ApiResult<Json<User>> {
     let mut transaction = state.pool.begin().await?;
-    let patch = validate_patch(&user, patch).await?;
+    let patch = validate_patch(&mut transaction, &user, patch).await?;
     queries::update_user(&mut *transaction, user.id, &patch).await?;
+    if let Some(avatar_key) = patch.avatar_key {
+        let avatar = Attachment {
+            owner_id: user.id,
+            category: MediaCategory::Avatar,
+            record_id: user.id,
+            field: "avatarKey",
+        };
+        media::replace_attachments(&mut transaction, avatar, avatar_key.as_slice(), state.now())
+            .await?;
+    }
     let updated_user = queries::load_user(&mut transaction, user.id).await?;
     transaction.commit().await?;
     Ok(Json(updated_user))
 }
 
-async fn validate_patch(user: &CurrentUser, mut patch: UserPatch) -> ApiResult<UserPatch> {
+async fn validate_patch(
+    connection: &mut PgConnection,
+    user: &CurrentUser,
+    mut patch: UserPatch,
+) -> ApiResult<UserPatch> {
     let mut errors = FieldErrors::default();
     patch.display_name = patch.display_name.and_then(|name| {
         errors.check(
@@ -51,6 +68,16 @@ async fn validate_patch(user: &CurrentUser, mut patch: UserPatch) -> ApiResult<U
     });
     if let Some(roles) = &patch.roles {
         errors.check("roles", validate_roles(roles, user));
+    }
+    if let Some(id) = patch.university_id.flatten()
+        && find_university_by_id(&mut *connection, id).await?.is_none()
+    {
+        errors.add("universityId", FieldError::not_found());
+    }
+    if let Some(id) = patch.city_id.flatten()
+        && find_city_by_id(connection, id).await?.is_none()
+    {
+        errors.add("cityId", FieldError::not_found());
     }
     errors.into_result()?;
     Ok(patch)

@@ -5,7 +5,10 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::Role;
-use crate::locale::Locale;
+use crate::{
+    locale::Locale,
+    universities::{City, University},
+};
 
 /// The caller's own account.
 #[derive(Serialize, ToSchema)]
@@ -20,7 +23,11 @@ pub struct User {
     #[schema(required)]
     pub university_id: Option<Uuid>,
     #[schema(required)]
+    pub university: Option<University>,
+    #[schema(required)]
     pub city_id: Option<Uuid>,
+    #[schema(required)]
+    pub city: Option<City>,
     pub student_verified: bool,
     #[schema(required)]
     pub avatar_key: Option<Uuid>,
@@ -32,7 +39,7 @@ pub struct User {
 }
 
 /// All that other users learn about an account.
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PublicUser {
     pub id: Uuid,

@@ -6,7 +6,7 @@ use semestead_server::{auth::sessions, locale::Locale, users};
 use serde_json::json;
 use uuid::Uuid;
 
-use super::TestApp;
+use super::{ResponseExt, TestApp, get_item_ids};
 
 /// A signed-in user, whose requests carry their bearer token.
 pub struct TestUser {
@@ -33,6 +33,21 @@ impl TestUser {
 
     pub fn patch(&self, path: &str) -> TestRequest {
         self.request(Method::PATCH, path)
+    }
+
+    /// Follows `nextCursor` through all pages of a list, and returns the ids of its items.
+    pub async fn collect_item_ids(&self, path: &str) -> Vec<Uuid> {
+        let mut page = self.get(path).await.expect_json();
+        let mut ids = get_item_ids(&page);
+        while let Some(cursor) = page["nextCursor"].as_str() {
+            page = self
+                .get(path)
+                .add_query_param("cursor", cursor)
+                .await
+                .expect_json();
+            ids.extend(get_item_ids(&page));
+        }
+        ids
     }
 }
 

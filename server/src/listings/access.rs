@@ -1,0 +1,94 @@
+//! Who may see a listing, and who may see its exact address.
+
+use std::collections::HashMap;
+
+use sqlx::{PgExecutor, PgPool};
+use uuid::Uuid;
+
+use super::{ListingStatus, lifecycle::Approval};
+use crate::auth::CurrentUser;
+
+#[derive(Clone, Copy, PartialEq, Eq)]
+pub enum Access {
+    /// The street and the approximate point.
+    Public,
+    /// Also the exact address and point.
+    ExactAddress,
+    /// Every field: the owner, and a moderator while the listing is in review.
+    Full,
+}
+
+/// How one viewer relates to one listing.
+pub struct ViewerRelation {
+    listing_id: Uuid,
+    owner_id: Uuid,
+    status: ListingStatus,
+    approval: Approval,
+    is_in_review: bool,
+    is_owner_hidden: bool,
+    /// Whether the owner has shared the exact address with the viewer.
+    is_address_shared: bool,
+    pub is_saved: bool,
+}
+
+impl ViewerRelation {
+    /// Returns `None` if the listing must answer 404.
+    pub fn get_access(&self, viewer: &CurrentUser) -> Option<Access> {
+        if self.owner_id == viewer.id || (viewer.is_moderator() && self.is_in_review) {
+            return Some(Access::Full);
+        }
+        // A paused or rented listing stays readable for those who saved it.
+        let is_offered = self.status == ListingStatus::Active || self.is_saved;
+        let is_public = is_offered && self.approval != Approval::Missing && !self.is_owner_hidden;
+        let is_moderated = viewer.is_moderator() && self.status != ListingStatus::Draft;
+        match (is_public || is_moderated, self.is_address_shared) {
+            (false, _) => None,
+            (true, false) => Some(Access::Public),
+            (true, true) => Some(Access::ExactAddress),
+        }
+    }
+}
+
+/// Returns the relations by listing id.
+pub async fn load_viewer_relations(
+    executor: impl PgExecutor<'_>,
+    viewer_id: Uuid,
+    listing_ids: &[Uuid],
+) -> sqlx::Result<HashMap<Uuid, ViewerRelation>> {
+    let relations = sqlx::query_as!(
+        ViewerRelation,
+        r#"SELECT id AS listing_id, owner_id, status AS "status: _", approval AS "approval: _",
+                  EXISTS (
+                      SELECT FROM verifications
+                      WHERE subject_type = 'listing' AND subject_id = listings.id
+                        AND verifications.status = 'pending'
+                  ) AS "is_in_review!",
+                  EXISTS (
+                      SELECT FROM list_hidden_users($1) WHERE user_id = listings.owner_id
+                  ) AS "is_owner_hidden!",
+                  false AS "is_address_shared!",
+                  EXISTS (
+                      SELECT FROM saved_listings WHERE user_id = $1 AND listing_id = listings.id
+                  ) AS "is_saved!"
+           FROM listings WHERE id = ANY ($2)"#,
+        viewer_id,
+        listing_ids,
+    )
+    .fetch_all(executor)
+    .await?;
+    Ok(relations
+        .into_iter()
+        .map(|relation| (relation.listing_id, relation))
+        .collect())
+}
+
+pub async fn can_view_listing(
+    pool: &PgPool,
+    viewer: &CurrentUser,
+    listing_id: Uuid,
+) -> sqlx::Result<bool> {
+    let relations = load_viewer_relations(pool, viewer.id, &[listing_id]).await?;
+    Ok(relations
+        .values()
+        .any(|relation| relation.get_access(viewer).is_some()))
+}

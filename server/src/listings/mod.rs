@@ -1,0 +1,38 @@
+//! Listings: the lister's editor and tools, search, the map and saved listings.
+
+mod access;
+mod cards;
+mod commands;
+mod content;
+mod detail;
+mod lifecycle;
+mod patch;
+mod proofs;
+mod records;
+mod review;
+mod routes;
+mod saved;
+pub mod search;
+mod street;
+mod validation;
+
+use utoipa_axum::router::OpenApiRouter;
+
+pub use self::{
+    access::can_view_listing,
+    cards::{ListingCard, ReferenceUniversity, load_cards},
+    commands::delete_owned_listing,
+    content::ListingType,
+    detail::Listing,
+    lifecycle::ListingStatus,
+    proofs::delete_expired_proofs,
+    review::{ListingReview, decide_listing, load_listing_reviews},
+    street::remove_house_number,
+};
+use crate::state::AppState;
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    routes::create_router()
+        .merge(saved::create_router())
+        .merge(search::create_router())
+}

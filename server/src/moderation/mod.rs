@@ -1,0 +1,6 @@
+//! The moderators' queue.
+
+mod verification_routes;
+pub mod verifications;
+
+pub use self::verification_routes::create_router;

@@ -1,0 +1,12 @@
+mod editing;
+mod map;
+mod moderation;
+mod paging;
+mod privacy;
+mod proofs;
+mod review;
+mod saved;
+mod search;
+mod street;
+mod transitions;
+mod validation;
