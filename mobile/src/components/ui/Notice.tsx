@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -12,6 +13,8 @@ interface NoticeProps {
   tone?: Tone;
   title?: string;
   message?: string;
+  /** Shows that pressing the notice opens something. */
+  hasChevron?: boolean;
   /** Shown under the text, typically a `TextButton`. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -23,6 +26,7 @@ export function Notice({
   tone = 'neutral',
   title,
   message,
+  hasChevron = false,
   children,
   style,
 }: NoticeProps): ReactElement {
@@ -42,6 +46,7 @@ export function Notice({
         )}
         {children}
       </View>
+      {hasChevron && <Icon icon={ChevronRight} size={18} color={accent} />}
     </View>
   );
 }

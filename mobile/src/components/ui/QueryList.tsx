@@ -1,7 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 
 import { getErrorText } from '../../api/errorText';
@@ -15,6 +15,7 @@ import { TextButton } from './TextButton';
 type ListQuery = UseQueryResult | UseInfiniteQueryResult;
 
 interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  ref?: Ref<FlashListRef<Item>>;
   query: ListQuery;
   /** Undefined until `query` has data. */
   items: Item[] | undefined;

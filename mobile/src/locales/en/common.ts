@@ -8,6 +8,8 @@ export const common = {
   next: 'Next',
   notNow: 'Not now',
   save: 'Save',
+  yes: 'Yes',
+  no: 'No',
   retry: 'Try again',
   retryNextPage: 'Couldn’t load more. Try again',
   loading: 'Loading',

@@ -1,6 +1,7 @@
 import * as account from './account';
 import * as common from './common';
 import * as errors from './errors';
+import * as listing from './listing';
 import * as search from './search';
 import * as signIn from './signIn';
 
@@ -8,6 +9,7 @@ export const en = {
   ...account,
   ...common,
   ...errors,
+  ...listing,
   ...search,
   ...signIn,
 };

@@ -1,0 +1,97 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schema } from '../../api/types';
+import { translate } from '../../locales';
+import { spacing } from '../../theme';
+import { formatCalendarDate } from '../../utils/dates';
+import { formatDistance, isAvailableNow } from '../../utils/listingText';
+import { formatMoney } from '../../utils/money';
+import { joinFacts } from '../../utils/text';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { UserAvatar } from '../UserAvatar';
+import { ListingLocation } from './ListingLocation';
+
+interface ListingFactsProps {
+  listing: Schema<'Listing'>;
+  /** Notices to show under the title. */
+  children?: ReactNode;
+}
+
+/** Everything that a seeker reads about a listing, between its photos and its price. */
+export function ListingFacts({ listing, children }: ListingFactsProps): ReactElement {
+  const { owner, type, street } = listing;
+  return (
+    <View style={styles.facts}>
+      <View style={styles.heading}>
+        <Text role="heading" variant="heading">
+          {listing.title}
+        </Text>
+        <Text variant="secondary" color="foregroundMuted">
+          {joinFacts([
+            type && street && translate(`listing.typeOnStreet.${type}`, { street }),
+            formatDistance(listing.distance) ?? listing.city?.name,
+          ])}
+        </Text>
+      </View>
+      {children}
+      <View style={styles.rows}>
+        <TermRows listing={listing} />
+        <Row
+          leading={<UserAvatar name={owner.firstName} avatarKey={owner.avatarKey} diameter={40} />}
+          label={owner.firstName ?? translate('listing.lister')}
+          description={translate(
+            owner.studentVerified ? 'listing.studentLister' : 'listing.lister',
+          )}
+        />
+      </View>
+      {listing.description !== null && <Text selectable>{listing.description}</Text>}
+      <ListingLocation listing={listing} />
+    </View>
+  );
+}
+
+function TermRows({ listing }: { listing: Schema<'Listing'> }): ReactElement {
+  const { availableFrom, availableUntil, deposit, currency } = listing;
+  return (
+    <>
+      {availableFrom && (
+        <Row
+          label={translate('listing.availableFrom')}
+          value={
+            isAvailableNow(availableFrom)
+              ? translate('listing.now')
+              : formatCalendarDate(availableFrom)
+          }
+        />
+      )}
+      {availableUntil && (
+        <Row
+          label={translate('listing.availableUntil')}
+          value={formatCalendarDate(availableUntil)}
+        />
+      )}
+      <Row
+        label={translate('listing.deposit')}
+        value={
+          deposit > 0 && currency ? formatMoney(deposit, currency) : translate('listing.noDeposit')
+        }
+      />
+      <Row
+        label={translate('listing.furnished')}
+        value={translate(listing.furnished ? 'common.yes' : 'common.no')}
+      />
+      <Row
+        label={translate('listing.billsIncluded')}
+        value={translate(listing.billsIncluded ? 'common.yes' : 'common.no')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: spacing.md },
+  heading: { gap: spacing.xxs },
+  rows: { marginTop: -spacing.xs },
+});

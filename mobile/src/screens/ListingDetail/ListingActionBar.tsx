@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentUser } from '../../api/currentUser';
+import type { Schema } from '../../api/types';
+import { ListingPrice } from '../../components/listings/ListingPrice';
+import { ActionBar } from '../../components/ui/ActionBar';
+import { Button } from '../../components/ui/Button';
+import { translate } from '../../locales';
+import { spacing } from '../../theme';
+
+/** The rent and the main action. */
+export function ListingActionBar({ listing }: { listing: Schema<'Listing'> }): ReactElement {
+  const navigation = useNavigation();
+  const isOwnListing = useCurrentUser().id === listing.ownerId;
+  return (
+    <ActionBar hasSeparator>
+      <View style={styles.content}>
+        <View style={styles.price}>
+          <ListingPrice listing={listing} />
+        </View>
+        <View style={styles.action}>
+          {isOwnListing && (
+            <Button
+              label={translate('listing.edit')}
+              onPress={() => navigation.navigate('ListingEditor', { listingId: listing.id })}
+            />
+          )}
+        </View>
+      </View>
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  price: { flex: 1 },
+  action: { maxWidth: '62%' },
+});

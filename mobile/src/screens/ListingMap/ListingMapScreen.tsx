@@ -1,0 +1,130 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentUser } from '../../api/currentUser';
+import { useListingMap } from '../../api/listings';
+import type { Schema } from '../../api/types';
+import { FilterBar } from '../../components/search/FilterBar';
+import { IconButton } from '../../components/ui/IconButton';
+import { NavigationBar } from '../../components/ui/NavigationBar';
+import { Screen } from '../../components/ui/Screen';
+import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { translate } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services';
+import type { MapHandle, MapRegion } from '../../services/map';
+import { useSearchFilters, useSearchSort } from '../../stores/searchFilters';
+import { FLOATING_SHADOW, sizes, spacing } from '../../theme';
+import { createRegion, fitBounds, toBounds, toCoordinate } from '../../utils/mapRegions';
+import { toSearchParameters } from '../../utils/searchFilters';
+import { ClusterSheet } from './ClusterSheet';
+import { buildListingMarkers, buildUniversityMarker, getMapFocus } from './mapMarkers';
+import { MapStatus } from './MapStatus';
+
+const CITY_SPAN_METERS = 4_500;
+const STREET_SPAN_METERS = 500;
+
+export function ListingMapScreen({ navigation }: ScreenProps<'ListingMap'>): ReactElement {
+  const filters = useSearchFilters();
+  const { university, center } = getMapFocus(filters, useCurrentUser());
+  const homeRegion = createRegion(toCoordinate(center), CITY_SPAN_METERS);
+  return (
+    <Screen header={<NavigationBar title={filters.city?.name ?? translate('map.title')} />}>
+      <FilterBar />
+      {/* The key moves the map when a filter changes the city or the university. */}
+      <ResultsMap
+        key={`${center.lat},${center.lng}`}
+        homeRegion={homeRegion}
+        university={university}
+        onOpenListing={(listingId) =>
+          navigation.navigate('ListingDetail', { listingId, universityId: filters.university?.id })
+        }
+      />
+    </Screen>
+  );
+}
+
+interface ResultsMapProps {
+  homeRegion: MapRegion;
+  university: Schema<'University'> | null;
+  onOpenListing: (listingId: string) => void;
+}
+
+function ResultsMap({ homeRegion, university, onOpenListing }: ResultsMapProps): ReactElement {
+  const { MapView, location } = useServices();
+  const bottom = useBottomClearance();
+  const mapRef = useRef<MapHandle>(null);
+  const [region, setRegion] = useState(homeRegion);
+  const [showsUserLocation, setShowsUserLocation] = useState(false);
+  const [listedBounds, setListedBounds] = useState<Schema<'MapBounds'> | null>(null);
+  const parameters = toSearchParameters(useSearchFilters(), useSearchSort());
+  const query = useListingMap({ ...parameters, ...toBounds(region) });
+
+  function openCluster({ bounds }: Schema<'ListingCluster'>): void {
+    const zoomedRegion = fitBounds(bounds, STREET_SPAN_METERS);
+    const isOnePoint = bounds.south === bounds.north && bounds.west === bounds.east;
+    if (isOnePoint || zoomedRegion.longitudeDelta > region.longitudeDelta * 0.75) {
+      setListedBounds(bounds);
+    } else {
+      mapRef.current?.moveToRegion(zoomedRegion);
+    }
+  }
+
+  async function showUserLocation(): Promise<void> {
+    const coordinate = await location.getCurrentCoordinate();
+    setShowsUserLocation(coordinate !== null);
+    mapRef.current?.moveToRegion(
+      coordinate ? createRegion(coordinate, CITY_SPAN_METERS) : homeRegion,
+    );
+  }
+
+  return (
+    <View style={styles.frame}>
+      <MapView
+        ref={mapRef}
+        accessibilityLabel={translate('map.label')}
+        initialRegion={homeRegion}
+        isInteractive
+        showsUserLocation={showsUserLocation}
+        markers={[
+          ...(university ? [buildUniversityMarker(university)] : []),
+          ...buildListingMarkers(query.data, { onOpenListing, onOpenCluster: openCluster }),
+        ]}
+        onRegionChange={setRegion}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[styles.controls, { bottom }]}>
+        <MapStatus query={query} />
+        <IconButton
+          icon={LocateFixed}
+          label={translate('map.locate')}
+          fill="elevatedBackground"
+          diameter={sizes.button}
+          onPress={showUserLocation}
+          style={styles.locateButton}
+        />
+      </View>
+      <ClusterSheet
+        parameters={parameters}
+        bounds={listedBounds}
+        onClose={() => setListedBounds(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, marginTop: spacing.xs },
+  controls: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  locateButton: { boxShadow: FLOATING_SHADOW, pointerEvents: 'auto' },
+});

@@ -1,0 +1,54 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Schema } from '../../api/types';
+import { Text } from '../../components/ui/Text';
+import { TextButton } from '../../components/ui/TextButton';
+import { translate } from '../../locales';
+import { createStylesHook, FLOATING_SHADOW, sizes, spacing } from '../../theme';
+
+type MapQuery = UseQueryResult<Schema<'ListingMap'>>;
+
+/** Says how many places are in view, or why none can be shown. */
+export function MapStatus({ query }: { query: MapQuery }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="status" style={styles.status}>
+      <Text variant="secondaryStrong" style={styles.text}>
+        {getStatusText(query)}
+      </Text>
+      {query.isError && <TextButton label={translate('common.retry')} onPress={query.refetch} />}
+    </View>
+  );
+}
+
+function getStatusText({ data, isError, isPaused }: MapQuery): string {
+  if (isPaused) {
+    return translate('map.offline');
+  }
+  if (isError) {
+    return translate('map.error');
+  }
+  if (!data) {
+    return translate('map.loading');
+  }
+  const count = data.clusters.reduce((total, cluster) => total + cluster.count, data.pins.length);
+  return count === 0 ? translate('map.empty') : translate('map.count', { count });
+}
+
+const useStyles = createStylesHook((colors) => ({
+  status: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.elevatedBackground,
+    boxShadow: FLOATING_SHADOW,
+    pointerEvents: 'auto',
+  },
+  text: { flexShrink: 1, paddingVertical: spacing.xs },
+}));

@@ -1,0 +1,35 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/ui/Button';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { translate } from '../../locales';
+import { setSearchFilters, useSearchFilters } from '../../stores/searchFilters';
+import { countActiveFilters, NO_FILTERS, type SearchFilters } from '../../utils/searchFilters';
+
+/** The first reset keeps the city. When the city is the only filter left, it goes too. */
+export function NoResultsView(): ReactElement {
+  const filters = useSearchFilters();
+  const hasFilters = countActiveFilters(filters) > 0;
+  return (
+    <EmptyView icon={SearchX} title={translate('search.empty.title')} message={getAdvice(filters)}>
+      {(hasFilters || filters.city) && (
+        <Button
+          label={translate('search.empty.reset')}
+          onPress={() =>
+            setSearchFilters({ ...NO_FILTERS, city: hasFilters ? filters.city : null })
+          }
+        />
+      )}
+    </EmptyView>
+  );
+}
+
+function getAdvice(filters: SearchFilters): string {
+  if (countActiveFilters(filters) > 0) {
+    return translate('search.empty.filtered');
+  }
+  return filters.city
+    ? translate('search.empty.city', { city: filters.city.name })
+    : translate('search.empty.everywhere');
+}

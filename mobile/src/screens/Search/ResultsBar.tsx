@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MapIcon from 'lucide-react-native/icons/map';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useListingCount } from '../../api/listings';
+import { ChoiceSheet } from '../../components/ui/ChoiceSheet';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { TextButton } from '../../components/ui/TextButton';
+import { Touchable } from '../../components/ui/Touchable';
+import { translate } from '../../locales';
+import { setSearchSort, useSearchSort } from '../../stores/searchFilters';
+import { sizes, spacing } from '../../theme';
+import type { SearchParameters } from '../../utils/searchFilters';
+
+const SORTS = ['nearest', 'cheapest', 'newest'] as const;
+
+interface ResultsBarProps {
+  parameters: SearchParameters;
+  /** When the list was last fetched. An older count is fetched again, so that the two agree. */
+  resultsUpdatedAt: number;
+}
+
+/** The number of results with their sort, and the way to the map. */
+export function ResultsBar({ parameters, resultsUpdatedAt }: ResultsBarProps): ReactElement {
+  const navigation = useNavigation();
+  const sort = useSearchSort();
+  const { data: count, refetch: refetchCount } = useListingCount(parameters);
+  const [isSortOpen, setIsSortOpen] = useState(false);
+
+  useEffect(() => {
+    void refetchCount({ cancelRefetch: false });
+  }, [resultsUpdatedAt, refetchCount]);
+
+  return (
+    <View style={styles.bar}>
+      <Touchable
+        accessibilityHint={translate('search.sort.title')}
+        onPress={() => setIsSortOpen(true)}
+        style={styles.sortButton}
+      >
+        <Text variant="caption" color="foregroundMuted" style={styles.summary}>
+          {count === undefined
+            ? translate(`search.sort.${sort}.label`)
+            : translate(`search.sort.${sort}.summary`, { count })}
+        </Text>
+        <Icon icon={ChevronDown} size={16} color="foregroundMuted" />
+      </Touchable>
+      <TextButton
+        icon={MapIcon}
+        label={translate('map.title')}
+        onPress={() => navigation.navigate('ListingMap')}
+      />
+      <ChoiceSheet
+        isOpen={isSortOpen}
+        title={translate('search.sort.title')}
+        choices={SORTS.map((value) => ({ value, label: translate(`search.sort.${value}.label`) }))}
+        value={sort}
+        onChange={setSearchSort}
+        onClose={() => setIsSortOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingHorizontal: sizes.sideInset,
+  },
+  sortButton: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+  },
+  summary: { flexShrink: 1 },
+});
