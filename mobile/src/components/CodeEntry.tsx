@@ -9,6 +9,7 @@ import { showToast } from '../stores/toast';
 import { sizes, useColors } from '../theme';
 import { CodeField } from './ui/CodeField';
 import { SubmitError } from './ui/SubmitError';
+import { Text } from './ui/Text';
 import { TextButton } from './ui/TextButton';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -59,19 +60,26 @@ export function CodeEntry({ submitCode, resendCode }: CodeEntryProps): ReactElem
         {isBusy ? (
           <ActivityIndicator aria-label={translate('common.loading')} color={colors.brand} />
         ) : (
-          <TextButton
-            label={
-              remainingSeconds > 0
-                ? translate('common.resendCodeIn', { seconds: remainingSeconds })
-                : translate('common.resendCode')
-            }
-            color={remainingSeconds > 0 ? 'foreground' : 'brand'}
-            isDisabled={remainingSeconds > 0}
-            onPress={() => runStep(requestNewCode)}
-          />
+          <ResendButton waitSeconds={remainingSeconds} onPress={() => runStep(requestNewCode)} />
         )}
       </View>
     </>
+  );
+}
+
+interface ResendButtonProps {
+  waitSeconds: number;
+  onPress: () => void;
+}
+
+function ResendButton({ waitSeconds, onPress }: ResendButtonProps): ReactElement {
+  if (waitSeconds === 0) {
+    return <TextButton label={translate('common.resendCode')} onPress={onPress} />;
+  }
+  return (
+    <Text variant="secondary" color="foregroundMuted" align="center">
+      {translate('common.resendCodeIn', { seconds: waitSeconds })}
+    </Text>
   );
 }
 

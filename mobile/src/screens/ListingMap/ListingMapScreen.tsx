@@ -1,5 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../api/currentUser';
@@ -56,10 +56,17 @@ function ResultsMap({ homeRegion, university, onOpenListing }: ResultsMapProps):
   const bottom = useBottomClearance();
   const mapRef = useRef<MapHandle>(null);
   const [region, setRegion] = useState(homeRegion);
+  const [targetRegion, setTargetRegion] = useState<MapRegion | null>(null);
   const [showsUserLocation, setShowsUserLocation] = useState(false);
   const [listedBounds, setListedBounds] = useState<Schema<'MapBounds'> | null>(null);
   const parameters = toSearchParameters(useSearchFilters(), useSearchSort());
   const query = useListingMap({ ...parameters, ...toBounds(region) });
+
+  useEffect(() => {
+    if (targetRegion) {
+      mapRef.current?.moveToRegion(targetRegion);
+    }
+  }, [targetRegion]);
 
   function openCluster({ bounds }: Schema<'ListingCluster'>): void {
     const zoomedRegion = fitBounds(bounds, STREET_SPAN_METERS);
@@ -67,16 +74,14 @@ function ResultsMap({ homeRegion, university, onOpenListing }: ResultsMapProps):
     if (isOnePoint || zoomedRegion.longitudeDelta > region.longitudeDelta * 0.75) {
       setListedBounds(bounds);
     } else {
-      mapRef.current?.moveToRegion(zoomedRegion);
+      setTargetRegion(zoomedRegion);
     }
   }
 
   async function showUserLocation(): Promise<void> {
     const coordinate = await location.getCurrentCoordinate();
     setShowsUserLocation(coordinate !== null);
-    mapRef.current?.moveToRegion(
-      coordinate ? createRegion(coordinate, CITY_SPAN_METERS) : homeRegion,
-    );
+    setTargetRegion(createRegion(coordinate ?? homeRegion, CITY_SPAN_METERS));
   }
 
   return (
