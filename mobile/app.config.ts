@@ -22,6 +22,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -63,6 +64,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'See where you are on the map, next to the places on offer.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],

@@ -1,5 +1,18 @@
+import { readData } from '../client/api.ts';
 import type { StackAddress } from '../client/devService.ts';
-import { seedTestLogins, type SeededLogins } from './users.ts';
+import { SAMPLE_UNIVERSITY_NAME } from '../client/testLogins.ts';
+import { findUniversity, signIn } from '../client/users.ts';
+import type { SeedContext, SeededLogins } from './context.ts';
+import { seedListings } from './listings.ts';
+import { OTHER_LISTERS } from './listingSamples.ts';
+import { loadPictures } from './pictures/index.ts';
+import { seedTestLogins } from './users.ts';
+
+/** Tells by an account that only the seed sets up. */
+export async function checkIsSeeded(stack: StackAddress): Promise<boolean> {
+  const { api } = await signIn(stack, OTHER_LISTERS[0]!.email);
+  return (await readData(api.GET('/me'))).displayName !== null;
+}
 
 /**
  * Builds the sample city through the API and returns the test logins. `photoDirectory` holds
@@ -9,5 +22,11 @@ export async function seedSampleCity(
   stack: StackAddress,
   photoDirectory?: string,
 ): Promise<SeededLogins> {
-  return seedTestLogins(stack);
+  const pictures = await loadPictures(photoDirectory);
+  const logins = await seedTestLogins(stack, pictures);
+  const university = await findUniversity(logins.seeker.api, SAMPLE_UNIVERSITY_NAME);
+  const context: SeedContext = { stack, pictures, logins, university };
+
+  await seedListings(context);
+  return logins;
 }

@@ -69,10 +69,10 @@ function createOperatorRoutes(runServerCommand: ServerCommandRunner): Hono {
 function createPhotoRoutes(): Hono {
   let photoCount = 0;
 
-  return new Hono().get('/room-photo', async (context) => {
-    const photo = await drawRoom('bedroom', photoCount++);
-    return context.body(new Uint8Array(photo), 200, { 'Content-Type': 'image/jpeg' });
-  });
+  return new Hono().get(
+    '/room-photo',
+    async () => new Response(await drawRoom('bedroom', photoCount++)),
+  );
 }
 
 function createRoutes(options: DevServiceOptions): Hono {

@@ -1,6 +1,12 @@
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 
+import type { Schemas } from '../../dev/client/api.ts';
 import type { StackAddress } from '../../dev/client/devService.ts';
+import {
+  approveListing,
+  createPendingListing,
+  type ListingFields,
+} from '../../dev/client/listings.ts';
 import { getStackAddress } from '../../dev/client/stackAddress.ts';
 import {
   createUniversity,
@@ -9,6 +15,8 @@ import {
   type University,
   type UserOptions,
 } from '../../dev/client/users.ts';
+
+type ListingFactory = (fields?: ListingFields, owner?: SignedInUser) => Promise<Schemas['Listing']>;
 
 interface Fixtures {
   stack: StackAddress;
@@ -19,6 +27,10 @@ interface Fixtures {
   seeker: SignedInUser;
   lister: SignedInUser;
   moderator: SignedInUser;
+  /** Publishes a room with one photo near the university. `owner` is `lister` by default. */
+  createPendingListing: ListingFactory;
+  /** Also has `moderator` approve it. */
+  createActiveListing: ListingFactory;
   /** A second phone, which shares no storage with `page`. */
   otherPage: Page;
 }
@@ -58,6 +70,15 @@ export const test = baseTest.extend<Fixtures>({
   },
   async moderator({ createUser }, use) {
     await use(await createUser({ displayName: 'Omar Aziz', roles: ['seeker', 'moderator'] }));
+  },
+  async createPendingListing({ stack, university, lister }, use) {
+    await use((fields, owner = lister) => createPendingListing(stack, owner, university, fields));
+  },
+  async createActiveListing({ createPendingListing, moderator }, use) {
+    await use(async (fields, owner) => {
+      const { id } = await createPendingListing(fields, owner);
+      return approveListing(moderator, id);
+    });
   },
 });
 

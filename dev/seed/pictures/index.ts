@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { SetupError } from '../../stack/errors.ts';
 import { drawPortrait, type HairStyle } from './portraits.ts';
 import { drawRoom, type RoomKind } from './rooms.ts';
-import { pickCyclic } from './shapes.ts';
+import { convertToJpegBlob, pickCyclic } from './shapes.ts';
 
 const IMAGE_NAME_PATTERN = /\.(jpe?g|png|webp)$/i;
 const MAX_PHOTO_EDGE = 1200;
@@ -17,16 +17,12 @@ export interface Pictures {
   getPortrait(hairStyle: HairStyle, variant: number): Promise<Blob>;
 }
 
-async function wrapInBlob(jpeg: Promise<Buffer>): Promise<Blob> {
-  return new Blob([new Uint8Array(await jpeg)], { type: 'image/jpeg' });
-}
-
 function readPhoto(filePath: string): Promise<Blob> {
   const image = sharp(filePath, { autoOrient: true }).resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, {
     fit: 'inside',
     withoutEnlargement: true,
   });
-  return wrapInBlob(image.jpeg().toBuffer());
+  return convertToJpegBlob(image);
 }
 
 async function listImages(directory: string): Promise<string[]> {
@@ -43,7 +39,11 @@ async function loadPhotos(photoDirectory: string): Promise<Pictures> {
   const portraitPaths = await listImages(path.join(photoDirectory, 'portraits'));
   return {
     getRoom(kind, variant) {
-      const pathsOfKind = roomPaths.filter((filePath) => path.basename(filePath).startsWith(kind));
+      // A file whose name starts with the kind of room, such as kitchen-2.jpg, is preferred.
+      const prefix = kind === 'study' ? 'living' : kind;
+      const pathsOfKind = roomPaths.filter((filePath) =>
+        path.basename(filePath).startsWith(prefix),
+      );
       return readPhoto(pickCyclic(pathsOfKind.length > 0 ? pathsOfKind : roomPaths, variant));
     },
     getPortrait: (_hairStyle, variant) => readPhoto(pickCyclic(portraitPaths, variant)),
@@ -55,8 +55,5 @@ export async function loadPictures(photoDirectory?: string): Promise<Pictures> {
   if (photoDirectory) {
     return loadPhotos(photoDirectory);
   }
-  return {
-    getRoom: (kind, variant) => wrapInBlob(drawRoom(kind, variant)),
-    getPortrait: (hairStyle, variant) => wrapInBlob(drawPortrait(hairStyle, variant)),
-  };
+  return { getRoom: drawRoom, getPortrait: drawPortrait };
 }

@@ -71,7 +71,7 @@ function drawFace(skinColor: string, hairColor: string, hasGlasses: boolean): st
 }
 
 /** Returns a JPEG. `variant` selects the colours. */
-export function drawPortrait(hairStyle: HairStyle, variant: number): Promise<Buffer> {
+export function drawPortrait(hairStyle: HairStyle, variant: number): Promise<Blob> {
   const skinColor = pickCyclic(SKIN_COLORS, variant);
   const hairColor = pickCyclic(HAIR_COLORS, variant);
   const [backHair, frontHair] = HAIR_STYLES[hairStyle](hairColor);

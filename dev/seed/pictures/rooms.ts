@@ -128,7 +128,7 @@ const ROOM_DRAWERS = {
 export type RoomKind = keyof typeof ROOM_DRAWERS;
 
 /** Returns a JPEG. Rooms with the same `variant` share their colours, like the rooms of one flat. */
-export function drawRoom(kind: RoomKind, variant: number): Promise<Buffer> {
+export function drawRoom(kind: RoomKind, variant: number): Promise<Blob> {
   const palette = pickCyclic(ROOM_PALETTES, variant);
   const parts = [drawWallAndFloor(palette), ...ROOM_DRAWERS[kind](palette, variant)];
   const mirror = variant % 2 ? `translate(${WIDTH} 0) scale(-1 1)` : 'scale(1)';

@@ -1,6 +1,6 @@
-// Each function returns SVG markup.
+// Each draw function returns SVG markup.
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 /** Returns the item at `index`, continuing from the start after the last one. */
 export function pickCyclic<Item>(items: readonly Item[], index: number): Item {
@@ -38,7 +38,12 @@ export function drawRepeated(count: number, drawPart: (index: number) => string)
   return Array.from({ length: count }, (_, index) => drawPart(index)).join('');
 }
 
-export function encodeJpeg(width: number, height: number, content: string): Promise<Buffer> {
+export async function convertToJpegBlob(image: Sharp): Promise<Blob> {
+  const bytes = await image.jpeg({ quality: 90 }).toBuffer();
+  return new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' });
+}
+
+export function encodeJpeg(width: number, height: number, content: string): Promise<Blob> {
   const svg = `<svg width="${width}" height="${height}">${content}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer();
+  return convertToJpegBlob(sharp(Buffer.from(svg)));
 }
