@@ -27,10 +27,17 @@ export function stallRequests(page: Page, apiPath: ApiPath): Promise<Restore> {
   return interceptRequests(page, apiPath, async () => {});
 }
 
-/** Answers requests with a server error. */
-export function failRequests(page: Page, apiPath: ApiPath): Promise<Restore> {
-  const json: Schemas['ApiError'] = { code: 'internal_error', message: 'injected failure' };
-  return interceptRequests(page, apiPath, (route) => route.fulfill({ status: 500, json }));
+const ERROR_STATUSES = { internal_error: 500, not_found: 404 };
+
+/** Answers requests with an error, by default a server error. */
+export function failRequests(
+  page: Page,
+  apiPath: ApiPath,
+  code: keyof typeof ERROR_STATUSES = 'internal_error',
+): Promise<Restore> {
+  const json: Schemas['ApiError'] = { code, message: 'injected failure' };
+  const status = ERROR_STATUSES[code];
+  return interceptRequests(page, apiPath, (route) => route.fulfill({ status, json }));
 }
 
 export async function setOffline(page: Page, isOffline = true): Promise<void> {
