@@ -1,11 +1,13 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useQuery,
   type UseInfiniteQueryResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { cursorPaging, flattenPages } from './paging';
+import { cursorPaging, fetchAllPages, flattenPages } from './paging';
 import type { Schema } from './types';
 
 const searchOptions = {
@@ -26,6 +28,21 @@ export function useUniversitySearch(
         client.GET('/universities', { params: { query: { query, cityId, cursor } } }),
       ),
     select: flattenPages,
+  });
+}
+
+export function useCityUniversities(
+  cityId: string | undefined,
+): UseQueryResult<Schema<'University'>[]> {
+  return useQuery({
+    queryKey: ['cityUniversities', cityId],
+    queryFn: () =>
+      fetchAllPages((page) =>
+        callApi((client) =>
+          client.GET('/universities', { params: { query: { ...page, cityId } } }),
+        ),
+      ),
+    enabled: cityId !== undefined,
   });
 }
 

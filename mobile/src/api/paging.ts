@@ -15,3 +15,19 @@ export const cursorPaging = {
 export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
+
+const MAX_PAGE_SIZE = 100;
+
+/** For a short list that the app sorts or groups as a whole. */
+export async function fetchAllPages<Item>(
+  fetchPage: (query: { cursor?: string; limit: number }) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage({ cursor, limit: MAX_PAGE_SIZE });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}

@@ -3,11 +3,11 @@ import { useEffect, useState } from 'react';
 const TYPING_PAUSE_MS = 200;
 
 /** Returns `value` once it has stopped changing. */
-export function useDebouncedValue<Value>(value: Value): Value {
+export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_PAUSE_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, delayMs]);
   return debouncedValue;
 }

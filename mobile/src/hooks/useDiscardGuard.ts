@@ -4,7 +4,7 @@ import { translate } from '../locales';
 import { requestConfirmation } from '../stores/confirmation';
 
 /** Asks before the user leaves a screen while `hasUnsavedChanges` is true. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const isConfirmed = await requestConfirmation({
@@ -15,6 +15,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): void {
       isDestructive: true,
     });
     if (isConfirmed) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 
 import { AccountScreen } from '../screens/Account/AccountScreen';
 import { ListingDetailScreen } from '../screens/ListingDetail/ListingDetailScreen';
+import { ListingEditorScreen } from '../screens/ListingEditor/ListingEditorScreen';
 import { ListingMapScreen } from '../screens/ListingMap/ListingMapScreen';
+import { ListingReviewScreen } from '../screens/Moderation/ListingReviewScreen';
+import { ModerationQueueScreen } from '../screens/Moderation/ModerationQueueScreen';
 import { SavedListingsScreen } from '../screens/SavedListings/SavedListingsScreen';
-import { SCREEN_OPTIONS, Stack } from './stack';
+import { EDITOR_OPTIONS, SCREEN_OPTIONS, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 export function MainNavigator(): ReactElement {
@@ -13,8 +16,12 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
 
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+      <Stack.Screen name="ListingEditor" component={ListingEditorScreen} options={EDITOR_OPTIONS} />
       <Stack.Screen name="ListingMap" component={ListingMapScreen} />
       <Stack.Screen name="SavedListings" component={SavedListingsScreen} />
+
+      <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
+      <Stack.Screen name="ListingReview" component={ListingReviewScreen} />
 
       <Stack.Screen name="Account" component={AccountScreen} />
     </Stack.Navigator>

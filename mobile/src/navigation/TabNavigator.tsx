@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 
+import { useCurrentUser } from '../api/currentUser';
 import { translate } from '../locales';
+import { MyListingsScreen } from '../screens/MyListings/MyListingsScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import type { TabRoutes } from './routes';
 import { createTabIcon, TabPill } from './TabPill';
@@ -10,6 +13,7 @@ import { createTabIcon, TabPill } from './TabPill';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
+  const { roles } = useCurrentUser();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -20,6 +24,13 @@ export function TabNavigator(): ReactElement {
         component={SearchScreen}
         options={{ title: translate('tabs.search'), tabBarIcon: createTabIcon(Search) }}
       />
+      {roles.includes('lister') && (
+        <Tab.Screen
+          name="MyListings"
+          component={MyListingsScreen}
+          options={{ title: translate('tabs.myListings'), tabBarIcon: createTabIcon(House) }}
+        />
+      )}
     </Tab.Navigator>
   );
 }

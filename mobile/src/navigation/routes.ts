@@ -24,8 +24,14 @@ type AccountRoutes = {
   Account: undefined;
 };
 
+type ModerationRoutes = {
+  ModerationQueue: undefined;
+  ListingReview: { verificationId: string };
+};
+
 export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & SignInRoutes &
   ListingRoutes &
+  ModerationRoutes &
   AccountRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

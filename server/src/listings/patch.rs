@@ -156,7 +156,7 @@ fn validate_description(text: &str) -> Result<String, FieldError> {
     validate_multiline(text, MAX_DESCRIPTION_LENGTH)
 }
 
-fn validate_address(text: &str) -> Result<String, FieldError> {
+pub fn validate_address(text: &str) -> Result<String, FieldError> {
     validate_single_line(text, MAX_ADDRESS_LENGTH)
 }
 

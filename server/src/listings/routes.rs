@@ -9,8 +9,9 @@ use super::{
     Listing, ListingStatus, commands,
     detail::{load_listing, present_listings},
     lifecycle::{Approval, ListingAction, ReviewRequirement},
-    patch::ListingPatch,
+    patch::{ListingPatch, validate_address},
     records,
+    street::remove_house_number,
     validation::validate_edit,
 };
 use crate::{
@@ -28,6 +29,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
         .routes(routes!(create_listing))
         .routes(routes!(get_listing, update_listing, delete_listing))
         .routes(routes!(check_listing_edit))
+        .routes(routes!(get_public_street))
         .routes(routes!(publish_listing))
         .routes(routes!(pause_listing))
         .routes(routes!(resume_listing))
@@ -112,6 +114,32 @@ async fn check_listing_edit(
         Approval::Outdated | Approval::Current => content.get_review_requirement(&listing.content),
     };
     Ok(Json(ListingEditCheck { review }))
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct PublicStreetRequest {
+    #[schema(max_length = 200)]
+    exact_address: String,
+}
+
+#[derive(Serialize, ToSchema)]
+struct PublicStreet {
+    /// Null if `exactAddress` has no street name.
+    #[schema(required)]
+    street: Option<String>,
+}
+
+/// Returns the `street` that a listing with this address would show, for the editor's preview.
+#[utoipa::path(post, path = "/listings/public-street", tag = "listings", request_body = PublicStreetRequest, responses((status = OK, body = PublicStreet)))]
+async fn get_public_street(
+    _user: CurrentUser,
+    Json(request): Json<PublicStreetRequest>,
+) -> ApiResult<Json<PublicStreet>> {
+    let address = validate_address(&request.exact_address)
+        .map_err(|error| error.into_api_error("exactAddress"))?;
+    let street = remove_house_number(&address).map(str::to_owned);
+    Ok(Json(PublicStreet { street }))
 }
 
 /// Deletes the caller's listing with its files.

@@ -11,10 +11,17 @@ import { joinFacts } from '../../utils/text';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { UserAvatar } from '../UserAvatar';
-import { ListingLocation } from './ListingLocation';
+import { ListingLocation, type LocatedListing } from './ListingLocation';
+
+type ListingTerms = Pick<
+  Schema<'Listing'>,
+  'availableFrom' | 'availableUntil' | 'deposit' | 'currency' | 'furnished' | 'billsIncluded'
+>;
 
 interface ListingFactsProps {
-  listing: Schema<'Listing'>;
+  listing: Pick<Schema<'Listing'>, 'owner' | 'type' | 'title' | 'description' | 'distance'> &
+    ListingTerms &
+    LocatedListing;
   /** Notices to show under the title. */
   children?: ReactNode;
 }
@@ -52,7 +59,7 @@ export function ListingFacts({ listing, children }: ListingFactsProps): ReactEle
   );
 }
 
-function TermRows({ listing }: { listing: Schema<'Listing'> }): ReactElement {
+function TermRows({ listing }: { listing: ListingTerms }): ReactElement {
   const { availableFrom, availableUntil, deposit, currency } = listing;
   return (
     <>

@@ -16,8 +16,20 @@ const MAP_SPAN_METERS = 900;
 /** Covers the whole grid cell that the server's approximate point stands for. */
 const AREA_RADIUS_METERS = 170;
 
+export type LocatedListing = Pick<
+  Schema<'Listing'>,
+  | 'city'
+  | 'street'
+  | 'exactAddress'
+  | 'exactAddressAfterReply'
+  | 'lat'
+  | 'lng'
+  | 'isLocationExact'
+  | 'universities'
+>;
+
 /** The address and a small map: the pin for those who may see it, and otherwise the area. */
-export function ListingLocation({ listing }: { listing: Schema<'Listing'> }): ReactElement | null {
+export function ListingLocation({ listing }: { listing: LocatedListing }): ReactElement | null {
   const { MapView } = useServices();
   const { lat, lng, isLocationExact, universities } = listing;
   if (lat === null || lng === null) {

@@ -1,15 +1,21 @@
 import * as account from './account';
 import * as common from './common';
+import * as editor from './editor';
 import * as errors from './errors';
 import * as listing from './listing';
+import * as moderation from './moderation';
 import * as search from './search';
 import * as signIn from './signIn';
+import * as uploads from './uploads';
 
 export const en = {
   ...account,
   ...common,
+  ...editor,
   ...errors,
   ...listing,
+  ...moderation,
   ...search,
   ...signIn,
+  ...uploads,
 };

@@ -10,6 +10,7 @@ import { UserAvatar } from '../../components/UserAvatar';
 import { useConfirmedSignOut } from '../../hooks/useConfirmedSignOut';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
+import { ModerationRow } from '../Moderation/ModerationRow';
 
 export function AccountScreen(): ReactElement {
   const user = useCurrentUser();
@@ -25,6 +26,7 @@ export function AccountScreen(): ReactElement {
           </Text>
         </View>
       </View>
+      {user.roles.includes('moderator') && <ModerationRow />}
       <Button
         label={translate('account.signOut.label')}
         variant="secondary"

@@ -1,0 +1,23 @@
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import type { ReactElement, ReactNode } from 'react';
+
+import { translate } from '../locales';
+import { Notice } from './ui/Notice';
+
+interface RejectionNoticeProps {
+  reason: string | undefined;
+  children?: ReactNode;
+}
+
+export function RejectionNotice({ reason, children }: RejectionNoticeProps): ReactElement {
+  return (
+    <Notice
+      icon={MessageSquareWarning}
+      tone="warning"
+      title={translate('myListings.rejectionTitle')}
+      message={reason}
+    >
+      {children}
+    </Notice>
+  );
+}

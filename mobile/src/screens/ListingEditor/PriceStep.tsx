@@ -1,0 +1,141 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Pressable, TextInput, View, type TextInputInstance } from 'react-native';
+
+import { ControlledSwitchRow } from '../../components/ui/ControlledSwitchRow';
+import { FieldError } from '../../components/ui/FieldError';
+import { FieldLabel } from '../../components/ui/FieldLabel';
+import { Row } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { translate } from '../../locales';
+import { createStylesHook, radii, sizes, spacing, typography, useColors } from '../../theme';
+import { getCurrencySymbol } from '../../utils/money';
+import type { EditorStepProps } from './listingForm';
+import { useListingField } from './useListingField';
+
+export function PriceStep({ form }: EditorStepProps): ReactElement {
+  const city = useWatch({ control: form.control, name: 'city' });
+  const price = useListingField(form, 'price', 'deposit');
+  const deposit = useListingField(form, 'deposit');
+  const symbol = city ? getCurrencySymbol(city.currency) : '';
+  return (
+    <>
+      <RentInput symbol={symbol} {...price} />
+      <View>
+        <DepositRow symbol={symbol} {...deposit} />
+        <ControlledSwitchRow
+          control={form.control}
+          name="billsIncluded"
+          label={translate('editor.price.billsIncluded')}
+          hasSeparator={false}
+        />
+      </View>
+    </>
+  );
+}
+
+interface AmountProps {
+  symbol: string;
+  value: string;
+  error: string | undefined;
+  onChange: (value: string) => void;
+}
+
+/** A longer amount is set smaller, so that it fits a narrow phone. */
+const MAX_LARGE_AMOUNT_LENGTH = 7;
+
+function RentInput({ symbol, value, error, onChange }: AmountProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const [startsEmpty] = useState(value === '');
+  const label = translate('editor.price.rent');
+  const size = (symbol + value).length > MAX_LARGE_AMOUNT_LENGTH ? styles.small : styles.large;
+  return (
+    <View style={styles.rent}>
+      <FieldLabel text={label} />
+      <View style={styles.line}>
+        <Text aria-hidden variant="hero" allowFontScaling={false} style={size}>
+          {symbol}
+        </Text>
+        <TextInput
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          placeholder="0"
+          placeholderTextColor={colors.foregroundMuted}
+          selectionColor={colors.brand}
+          inputMode="decimal"
+          autoFocus={startsEmpty}
+          allowFontScaling={false}
+          style={[styles.input, styles.rentInput, size]}
+        />
+      </View>
+      <FieldError message={error} />
+      {!error && (
+        <Text variant="secondary" color="foregroundMuted">
+          {translate('editor.price.rentHint')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function DepositRow({ symbol, value, error, onChange }: AmountProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const inputRef = useRef<TextInputInstance>(null);
+  const label = translate('editor.price.deposit');
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
+      <Row
+        label={label}
+        error={error}
+        trailing={
+          <View style={[styles.line, styles.depositFrame]}>
+            <Text aria-hidden color="foregroundMuted">
+              {symbol}
+            </Text>
+            <TextInput
+              ref={inputRef}
+              aria-label={label}
+              value={value}
+              onChangeText={onChange}
+              placeholder="0"
+              placeholderTextColor={colors.foregroundMuted}
+              selectionColor={colors.brand}
+              inputMode="decimal"
+              style={[styles.input, styles.depositInput]}
+            />
+          </View>
+        }
+      />
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  rent: { gap: spacing.xxs },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    padding: 0,
+    color: colors.foreground,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  rentInput: { fontFamily: typography.hero.fontFamily, letterSpacing: -0.8, minHeight: 76 },
+  large: { fontSize: 62, lineHeight: 76 },
+  small: { fontSize: 38, lineHeight: 48 },
+  depositFrame: {
+    width: '45%',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.field,
+    backgroundColor: colors.inputBackground,
+  },
+  depositInput: {
+    minHeight: sizes.touchTarget,
+    fontSize: typography.body.fontSize,
+    textAlign: 'right',
+  },
+}));

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { translate } from '../../locales';
+import { useServices } from '../../services';
+import { showToast } from '../../stores/toast';
+import { deleteKeptForm, findKeptForm, keepForm } from './keptForms';
+import { listingSchema, type ListingForm, type ListingValues } from './listingForm';
+
+interface KeptListingForm {
+  formId: string;
+  form: ListingForm;
+  values: ListingValues;
+  hasChanges: boolean;
+  stepIndex: number;
+  setStepIndex: (stepIndex: number) => void;
+  setListingId: (listingId: string) => void;
+  /** Deletes the stored form and its files, and stores nothing afterwards. */
+  release: () => void;
+}
+
+/** A form that continues from its stored state if it has one, and otherwise from `savedValues`. */
+export function useKeptListingForm(
+  existingId: string | undefined,
+  savedValues: ListingValues,
+): KeptListingForm {
+  const { files } = useServices();
+  const [restoredForm] = useState(() => findKeptForm(existingId));
+  const [formId] = useState(() => restoredForm?.formId ?? randomUUID());
+  const [listingId, setListingId] = useState(existingId);
+  const [stepIndex, setStepIndex] = useState(restoredForm?.stepIndex ?? 0);
+  const [isReleased, setIsReleased] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(listingSchema),
+    defaultValues: restoredForm?.values ?? savedValues,
+    mode: 'onChange',
+  });
+  // Every field has a default value, so none is missing.
+  const values = useWatch({ control: form.control }) as ListingValues;
+  const hasChanges = !isReleased && JSON.stringify(values) !== JSON.stringify(savedValues);
+
+  useEffect(() => {
+    if (restoredForm) {
+      showToast({ message: translate('editor.restored') });
+    }
+  }, [restoredForm]);
+
+  useEffect(() => {
+    if (hasChanges) {
+      keepForm({ formId, listingId, stepIndex, values });
+    } else {
+      deleteKeptForm(files, formId);
+    }
+  }, [files, formId, hasChanges, listingId, stepIndex, values]);
+
+  function release(): void {
+    setIsReleased(true);
+    deleteKeptForm(files, formId);
+  }
+
+  return { formId, form, values, hasChanges, stepIndex, setStepIndex, setListingId, release };
+}

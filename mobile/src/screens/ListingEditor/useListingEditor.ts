@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useFormState } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import type { Schema } from '../../api/types';
+import { useUploads } from '../../components/uploads/useUploads';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { translate } from '../../locales';
+import { showToast } from '../../stores/toast';
+import type { StepSummary } from './EditorStepper';
+import { EDITOR_STEPS, hasFieldIn, PREVIEW_INDEX, type EditorStep } from './editorSteps';
+import { listFormErrors, listServerErrors, type ListingFieldError } from './fieldErrors';
+import type { EditorStepProps, ListingValues } from './listingForm';
+import { useKeptListingForm } from './useKeptListingForm';
+import { useListingSubmission } from './useListingSubmission';
+
+export interface ListingEditorState {
+  stepProps: EditorStepProps;
+  values: ListingValues;
+  steps: StepSummary[];
+  stepIndex: number;
+  isSubmitting: boolean;
+  /** A failure that belongs to no field. */
+  submitError: Error | null;
+  showStep: (stepIndex: number) => void;
+  showNextStep: () => void;
+  submit: (shouldPublish: boolean) => void;
+  retrySubmit: () => void;
+}
+
+function getSavedMessage({ status }: Schema<'Listing'>, shouldPublish: boolean): string {
+  if (status === 'draft' || status === 'pending') {
+    return translate(`editor.saved.${status}`);
+  }
+  return translate(shouldPublish ? 'myListings.done.active' : 'editor.saved.changes');
+}
+
+export function useListingEditor(
+  listing: Schema<'Listing'> | undefined,
+  savedValues: ListingValues,
+): ListingEditorState {
+  const navigation = useNavigation();
+  const { formId, form, values, hasChanges, stepIndex, setStepIndex, setListingId, release } =
+    useKeptListingForm(listing?.id, savedValues);
+  const { errors: shownErrors } = useFormState({ control: form.control });
+  const photoUploads = useUploads('listing', 'photoKeys', values.photos);
+  const proofUploads = useUploads('proof', 'proofKey', values.proofs);
+  const submission = useListingSubmission({
+    formId,
+    listing,
+    photoUploads,
+    proofUploads,
+    onSaved: setListingId,
+  });
+  const formErrors = listFormErrors(values, 'complete');
+  const isDraft = !listing || listing.status === 'draft';
+
+  useDiscardGuard(hasChanges, release);
+  useHardwareBack(stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined);
+
+  // Leaves only after the render that turns the discard guard off.
+  const isSaved = Boolean(submission.data) && !hasChanges;
+  useEffect(() => {
+    if (isSaved) {
+      navigation.navigate('Tabs', { screen: 'MyListings' }, { pop: true });
+    }
+  }, [isSaved, navigation]);
+
+  function showStep(index: number): void {
+    if (!submission.isPending) {
+      submission.reset();
+      setStepIndex(index);
+    }
+  }
+
+  /** Shows each error at its field, and opens the first step that has one. */
+  function showErrors(errors: ListingFieldError[]): void {
+    errors.forEach(({ field, message }) => form.setError(field, { message }));
+    submission.reset();
+    setStepIndex(EDITOR_STEPS.findIndex((step) => hasFieldIn(step, errors)));
+  }
+
+  function showNextStep(): void {
+    // The preview needs every step, and the stepper lets the lister skip some.
+    const fields = EDITOR_STEPS[stepIndex]?.fields ?? [];
+    const errors = formErrors.filter(
+      ({ field }) => stepIndex + 1 === PREVIEW_INDEX || fields.includes(field),
+    );
+    if (errors.length > 0) {
+      showErrors(errors);
+    } else {
+      showStep(stepIndex + 1);
+    }
+  }
+
+  function submit(shouldPublish: boolean): void {
+    const errors = isDraft && !shouldPublish ? listFormErrors(values, 'draft') : formErrors;
+    if (errors.length > 0) {
+      showErrors(errors);
+      return;
+    }
+    Keyboard.dismiss();
+    submission.mutate(
+      { values, shouldPublish },
+      {
+        onSuccess: (savedListing) => {
+          if (savedListing) {
+            release();
+            showToast({ message: getSavedMessage(savedListing, shouldPublish) });
+          }
+        },
+        onError: (error) => {
+          const serverErrors = listServerErrors(error, values.city?.currency);
+          if (serverErrors.length > 0) {
+            showErrors(serverErrors);
+          }
+        },
+      },
+    );
+  }
+
+  function getStepStatus(step: EditorStep): StepSummary['status'] {
+    if (step.fields.some((field) => field in shownErrors)) {
+      return 'invalid';
+    }
+    return hasFieldIn(step, formErrors) ? 'incomplete' : 'complete';
+  }
+
+  return {
+    stepProps: { form, photoUploads, proofUploads },
+    values,
+    steps: EDITOR_STEPS.map((step) => ({
+      title: translate(`editor.${step.name}.step`),
+      status: getStepStatus(step),
+    })),
+    stepIndex,
+    isSubmitting: submission.isPending || isSaved,
+    submitError: submission.error,
+    showStep,
+    showNextStep,
+    submit,
+    retrySubmit: () => submit(submission.variables?.shouldPublish ?? false),
+  };
+}

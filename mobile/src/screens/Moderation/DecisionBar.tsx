@@ -1,0 +1,65 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Decision } from '../../api/moderation';
+import { Button } from '../../components/ui/Button';
+import { SubmitError } from '../../components/ui/SubmitError';
+import { translate } from '../../locales';
+import { spacing } from '../../theme';
+import { RejectSheet } from './RejectSheet';
+
+/** The next item appears under the finger, and a double tap must not approve it unseen. */
+const APPROVAL_DELAY_MS = 500;
+
+interface DecisionBarProps {
+  commonReasons: string[];
+  decision: UseMutationResult<unknown, Error, Decision>;
+  onDecide: (decision: Decision) => void;
+}
+
+/** Mount it anew for each item. */
+export function DecisionBar({ commonReasons, decision, onDecide }: DecisionBarProps): ReactElement {
+  const [canApprove, setCanApprove] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { isPending, error, variables } = decision;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setCanApprove(true), APPROVAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const isRejecting = isPending && variables.verdict === 'reject';
+  return (
+    <>
+      {variables && <SubmitError error={error} onRetry={() => onDecide(variables)} />}
+      <View style={styles.buttons}>
+        <Button
+          label={translate('moderation.reject')}
+          variant="destructive"
+          isLoading={isRejecting}
+          isDisabled={isPending && !isRejecting}
+          onPress={() => setIsSheetOpen(true)}
+        />
+        <Button
+          label={translate('moderation.approve')}
+          isLoading={isPending && !isRejecting}
+          isDisabled={!canApprove || isRejecting}
+          onPress={() => onDecide({ verdict: 'approve' })}
+          style={styles.approve}
+        />
+      </View>
+      <RejectSheet
+        isOpen={isSheetOpen}
+        commonReasons={commonReasons}
+        onReject={(reason) => onDecide({ verdict: 'reject', reason })}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  approve: { flex: 1 },
+});

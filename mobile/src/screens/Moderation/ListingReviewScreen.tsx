@@ -1,0 +1,122 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+
+import { hasErrorCode } from '../../api/errors';
+import {
+  useDecision,
+  useModerationCounts,
+  useSkipOutdatedItem,
+  useVerification,
+  type Decision,
+} from '../../api/moderation';
+import { ListingCardsSkeleton } from '../../components/listings/ListingCard';
+import { Button } from '../../components/ui/Button';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { NavigationBar } from '../../components/ui/NavigationBar';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { Tag } from '../../components/ui/Tag';
+import { translate } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+import { showToast } from '../../stores/toast';
+import { DecisionBar } from './DecisionBar';
+import { ListingReviewContent } from './ListingReviewContent';
+
+const COMMON_REASONS = ['photos', 'address', 'proof', 'contact', 'price', 'notHousing'] as const;
+
+export function ListingReviewScreen({
+  route,
+  navigation,
+}: ScreenProps<'ListingReview'>): ReactElement {
+  const { verificationId } = route.params;
+
+  function openItem(nextId: string | null): void {
+    if (nextId) {
+      navigation.setParams({ verificationId: nextId });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return <ListingReview key={verificationId} id={verificationId} onDone={openItem} />;
+}
+
+interface ListingReviewProps {
+  id: string;
+  /** Receives the id of the next item, or null when the queue is empty. */
+  onDone: (nextId: string | null) => void;
+}
+
+function ListingReview({ id, onDone }: ListingReviewProps): ReactElement {
+  const item = useVerification(id);
+  const decision = useDecision(id);
+
+  function decide(choice: Decision): void {
+    decision.mutate(choice, {
+      onSuccess: (nextId) => {
+        showToast({ message: translate(`moderation.done.${choice.verdict}`) });
+        onDone(nextId);
+      },
+    });
+  }
+
+  if ([item.error, decision.error].some((error) => hasErrorCode(error, 'verification_outdated'))) {
+    return <OutdatedItem id={id} onDone={onDone} />;
+  }
+  if (!item.data) {
+    return (
+      <Screen header={<ReviewHeader />}>
+        <QueryFallback query={item} skeleton={<ListingCardsSkeleton />} />
+      </Screen>
+    );
+  }
+  return (
+    <ScrollScreen
+      header={<ReviewHeader />}
+      footer={
+        <DecisionBar
+          commonReasons={COMMON_REASONS.map((name) => translate(`moderation.reasons.${name}`))}
+          decision={decision}
+          onDecide={decide}
+        />
+      }
+    >
+      <ListingReviewContent item={item.data} />
+    </ScrollScreen>
+  );
+}
+
+function ReviewHeader(): ReactElement {
+  const count = useModerationCounts().data?.listings;
+  return (
+    <NavigationBar title={translate('moderation.reviewTitle')}>
+      {count ? (
+        <Tag
+          tone="neutral"
+          label={translate('moderation.remaining', { count })}
+          style={{ alignSelf: 'center' }}
+        />
+      ) : null}
+    </NavigationBar>
+  );
+}
+
+function OutdatedItem({ id, onDone }: ListingReviewProps): ReactElement {
+  const skip = useSkipOutdatedItem(id);
+  return (
+    <Screen header={<ReviewHeader />}>
+      <EmptyView
+        icon={RefreshCw}
+        title={translate('moderation.outdated.title')}
+        message={translate('moderation.outdated.message')}
+      >
+        <Button
+          label={translate('common.continue')}
+          isLoading={skip.isPending}
+          onPress={() => skip.mutate(undefined, { onSuccess: onDone })}
+        />
+      </EmptyView>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from '../../components/ui/Button';
+import { ControlledTextField } from '../../components/ui/ControlledTextField';
+import { Row } from '../../components/ui/Row';
+import { Sheet } from '../../components/ui/Sheet';
+import { TextButton } from '../../components/ui/TextButton';
+import { translate } from '../../locales';
+import { createRequiredTextSchema } from '../../utils/fieldSchemas';
+
+const MAX_REASON_LENGTH = 500;
+
+const rejectionSchema = z.object({ reason: createRequiredTextSchema(MAX_REASON_LENGTH) });
+
+interface RejectSheetProps {
+  isOpen: boolean;
+  commonReasons: string[];
+  /** Called once the sheet has gone. A typed reason is kept, in case the request fails. */
+  onReject: (reason: string) => void;
+  onClose: () => void;
+}
+
+export function RejectSheet(props: RejectSheetProps): ReactElement {
+  const { isOpen, commonReasons, onReject, onClose } = props;
+  const [isWriting, setIsWriting] = useState(false);
+  const [chosenReason, setChosenReason] = useState<string | null>(null);
+  const form = useForm({ resolver: zodResolver(rejectionSchema), defaultValues: { reason: '' } });
+
+  function chooseReason(reason: string): void {
+    setChosenReason(reason);
+    onClose();
+  }
+
+  function reportChosenReason(): void {
+    setChosenReason(null);
+    if (chosenReason !== null) {
+      onReject(chosenReason);
+    }
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={translate('moderation.rejectTitle')}
+      headerAction={
+        isWriting && (
+          <TextButton label={translate('common.back')} onPress={() => setIsWriting(false)} />
+        )
+      }
+      footer={
+        isWriting && (
+          <Button
+            label={translate('moderation.sendRejection')}
+            onPress={form.handleSubmit(({ reason }) => chooseReason(reason))}
+          />
+        )
+      }
+      onClose={onClose}
+      onDismissed={reportChosenReason}
+    >
+      {isWriting ? (
+        <ControlledTextField
+          control={form.control}
+          name="reason"
+          label={translate('moderation.reason')}
+          hint={translate('moderation.reasonHint')}
+          lengthLimit={MAX_REASON_LENGTH}
+          multiline
+          autoFocus
+        />
+      ) : (
+        <>
+          {commonReasons.map((reason) => (
+            <Row key={reason} label={reason} trailing={null} onPress={() => chooseReason(reason)} />
+          ))}
+          <Row
+            icon={Pencil}
+            color="brand"
+            label={translate('moderation.otherReason')}
+            hasSeparator={false}
+            onPress={() => setIsWriting(true)}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Send from 'lucide-react-native/icons/send';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+
+import { hasErrorCode } from '../../api/errors';
+import { useDeleteListing, useListingAction } from '../../api/ownListings';
+import type { Schema } from '../../api/types';
+import type { SheetAction } from '../../components/ui/ActionSheet';
+import { translate } from '../../locales';
+import { useServices } from '../../services';
+import { requestConfirmation } from '../../stores/confirmation';
+import { showToast } from '../../stores/toast';
+import { deleteKeptForm, findKeptForm } from '../ListingEditor/keptForms';
+
+type ListingAction = Schema<'ListingAction'>;
+
+const ACTION_ICONS = { publish: Send, pause: Pause, resume: Play, 'mark-rented': KeyRound };
+
+interface OwnListingActions {
+  menuActions: SheetAction[];
+  isPending: boolean;
+  openEditor: () => void;
+}
+
+function getActionLabel(action: ListingAction, status: Schema<'ListingStatus'>): string {
+  return action === 'publish'
+    ? translate(`myListings.publishLabel.${status === 'rented' ? 'rented' : 'rejected'}`)
+    : translate(`myListings.action.${action}`);
+}
+
+function getResultMessage({ status }: Schema<'Listing'>): string {
+  return status === 'active' || status === 'paused' || status === 'rented'
+    ? translate(`myListings.done.${status}`)
+    : translate('editor.saved.pending');
+}
+
+export function useOwnListingActions(listing: Schema<'Listing'>, title: string): OwnListingActions {
+  const navigation = useNavigation();
+  const { files } = useServices();
+  const { id: listingId, status } = listing;
+  const statusChange = useListingAction(listingId);
+  const deletion = useDeleteListing(listingId, () => {
+    const keptForm = findKeptForm(listingId);
+    if (keptForm) {
+      deleteKeptForm(files, keptForm.formId);
+    }
+    showToast({ message: translate('myListings.delete.done') });
+  });
+  const openEditor = (): void => navigation.navigate('ListingEditor', { listingId });
+
+  // The row can unmount as it moves to another group, which would drop the callbacks of `mutate`.
+  function changeStatus(action: ListingAction): void {
+    statusChange.mutateAsync(action).then(
+      (changedListing) => showToast({ message: getResultMessage(changedListing) }),
+      (error: unknown) => hasErrorCode(error, 'validation_failed') && openEditor(),
+    );
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: translate('myListings.delete.title'),
+      message: translate('myListings.delete.message', { title }),
+      confirmLabel: translate('myListings.delete.label'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate();
+    }
+  }
+
+  // A draft is published from its preview in the editor.
+  const isDraft = status === 'draft';
+  const publishedActions: SheetAction[] = [
+    {
+      label: translate('myListings.view'),
+      icon: Eye,
+      onPress: () => navigation.navigate('ListingDetail', { listingId }),
+    },
+    ...listing.allowedActions.map((action) => ({
+      label: getActionLabel(action, status),
+      icon: ACTION_ICONS[action],
+      onPress: () => changeStatus(action),
+    })),
+  ];
+  return {
+    menuActions: [
+      { label: translate('myListings.edit'), icon: Pencil, onPress: openEditor },
+      ...(isDraft ? [] : publishedActions),
+      {
+        label: translate('myListings.delete.label'),
+        icon: Trash2,
+        isDestructive: true,
+        onPress: confirmDeletion,
+      },
+    ],
+    isPending: statusChange.isPending || deletion.isPending,
+    openEditor,
+  };
+}
