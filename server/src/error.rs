@@ -24,6 +24,7 @@ pub enum ErrorCode {
     MethodNotAllowed,
     InvalidStatusTransition,
     VerificationOutdated,
+    ConversationClosed,
     PayloadTooLarge,
     UnsupportedMediaType,
     ValidationFailed,
@@ -43,7 +44,9 @@ impl ErrorCode {
             Self::Forbidden | Self::AccountSuspended => StatusCode::FORBIDDEN,
             Self::NotFound => StatusCode::NOT_FOUND,
             Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
-            Self::InvalidStatusTransition | Self::VerificationOutdated => StatusCode::CONFLICT,
+            Self::ConversationClosed
+            | Self::InvalidStatusTransition
+            | Self::VerificationOutdated => StatusCode::CONFLICT,
             Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             Self::UnsupportedMediaType => StatusCode::UNSUPPORTED_MEDIA_TYPE,
             Self::ValidationFailed

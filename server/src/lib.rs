@@ -1,6 +1,7 @@
 //! The Semestead API server. Each feature module holds its routes, types and queries.
 
 pub mod auth;
+pub mod chat;
 pub mod clock;
 pub mod config;
 pub mod database;
@@ -15,8 +16,10 @@ pub mod mail;
 pub mod media;
 pub mod moderation;
 pub mod money;
+pub mod notifications;
 pub mod pagination;
 pub mod rate_limits;
+pub mod realtime;
 pub mod server;
 pub mod state;
 pub mod universities;

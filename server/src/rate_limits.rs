@@ -19,6 +19,7 @@ pub struct RateLimit {
     window: TimeDelta,
 }
 
+const MINUTE: TimeDelta = TimeDelta::minutes(1);
 const HOUR: TimeDelta = TimeDelta::hours(1);
 const DAY: TimeDelta = TimeDelta::days(1);
 
@@ -34,6 +35,8 @@ impl RateLimit {
     pub const UPLOADS: Self = Self::new("RATE_LIMIT_UPLOADS_PER_DAY", 600, DAY);
     pub const GEOCODING: Self = Self::new("RATE_LIMIT_GEOCODING_PER_HOUR", 120, HOUR);
     pub const LISTINGS: Self = Self::new("RATE_LIMIT_LISTINGS_PER_DAY", 50, DAY);
+    pub const CONVERSATIONS: Self = Self::new("RATE_LIMIT_CONVERSATIONS_PER_DAY", 50, DAY);
+    pub const MESSAGES: Self = Self::new("RATE_LIMIT_MESSAGES_PER_MINUTE", 120, MINUTE);
 
     pub const ALL: &[Self] = &[
         Self::SIGN_IN_CODES_PER_HOUR,
@@ -43,6 +46,8 @@ impl RateLimit {
         Self::UPLOADS,
         Self::GEOCODING,
         Self::LISTINGS,
+        Self::CONVERSATIONS,
+        Self::MESSAGES,
     ];
 
     const fn new(variable: &'static str, default_count: u32, window: TimeDelta) -> Self {
@@ -76,6 +81,33 @@ impl RateLimitConfig {
     }
 }
 
+/// One subject's counter under one limit.
+pub struct Counter {
+    pub key: Vec<u8>,
+    pub max_count: i64,
+    pub window: TimeDelta,
+    variable: &'static str,
+}
+
+impl Counter {
+    pub fn new(state: &AppState, limit: RateLimit, subject: impl Display) -> Self {
+        Self {
+            key: state.calculate_hmac(limit.variable, &subject.to_string()),
+            max_count: state.config.rate_limits.get_max_count(limit).into(),
+            window: limit.window,
+            variable: limit.variable,
+        }
+    }
+
+    pub fn create_error(&self, retry_after: TimeDelta) -> ApiError {
+        let message = format!("{} of {} exceeded", self.variable, self.max_count);
+        ApiError {
+            retry_after_seconds: Some(retry_after.as_seconds_f64().ceil() as i64),
+            ..ApiError::new(ErrorCode::RateLimited, message)
+        }
+    }
+}
+
 /// Counts one use by `subject` (a user id, an email address, ...), or fails with 429. Inside a
 /// transaction, a use is counted only if the transaction commits.
 pub async fn enforce_rate_limit(
@@ -84,30 +116,20 @@ pub async fn enforce_rate_limit(
     limit: RateLimit,
     subject: impl Display,
 ) -> ApiResult<()> {
-    let now = state.now();
-    let counter = sqlx::query!(
-        "INSERT INTO rate_limit_counters AS counter (key, use_count, expires_at)
-         VALUES ($1, 1, $3)
-         ON CONFLICT (key) DO UPDATE SET
-             use_count = CASE WHEN counter.expires_at <= $2 THEN 1 ELSE counter.use_count + 1 END,
-             expires_at = CASE WHEN counter.expires_at <= $2 THEN $3 ELSE counter.expires_at END
-         RETURNING use_count, expires_at",
-        state.calculate_hmac(limit.variable, &subject.to_string()),
+    let (counter, now) = (Counter::new(state, limit, subject), state.now());
+    let row = sqlx::query!(
+        r#"SELECT use_count AS "use_count!", expires_at AS "expires_at!"
+           FROM increment_rate_limit_counter($1, $2, $3)"#,
+        counter.key,
         now,
-        now + limit.window,
+        now + counter.window,
     )
     .fetch_one(executor)
     .await?;
-
-    let max_count = state.config.rate_limits.get_max_count(limit);
-    if counter.use_count <= i64::from(max_count) {
-        return Ok(());
+    if row.use_count > counter.max_count {
+        return Err(counter.create_error(row.expires_at - now));
     }
-    let message = format!("{} of {max_count} exceeded", limit.variable);
-    Err(ApiError {
-        retry_after_seconds: Some((counter.expires_at - now).as_seconds_f64().ceil() as i64),
-        ..ApiError::new(ErrorCode::RateLimited, message)
-    })
+    Ok(())
 }
 
 pub async fn delete_expired_counters(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<()> {

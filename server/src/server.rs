@@ -7,7 +7,8 @@ use axum::serve::ListenerExt;
 use tokio::{net::TcpListener, signal, time};
 
 use crate::{
-    clock::SystemClock, config::Config, database, http, jobs, state::AppState, universities,
+    chat, clock::SystemClock, config::Config, database, http, jobs, realtime, state::AppState,
+    universities,
 };
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
@@ -16,6 +17,7 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
     let pool = database::connect_and_migrate(&config.database).await?;
     universities::load_starter_catalogue(&pool).await?;
     let state = AppState::new(config, pool, Arc::new(SystemClock))?;
+    let event_listener = realtime::connect_listener(&state).await?;
     let bind_address = state.config.bind_address;
     let listener = TcpListener::bind(bind_address)
         .await
@@ -27,6 +29,9 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
             serve_http(listener, &state),
             jobs::run_worker(&state),
             jobs::run_scheduler(&state),
+            realtime::run_event_bus(&state, event_listener),
+            realtime::run_heartbeats(&state),
+            chat::run_notification_timer(&state),
         )
     };
     tokio::select! {

@@ -7,7 +7,10 @@ use sqlx::PgPool;
 use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 
-use crate::{auth::TokenCodec, clock::Clock, config::Config, mail::Mailer, media::MediaStore};
+use crate::{
+    auth::TokenCodec, clock::Clock, config::Config, mail::Mailer, media::MediaStore,
+    realtime::EventBus,
+};
 
 const USER_AGENT: &str = concat!("semestead-server/", env!("CARGO_PKG_VERSION"));
 
@@ -22,6 +25,7 @@ pub struct Services {
     pub media_store: MediaStore,
     /// For the operator's geocoder and push gateway.
     pub http_client: reqwest::Client,
+    pub event_bus: EventBus,
     pub token_codec: TokenCodec,
     /// Cancelled when the process begins to shut down.
     pub shutdown: CancellationToken,
@@ -38,6 +42,7 @@ impl AppState {
             mailer: Mailer::new(&config)?,
             media_store: MediaStore::new(&config.media_storage_url)?,
             http_client: reqwest::Client::builder().user_agent(USER_AGENT).build()?,
+            event_bus: EventBus::default(),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
             shutdown: CancellationToken::new(),
             clock,

@@ -27,10 +27,10 @@ pub use self::{
     openapi::build_openapi,
 };
 use crate::{
-    auth,
+    auth, chat,
     config::Config,
     error::{ApiError, ErrorCode},
-    geocoding, listings, media, moderation,
+    geocoding, listings, media, moderation, notifications, realtime,
     state::AppState,
     universities, users,
 };
@@ -41,11 +41,14 @@ const CORS_MAX_AGE: Duration = Duration::from_secs(3600);
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(auth::create_router())
+        .merge(chat::create_router())
         .merge(geocoding::create_router())
         .merge(health::create_router())
         .merge(listings::create_router())
         .merge(media::create_router())
         .merge(moderation::create_router())
+        .merge(notifications::create_router())
+        .merge(realtime::create_router())
         .merge(universities::create_router())
         .merge(users::create_router())
 }

@@ -7,7 +7,14 @@ use utoipa::{
     },
 };
 
-use crate::{error::ApiError, listings::search::ListingSort, media::ImageSize};
+use crate::{
+    chat::ConversationKind,
+    error::ApiError,
+    listings::search::ListingSort,
+    media::ImageSize,
+    notifications::Notification,
+    realtime::{ClientEvent, ServerEvent},
+};
 
 /// `components` lists the schemas that no request or response body refers to, such as the enums
 /// of query parameters.
@@ -15,7 +22,7 @@ use crate::{error::ApiError, listings::search::ListingSort, media::ImageSize};
 #[openapi(
     info(title = "Semestead API"),
     security(("bearer" = [])),
-    components(schemas(ApiError, ImageSize, ListingSort))
+    components(schemas(ApiError, ClientEvent, ConversationKind, Notification, ServerEvent, ImageSize, ListingSort))
 )]
 struct BaseDocument;
 

@@ -13,7 +13,12 @@ pub use self::{
     scheduler::{enqueue_timed_jobs, run_scheduler},
     worker::{run_due_jobs, run_worker},
 };
-use crate::{auth, geocoding, listings, media, rate_limits, state::AppState};
+use crate::{
+    auth, geocoding, listings, media,
+    notifications::{self, Notification},
+    rate_limits,
+    state::AppState,
+};
 
 const NOTIFICATION_CHANNEL: &str = "jobs";
 
@@ -21,8 +26,21 @@ const NOTIFICATION_CHANNEL: &str = "jobs";
 #[derive(Debug, Deserialize, Serialize)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Job {
-    SendCode { code_id: Uuid },
-    DeleteFiles { keys: Vec<Uuid> },
+    SendCode {
+        code_id: Uuid,
+    },
+    SendPush {
+        push_id: Uuid,
+        user_id: Uuid,
+        notification: Notification,
+    },
+    SendNotificationMail {
+        user_id: Uuid,
+        notification: Notification,
+    },
+    DeleteFiles {
+        keys: Vec<Uuid>,
+    },
     DeleteUnattachedUploads,
     DeleteExpiredGeocodingResults,
     DeleteExpiredProofs,
@@ -45,6 +63,19 @@ async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
     let (pool, now) = (&state.pool, state.now());
     match job {
         Job::SendCode { code_id } => auth::codes::send_code(state, code_id).await?,
+        Job::SendPush {
+            push_id,
+            user_id,
+            notification,
+        } => {
+            notifications::send_push(state, push_id, user_id, notification).await?;
+        }
+        Job::SendNotificationMail {
+            user_id,
+            notification,
+        } => {
+            notifications::send_notification_mail(state, user_id, notification).await?;
+        }
         Job::DeleteFiles { keys } => state.media_store.delete_objects(&keys).await?,
         Job::DeleteUnattachedUploads => media::delete_unattached_uploads(pool, now).await?,
         Job::DeleteExpiredGeocodingResults => geocoding::delete_expired_results(pool, now).await?,

@@ -26,6 +26,8 @@ pub struct ViewerRelation {
     approval: Approval,
     is_in_review: bool,
     is_owner_hidden: bool,
+    /// Whether the viewer has written to the owner about the listing.
+    has_enquired: bool,
     /// Whether the owner has shared the exact address with the viewer.
     is_address_shared: bool,
     pub is_saved: bool,
@@ -37,8 +39,8 @@ impl ViewerRelation {
         if self.owner_id == viewer.id || (viewer.is_moderator() && self.is_in_review) {
             return Some(Access::Full);
         }
-        // A paused or rented listing stays readable for those who saved it.
-        let is_offered = self.status == ListingStatus::Active || self.is_saved;
+        // A paused or rented listing stays readable for those who saved it or wrote about it.
+        let is_offered = self.status == ListingStatus::Active || self.is_saved || self.has_enquired;
         let is_public = is_offered && self.approval != Approval::Missing && !self.is_owner_hidden;
         let is_moderated = viewer.is_moderator() && self.status != ListingStatus::Draft;
         match (is_public || is_moderated, self.is_address_shared) {
@@ -66,7 +68,16 @@ pub async fn load_viewer_relations(
                   EXISTS (
                       SELECT FROM list_hidden_users($1) WHERE user_id = listings.owner_id
                   ) AS "is_owner_hidden!",
-                  false AS "is_address_shared!",
+                  EXISTS (
+                      SELECT FROM conversations
+                      WHERE listing_id = listings.id AND enquirer_id = $1 AND last_sequence > 0
+                  ) AS "has_enquired!",
+                  EXISTS (
+                      SELECT FROM visible_conversations
+                      WHERE listing_id = listings.id AND enquirer_id = $1 AND user_id = $1
+                        AND is_open AND last_sequence > 0
+                        AND (incoming_sequence > 0 OR NOT exact_address_after_reply)
+                  ) AS "is_address_shared!",
                   EXISTS (
                       SELECT FROM saved_listings WHERE user_id = $1 AND listing_id = listings.id
                   ) AS "is_saved!"

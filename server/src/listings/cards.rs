@@ -12,7 +12,7 @@ use crate::{geo::Point, universities::University};
 /// A university further away than this says nothing about a listing's location.
 const MAX_DISPLAYED_DISTANCE_KM: f64 = 100.0;
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct ListingCard {
     pub id: Uuid,
@@ -45,7 +45,7 @@ pub struct ListingCard {
 }
 
 /// The distance from the university of the request's `universityId`, or else the caller's own.
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct UniversityDistance {
     university_id: Uuid,

@@ -5,6 +5,7 @@ mod cards;
 mod commands;
 mod content;
 mod detail;
+mod headers;
 mod lifecycle;
 mod patch;
 mod proofs;
@@ -24,6 +25,7 @@ pub use self::{
     commands::delete_owned_listing,
     content::ListingType,
     detail::Listing,
+    headers::{ListingHeader, load_listing_headers},
     lifecycle::ListingStatus,
     proofs::delete_expired_proofs,
     review::{ListingReview, decide_listing, load_listing_reviews},

@@ -18,6 +18,7 @@ use crate::{
     auth::CurrentUser,
     error::ApiResult,
     moderation::verifications::{self, Decision, Verification},
+    notifications::{Notification, enqueue_mail, enqueue_push},
 };
 
 #[derive(Serialize, ToSchema)]
@@ -97,5 +98,11 @@ pub async fn decide_listing(
             ListingEvent::Reject
         }
     };
-    save_transition(connection, &previous, listing, event, now).await
+    save_transition(connection, &previous, listing, event, now).await?;
+
+    let notification = Notification::ListingStatus {
+        listing_id: previous.id,
+    };
+    enqueue_push(connection, previous.owner_id, notification, now).await?;
+    Ok(enqueue_mail(connection, previous.owner_id, notification, now).await?)
 }

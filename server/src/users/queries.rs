@@ -34,7 +34,7 @@ pub async fn load_user(connection: &mut PgConnection, user_id: Uuid) -> ApiResul
     let row = sqlx::query!(
         r#"SELECT email AS "email!", display_name, roles AS "roles: Vec<Role>", university_id,
                   city_id, student_verified, avatar_key, locale AS "locale: Locale",
-                  suspension_reason, created_at
+                  show_last_seen, suspension_reason, created_at
            FROM users WHERE id = $1 AND NOT deleted"#,
         user_id,
     )
@@ -55,6 +55,7 @@ pub async fn load_user(connection: &mut PgConnection, user_id: Uuid) -> ApiResul
         student_verified: row.student_verified,
         avatar_key: row.avatar_key,
         locale: row.locale,
+        show_last_seen: row.show_last_seen,
         suspension_reason: row.suspension_reason,
         created_at: row.created_at,
     })
@@ -92,7 +93,8 @@ pub(super) async fn update_user(
                  AND (NOT $4 OR university_id IS NOT DISTINCT FROM $5),
              city_id = CASE WHEN $6 THEN $7 ELSE city_id END,
              avatar_key = CASE WHEN $8 THEN $9 ELSE avatar_key END,
-             locale = coalesce($10, locale)
+             locale = coalesce($10, locale),
+             show_last_seen = coalesce($11, show_last_seen)
          WHERE id = $1 AND NOT deleted",
         user_id,
         patch.display_name,
@@ -104,6 +106,7 @@ pub(super) async fn update_user(
         patch.avatar_key.is_some(),
         patch.avatar_key.flatten(),
         patch.locale as _,
+        patch.show_last_seen,
     )
     .execute(executor)
     .await?;

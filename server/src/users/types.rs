@@ -32,6 +32,8 @@ pub struct User {
     #[schema(required)]
     pub avatar_key: Option<Uuid>,
     pub locale: Locale,
+    /// Whether chat partners see when the user was last online.
+    pub show_last_seen: bool,
     /// Set while the account is suspended.
     #[schema(required)]
     pub suspension_reason: Option<String>,
@@ -70,4 +72,6 @@ pub struct UserPatch {
     pub avatar_key: Option<Option<Uuid>>,
     #[schema(nullable = false)]
     pub locale: Option<Locale>,
+    #[schema(nullable = false)]
+    pub show_last_seen: Option<bool>,
 }

@@ -1,0 +1,67 @@
+_version: 2
+notifications.photo:
+  en: "Sent you a photo"
+  de: "Hat dir ein Foto geschickt"
+  fr: "T'a envoyé une photo"
+  es: "Te ha enviado una foto"
+  tr: "Sana bir fotoğraf gönderdi"
+notifications.unnamed_user:
+  en: "Someone"
+  de: "Jemand"
+  fr: "Quelqu'un"
+  es: "Alguien"
+  tr: "Birisi"
+notifications.unread.title:
+  en: "%{name} sent you a message"
+  de: "%{name} hat dir geschrieben"
+  fr: "%{name} t'a envoyé un message"
+  es: "%{name} te ha enviado un mensaje"
+  tr: "%{name} sana mesaj gönderdi"
+notifications.unread.body:
+  en: "%{name} is waiting for your reply. Open Chats in Semestead to read the message."
+  de: "%{name} wartet auf deine Antwort. Öffne die Chats in Semestead, um die Nachricht zu lesen."
+  fr: "%{name} attend ta réponse. Ouvre tes discussions dans Semestead pour lire le message."
+  es: "%{name} espera tu respuesta. Abre tus chats en Semestead para leer el mensaje."
+  tr: "%{name} yanıtını bekliyor. Mesajı okumak için Semestead'de sohbetlerini aç."
+notifications.match.title:
+  en: "It's a match"
+  de: "Ihr habt ein Match"
+  fr: "C'est un match"
+  es: "¡Es un match!"
+  tr: "Eşleştiniz"
+notifications.match.body:
+  en: "%{name} would like to live with you too. Say hello."
+  de: "%{name} möchte auch mit dir wohnen. Sag Hallo."
+  fr: "%{name} aimerait aussi vivre en colocation avec toi. Dis-lui bonjour."
+  es: "A %{name} también le gustaría compartir piso contigo. Salúdale."
+  tr: "%{name} seninle ev arkadaşı olmak istiyor. Bir merhaba de."
+notifications.approved.title:
+  en: "Your place is verified"
+  de: "Dein Inserat ist verifiziert"
+  fr: "Ton annonce est vérifiée"
+  es: "Tu anuncio está verificado"
+  tr: "İlanın doğrulandı"
+notifications.approved.body:
+  en: "We checked and approved “%{title}”."
+  de: "Wir haben „%{title}“ geprüft und freigegeben."
+  fr: "Nous avons vérifié et approuvé « %{title} »."
+  es: "Hemos revisado y aprobado «%{title}»."
+  tr: "“%{title}” ilanını inceledik ve onayladık."
+notifications.rejected.title:
+  en: "Your place needs changes"
+  de: "Dein Inserat braucht Änderungen"
+  fr: "Ton annonce doit être modifiée"
+  es: "Tu anuncio necesita cambios"
+  tr: "İlanında değişiklik gerekiyor"
+notifications.rejected.body:
+  en: "We couldn't approve “%{title}”: %{reason}\n\nEdit it in Semestead and send it again."
+  de: "Wir konnten „%{title}“ nicht freigeben: %{reason}\n\nBearbeite es in Semestead und reiche es erneut ein."
+  fr: "Nous n'avons pas pu approuver « %{title} » : %{reason}\n\nModifie-la dans Semestead et renvoie-la."
+  es: "No hemos podido aprobar «%{title}»: %{reason}\n\nEdítalo en Semestead y vuelve a enviarlo."
+  tr: "“%{title}” ilanını onaylayamadık: %{reason}\n\nSemestead'de düzenleyip yeniden gönder."
+notifications.mail_footer:
+  en: "You can turn these emails off in Semestead's notification settings."
+  de: "Du kannst diese E-Mails in den Benachrichtigungseinstellungen von Semestead abschalten."
+  fr: "Tu peux désactiver ces e-mails dans les réglages de notification de Semestead."
+  es: "Puedes desactivar estos correos en los ajustes de notificaciones de Semestead."
+  tr: "Bu e-postaları Semestead'in bildirim ayarlarından kapatabilirsin."

@@ -1,0 +1,143 @@
+use chrono::{DateTime, Utc};
+use uuid::Uuid;
+
+use super::{
+    Message, MessageState, NewMessage,
+    messages::load_message_by_client_id,
+    unacknowledged::{MAIL_DELAY, PUSH_DELAY},
+};
+use crate::{
+    error::{ApiError, ApiResult, ErrorCode},
+    media,
+    rate_limits::{Counter, RateLimit},
+    realtime::ServerEvent,
+    state::AppState,
+    validation::{FieldErrors, is_blank, validate_multiline, validate_single_line},
+};
+
+const MAX_BODY_LENGTH: usize = 2000;
+const MAX_CLIENT_MESSAGE_ID_LENGTH: usize = 64;
+
+#[derive(Debug, sqlx::Type)]
+#[sqlx(type_name = "send_outcome", rename_all = "snake_case")]
+enum SendOutcome {
+    Stored,
+    Duplicate,
+    NotFound,
+    Closed,
+    RateLimited,
+    UploadExpired,
+}
+
+/// The function `store_message` sets the fields that its outcome needs.
+struct SendResult {
+    outcome: SendOutcome,
+    recipient_id: Option<Uuid>,
+    sequence: Option<i32>,
+    retry_at: Option<DateTime<Utc>>,
+}
+
+/// Commits the message and publishes it. A retry returns the original, and tells only the sender.
+pub async fn send_message(
+    state: &AppState,
+    sender_id: Uuid,
+    request: &NewMessage,
+) -> ApiResult<Message> {
+    let draft = build_message(request, sender_id, state.now())?;
+    let counter = Counter::new(state, RateLimit::MESSAGES, sender_id);
+    let result = store_message(state, &draft, &counter).await?;
+    let (message, user_ids) = match result {
+        SendResult {
+            outcome: SendOutcome::Stored,
+            recipient_id: Some(recipient_id),
+            sequence: Some(sequence),
+            ..
+        } => (Message { sequence, ..draft }, vec![recipient_id, sender_id]),
+        SendResult {
+            outcome: SendOutcome::Duplicate,
+            ..
+        } => {
+            let original =
+                load_message_by_client_id(&state.pool, sender_id, &draft.client_message_id);
+            (original.await?, vec![sender_id])
+        }
+        refusal => return Err(convert_refusal(refusal, &draft, &counter)),
+    };
+    let event = ServerEvent::MessageNew {
+        message: message.clone(),
+    };
+    state.event_bus.relay_event(&user_ids, &event).await;
+    Ok(message)
+}
+
+/// The database assigns the sequence number.
+fn build_message(request: &NewMessage, sender_id: Uuid, now: DateTime<Utc>) -> ApiResult<Message> {
+    let mut errors = FieldErrors::default();
+    let client_message_id = errors.check(
+        "clientMessageId",
+        validate_single_line(&request.client_message_id, MAX_CLIENT_MESSAGE_ID_LENGTH),
+    );
+    let body = if request.image_key.is_some() && is_blank(&request.body) {
+        Some(String::new())
+    } else {
+        errors.check("body", validate_multiline(&request.body, MAX_BODY_LENGTH))
+    };
+    let (client_message_id, body) = client_message_id.zip(body).ok_or(errors)?;
+    Ok(Message {
+        id: Uuid::now_v7(),
+        conversation_id: request.conversation_id,
+        sequence: 0,
+        sender_id,
+        client_message_id,
+        body,
+        image_key: request.image_key,
+        is_deleted: false,
+        sent_at: now,
+        state: MessageState::Sent,
+    })
+}
+
+async fn store_message(
+    state: &AppState,
+    message: &Message,
+    counter: &Counter,
+) -> sqlx::Result<SendResult> {
+    sqlx::query_as!(
+        SendResult,
+        r#"SELECT outcome AS "outcome!: _", recipient_id, new_sequence AS sequence, retry_at
+           FROM store_message($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)"#,
+        message.id,
+        message.conversation_id,
+        message.sender_id,
+        message.client_message_id,
+        message.body,
+        message.image_key,
+        message.sent_at,
+        message.sent_at + PUSH_DELAY,
+        message.sent_at + MAIL_DELAY,
+        counter.key,
+        counter.max_count,
+        message.sent_at + counter.window,
+    )
+    .fetch_one(&state.pool)
+    .await
+}
+
+fn convert_refusal(result: SendResult, draft: &Message, counter: &Counter) -> ApiError {
+    match (result.outcome, result.retry_at, draft.image_key) {
+        (SendOutcome::NotFound, ..) => ApiError::not_found("conversation"),
+        (SendOutcome::Closed, ..) => ApiError::new(
+            ErrorCode::ConversationClosed,
+            "conversation takes no more messages",
+        ),
+        (SendOutcome::RateLimited, Some(retry_at), _) => {
+            counter.create_error(retry_at - draft.sent_at)
+        }
+        (SendOutcome::UploadExpired, _, Some(key)) => {
+            media::create_expired_error(key).into_api_error("imageKey")
+        }
+        (outcome, ..) => {
+            ApiError::internal(format!("store_message gave {outcome:?} without its fields"))
+        }
+    }
+}

@@ -1,0 +1,55 @@
+//! A listing as the header card of a conversation.
+
+use serde::Serialize;
+use sqlx::PgPool;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::{
+    ListingCard,
+    access::{Access, load_viewer_relations},
+    load_cards,
+};
+use crate::auth::CurrentUser;
+
+#[derive(Clone, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ListingHeader {
+    #[serde(flatten)]
+    pub card: ListingCard,
+    /// Null until the lister has shared it with the caller.
+    #[schema(required)]
+    exact_address: Option<String>,
+}
+
+/// Leaves out the listings that `viewer` may not see.
+pub async fn load_listing_headers(
+    pool: &PgPool,
+    viewer: &CurrentUser,
+    listing_ids: &[Uuid],
+) -> sqlx::Result<Vec<ListingHeader>> {
+    let (mut visible_ids, mut exact_ids) = (Vec::new(), Vec::new());
+    for (id, relation) in load_viewer_relations(pool, viewer.id, listing_ids).await? {
+        match relation.get_access(viewer) {
+            None => continue,
+            Some(Access::Public) => {}
+            Some(Access::ExactAddress | Access::Full) => exact_ids.push(id),
+        }
+        visible_ids.push(id);
+    }
+    let addresses = sqlx::query!(
+        "SELECT id, exact_address FROM listings WHERE id = ANY ($1)",
+        &exact_ids
+    )
+    .fetch_all(pool)
+    .await?;
+    let cards = load_cards(pool, viewer.id, &visible_ids, None).await?;
+    let headers = cards.into_iter().map(|card| {
+        let row = addresses.iter().find(|row| row.id == card.id);
+        ListingHeader {
+            exact_address: row.and_then(|row| row.exact_address.clone()),
+            card,
+        }
+    });
+    Ok(headers.collect())
+}

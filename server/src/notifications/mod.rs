@@ -1,0 +1,67 @@
+//! Push notifications and notification mail, under each user's settings.
+
+mod content;
+mod mail;
+mod push;
+mod routes;
+
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Serialize};
+use sqlx::PgConnection;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+pub use self::{mail::send_notification_mail, push::send_push, routes::create_router};
+use crate::jobs::{Job, enqueue_job};
+
+/// What a notification is about. It is the `data` of a push, which tells the app what a tap opens.
+#[derive(Clone, Copy, Debug, Deserialize, Serialize, ToSchema)]
+#[serde(tag = "type", rename_all = "snake_case")]
+#[schema(as = PushData)]
+pub enum Notification {
+    #[serde(rename_all = "camelCase")]
+    Message { conversation_id: Uuid },
+    #[serde(rename_all = "camelCase")]
+    Match { conversation_id: Uuid },
+    /// A moderator has approved or rejected the listing.
+    #[serde(rename_all = "camelCase")]
+    ListingStatus { listing_id: Uuid },
+}
+
+/// The job composes the text, and sends nothing if the notification is off or obsolete by then.
+pub async fn enqueue_push(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    notification: Notification,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    let push_id = Uuid::new_v4();
+    enqueue_job(
+        connection,
+        &Job::SendPush {
+            push_id,
+            user_id,
+            notification,
+        },
+        now,
+    )
+    .await
+}
+
+/// The job composes the text, and sends nothing if the notification is off or obsolete by then.
+pub async fn enqueue_mail(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    notification: Notification,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    enqueue_job(
+        connection,
+        &Job::SendNotificationMail {
+            user_id,
+            notification,
+        },
+        now,
+    )
+    .await
+}
