@@ -83,22 +83,25 @@ CREATE TABLE listings (
 CREATE INDEX listings_owner_idx ON listings (owner_id, created_at, id);
 CREATE INDEX listings_proof_decided_idx ON listings (proof_decided_at) WHERE proof_key IS NOT NULL;
 
--- Search within a city. The first index holds every column that a search reads, so that counts,
--- the map and the nearest sort, which visit all of a city's listings, need not read the table.
+-- Search within a city. Both indexes hold every column that a search reads: counts, the map and
+-- the nearest sort then need not read the table, and a cached plan has no reason to prefer the
+-- index whose order is the wrong one.
 CREATE INDEX listings_city_price_idx ON listings (city_id, price_monthly) INCLUDE (
-    id, owner_id, verified, verified_changed_at, type, currency, lat, lng, approximate_lat,
-    approximate_lng, university_ids, available_from, available_until, furnished, bills_included,
-    recency_rank
+    recency_rank, id, owner_id, verified, verified_changed_at, type, currency, lat, lng,
+    approximate_lat, approximate_lng, university_ids, available_from, available_until, furnished,
+    bills_included
 ) WHERE status = 'active';
-CREATE INDEX listings_city_recency_idx ON listings (city_id, recency_rank) WHERE status = 'active';
+CREATE INDEX listings_city_recency_idx ON listings (city_id, recency_rank) INCLUDE (
+    price_monthly, id, owner_id, verified, verified_changed_at, type, currency, lat, lng,
+    approximate_lat, approximate_lng, university_ids, available_from, available_until, furnished,
+    bills_included
+) WHERE status = 'active';
 
 -- Search across all cities.
 CREATE INDEX listings_price_idx ON listings (currency, price_monthly) WHERE status = 'active';
 CREATE INDEX listings_recency_idx ON listings (recency_rank) WHERE status = 'active';
-CREATE INDEX listings_position_idx ON listings (approximate_lat, approximate_lng)
-WHERE status = 'active';
 
--- Finds the cities around a university.
+-- Finds the cities around a university or in a map view.
 CREATE INDEX cities_lat_idx ON cities (lat);
 
 CREATE TABLE saved_listings (

@@ -1,6 +1,6 @@
-use std::{num::NonZeroU32, time::Duration};
+use std::time::Duration;
 
-use anyhow::Context;
+use anyhow::{Context, ensure};
 use sqlx::{
     ConnectOptions, Connection, PgPool,
     migrate::Migrator,
@@ -10,6 +10,8 @@ use sqlx::{
 use crate::config::{Environment, parse_url};
 
 const DEFAULT_MAX_CONNECTIONS: u32 = 16;
+/// Each `LISTEN` keeps a connection, so a smaller pool could leave none for requests.
+const MIN_POOL_SIZE: u32 = 4;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 /// A ping costs a round trip, so only a connection that has been idle this long gets one.
 const PING_IDLE_THRESHOLD: Duration = Duration::from_secs(1);
@@ -27,8 +29,8 @@ impl DatabaseConfig {
         Ok(Self {
             connect_options: environment.parse_required("DATABASE_URL", parse_connect_options)?,
             max_connections: environment
-                .parse_optional("DATABASE_MAX_CONNECTIONS", str::parse::<NonZeroU32>)?
-                .map_or(DEFAULT_MAX_CONNECTIONS, NonZeroU32::get),
+                .parse_optional("DATABASE_MAX_CONNECTIONS", parse_max_connections)?
+                .unwrap_or(DEFAULT_MAX_CONNECTIONS),
         })
     }
 }
@@ -36,6 +38,15 @@ impl DatabaseConfig {
 fn parse_connect_options(value: &str) -> anyhow::Result<PgConnectOptions> {
     let url = parse_url(value, &["postgres", "postgresql"])?;
     Ok(PgConnectOptions::from_url(&url)?)
+}
+
+fn parse_max_connections(value: &str) -> anyhow::Result<u32> {
+    let count = value.parse()?;
+    ensure!(
+        count >= MIN_POOL_SIZE,
+        "expected at least {MIN_POOL_SIZE}, got {count}"
+    );
+    Ok(count)
 }
 
 pub async fn connect_and_migrate(config: &DatabaseConfig) -> anyhow::Result<PgPool> {

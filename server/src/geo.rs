@@ -4,6 +4,9 @@ const EARTH_RADIUS_KM: f64 = 6371.0088;
 /// How far from its city's centre an address may lie.
 pub const MAX_CITY_DISTANCE_KM: f64 = 50.0;
 
+/// The shortest that a degree of latitude is anywhere, rounded down.
+pub const MIN_KM_PER_LATITUDE_DEGREE: f64 = 110.0;
+
 /// A position in degrees.
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct Point {

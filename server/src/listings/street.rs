@@ -15,10 +15,12 @@ static ADDRESS_TOKEN: LazyLock<Regex> = LazyLock::new(|| {
             # Calle 26
           | ^(?:calle|carrera)\s+\d+\b
             # Straße des 17. Juni, Rue du 8 Mai 1945, Avenida 9 de Julio
-          | \b(?:des|du|de|del|calle|avenida|avenue|rue|place|rua|via|viale|piazza|aleja|ulica)\s+
+          | (?:\b(?:des|du|del?)|^(?:calle|avenida|rua|via|viale|piazza|aleja|ulica))\s+
             \d{1,2}(?:\.|er|º)?\s+(?:de\s+)?
-            (?:jan|enero|gennaio|fe[bv]|fév|m[aä]r|a[bpv]ril|ma[iy]|maja|maggio|ju[nli]|giugno|luglio
-              |a[ou][ûug]|agosto|se[pt]t|o[ckut]t|nov|d[eéi][czs])\p{L}*
+            (?:januar|februar|märz|april|mai|juni|juli|august|september|oktober|november|dezember
+              |janvier|février|mars|avril|juin|juillet|août|septembre|octobre|novembre|décembre
+              |enero|febrero|marzo|abril|mayo|junio|julio|agosto|septiembre|octubre|noviembre
+              |diciembre|maio|outubro|aprile|maggio|giugno|settembre|maja|listopada)\b
             (?:\s+1[789]\d\d\b)?
         )
         | (?:\b(?:n|no|nr|nº|n°|n[uú]m|n[uú]m[eé]ro|hausnummer|flat|apt|apartment|unit|room|suite)[\s.:]*)?

@@ -1,9 +1,10 @@
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
-use super::conditions::SqlBuilder;
+use super::{ListingSearch, conditions::SqlBuilder};
 use crate::{
     error::ApiResult,
+    geo::{MAX_CITY_DISTANCE_KM, MIN_KM_PER_LATITUDE_DEGREE},
     validation::{FieldError, FieldErrorCode},
 };
 
@@ -84,20 +85,30 @@ impl MapBounds {
         let span = self.east - self.west;
         if span < 0.0 { span + 360.0 } else { span }
     }
+}
 
-    pub fn push_conditions(self, sql: &mut SqlBuilder) {
-        sql.push(" AND approximate_lat BETWEEN ")
-            .push_bind(self.south);
-        sql.push(" AND ").push_bind(self.north);
-        sql.push(" AND (approximate_lng >= ").push_bind(self.west);
-        sql.push(if self.west <= self.east {
-            " AND"
-        } else {
-            " OR"
-        });
-        sql.push(" approximate_lng <= ")
-            .push_bind(self.east)
-            .push(")");
+impl ListingSearch {
+    pub(super) fn push_bounds_conditions(&self, sql: &mut SqlBuilder, bounds: MapBounds) {
+        let MapBounds {
+            south,
+            west,
+            north,
+            east,
+        } = bounds;
+        sql.push(" AND approximate_lat BETWEEN ").push_bind(south);
+        sql.push(" AND ").push_bind(north);
+        sql.push(" AND (approximate_lng >= ").push_bind(west);
+        sql.push(if west <= east { " AND" } else { " OR" });
+        sql.push(" approximate_lng <= ").push_bind(east).push(")");
+        if self.scope.candidate_city_ids.is_none() {
+            // The indexes start with the city, and a listing lies near its city.
+            let margin = MAX_CITY_DISTANCE_KM / MIN_KM_PER_LATITUDE_DEGREE;
+            sql.push(" AND city_id IN (SELECT id FROM cities WHERE cities.lat BETWEEN ");
+            sql.push_bind(south - margin)
+                .push(" AND ")
+                .push_bind(north + margin)
+                .push(")");
+        }
     }
 }
 

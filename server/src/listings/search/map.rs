@@ -68,12 +68,13 @@ impl ListingSearch {
                         max(approximate_lat) AS north, max(approximate_lng) AS east",
         );
         self.push_source(&mut sql);
-        bounds.push_conditions(&mut sql);
-        sql.push(" GROUP BY floor(approximate_lat / ");
+        self.push_bounds_conditions(&mut sql, bounds);
+        // One integer per cell sorts faster than a row and a column do.
+        sql.push(" GROUP BY (1e7 * floor(approximate_lat / ");
         sql.push_bind(get_cell_size(bounds.north - bounds.south, MAX_ROW_COUNT));
-        sql.push("), floor(approximate_lng / ");
+        sql.push(") + floor(approximate_lng / ");
         sql.push_bind(get_cell_size(bounds.get_longitude_span(), MAX_COLUMN_COUNT));
-        sql.push(")) AS cells JOIN listings USING (id) ORDER BY south, west");
+        sql.push("))::bigint) AS cells JOIN listings USING (id) ORDER BY south, west");
 
         let mut map = ListingMap::default();
         for cell in sql.build_query_as::<CellRow>().fetch_all(pool).await? {

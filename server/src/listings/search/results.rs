@@ -52,7 +52,7 @@ impl ListingSearch {
         sql.push_bind(started_at).push(") AS is_unverified");
         self.push_source(&mut sql);
         if let Some(bounds) = bounds {
-            bounds.push_conditions(&mut sql);
+            self.push_bounds_conditions(&mut sql, bounds);
         }
         sql.push(") AS matches");
         if let Some(SearchCursor { key, .. }) = page.after {

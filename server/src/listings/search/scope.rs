@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use super::{ListingFilter, Searcher, conditions::UNIVERSITY_RADIUS_KM};
 use crate::{
-    geo::{MAX_CITY_DISTANCE_KM, Point},
+    geo::{MAX_CITY_DISTANCE_KM, MIN_KM_PER_LATITUDE_DEGREE, Point},
     listings::ReferenceUniversity,
 };
 
@@ -29,7 +29,7 @@ pub async fn load_scope(
     filter: &ListingFilter,
 ) -> sqlx::Result<SearchScope> {
     // A pin lies within 50 km of its city, so a listing near the university belongs to a city
-    // within this distance of it. A degree of latitude is at least 110 km long.
+    // within this distance of it.
     let city_radius_km = MAX_CITY_DISTANCE_KM + UNIVERSITY_RADIUS_KM;
     let row = sqlx::query!(
         r#"SELECT u.id AS "university_id?", u.short_name AS "short_name?", u.lat AS "lat?",
@@ -37,7 +37,7 @@ pub async fn load_scope(
                   c.currency AS "currency?",
                   CASE WHEN $2::uuid IS NOT NULL THEN ARRAY[$2] WHEN $1 IS NOT NULL THEN ARRAY(
                       SELECT id FROM cities near
-                      WHERE near.lat BETWEEN u.lat - $5::float8 / 110 AND u.lat + $5 / 110
+                      WHERE near.lat BETWEEN u.lat - $6 AND u.lat + $6
                         AND calculate_distance_km(near.lat, near.lng, u.lat, u.lng) <= $5
                       UNION SELECT u.city_id WHERE u.id IS NOT NULL
                   ) END AS candidate_city_ids
@@ -50,6 +50,7 @@ pub async fn load_scope(
         searcher.university_id,
         searcher.city_id,
         city_radius_km,
+        city_radius_km / MIN_KM_PER_LATITUDE_DEGREE,
     )
     .fetch_one(pool)
     .await?;

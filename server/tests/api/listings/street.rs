@@ -17,6 +17,7 @@ use semestead_server::listings::remove_house_number;
 #[case("Flat 2, 2nd floor, 14 High St", "High St")]
 #[case("Main St #12", "Main St")]
 #[case("12 bis, rue de Rivoli", "rue de Rivoli")]
+#[case("Grand Rue 12 Marseille", "Grand Rue")]
 #[case("Calle Mayor, nº 5, 3º B", "Calle Mayor")]
 #[case("Via Roma 3/A", "Via Roma")]
 #[case("Atatürk Cad. No:12 D:3", "Atatürk Cad.")]
