@@ -9,7 +9,6 @@ import { drawRoom, type RoomKind } from './rooms.ts';
 import { convertToJpegBlob, pickCyclic } from './shapes.ts';
 
 const IMAGE_NAME_PATTERN = /\.(jpe?g|png|webp)$/i;
-const MAX_PHOTO_EDGE = 1200;
 
 /** Each method returns a JPEG, and the same one for the same arguments. */
 export interface Pictures {
@@ -18,11 +17,7 @@ export interface Pictures {
 }
 
 function readPhoto(filePath: string): Promise<Blob> {
-  const image = sharp(filePath, { autoOrient: true }).resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, {
-    fit: 'inside',
-    withoutEnlargement: true,
-  });
-  return convertToJpegBlob(image);
+  return convertToJpegBlob(sharp(filePath, { autoOrient: true }));
 }
 
 async function listImages(directory: string): Promise<string[]> {

@@ -2,6 +2,9 @@
 
 import sharp, { type Sharp } from 'sharp';
 
+/** Fills a phone's width at twice its point size. A debug server is slow to process more. */
+const MAX_IMAGE_EDGE = 800;
+
 /** Returns the item at `index`, continuing from the start after the last one. */
 export function pickCyclic<Item>(items: readonly Item[], index: number): Item {
   return items[index % items.length]!;
@@ -39,7 +42,10 @@ export function drawRepeated(count: number, drawPart: (index: number) => string)
 }
 
 export async function convertToJpegBlob(image: Sharp): Promise<Blob> {
-  const bytes = await image.jpeg({ quality: 90 }).toBuffer();
+  const bytes = await image
+    .resize(MAX_IMAGE_EDGE, MAX_IMAGE_EDGE, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 90 })
+    .toBuffer();
   return new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' });
 }
 

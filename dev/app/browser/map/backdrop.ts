@@ -15,14 +15,14 @@ const PALETTES = {
     highway: '#FBE3A2',
   },
   dark: {
-    land: '#1A2426',
-    building: '#202C2F',
-    park: '#17382C',
+    land: '#10181A',
+    building: '#151F22',
+    park: '#122C23',
     water: '#15344B',
-    street: '#2C3A3D',
-    mainRoad: '#3C4C50',
-    roadEdge: '#141C1E',
-    highway: '#5A5741',
+    street: '#1F2B2E',
+    mainRoad: '#2F3D41',
+    roadEdge: '#0B1113',
+    highway: '#4A4838',
   },
 };
 
