@@ -70,6 +70,10 @@ async fn close_socket(socket: &mut WebSocket, reason: CloseReason) {
     Box::pin(time::timeout(CLOSE_TIMEOUT, send_last_frames))
         .await
         .ok();
+    if reason == CloseReason::FrameTooLarge {
+        // Dropping a connection with unread bytes resets it, which discards the frames in transit.
+        time::sleep(CLOSE_TIMEOUT).await;
+    }
 }
 
 impl Connection {

@@ -2,6 +2,10 @@
 //! and drops a database of its own.
 
 mod catalogue;
+mod chat_closing;
+mod chat_delivery;
+mod chat_listings;
+mod chat_messages;
 mod config;
 mod geocoding;
 mod http;
@@ -9,8 +13,10 @@ mod jobs;
 mod listings;
 mod media;
 mod media_images;
+mod notifications;
 mod openapi;
 mod rate_limits;
+mod realtime;
 mod sessions;
 mod sign_in;
 mod support;

@@ -1,19 +1,23 @@
 mod app;
 mod assertions;
 mod catalogue;
+mod chat;
 mod clock;
 mod database;
 mod listings;
 mod media;
 mod schema;
 mod smtp;
+mod socket;
 mod users;
 
 pub use self::{
     app::{TestApp, create_environment, spawn_test_app, spawn_test_app_with},
     assertions::ResponseExt,
     catalogue::{AACHEN, CHARLES_UNIVERSITY, LOS_ANGELES, PRAGUE, RWTH, WUERSELEN},
+    chat::{TestChat, spawn_test_chat, spawn_test_chat_with},
     listings::{EXACT_ADDRESS, get_id, get_item_ids},
     media::{create_jpeg, encode_image},
+    socket::{TestSocket, create_send_event},
     users::TestUser,
 };
