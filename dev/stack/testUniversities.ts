@@ -4,11 +4,12 @@ import path from 'node:path';
 
 import type { ServerCommandRunner } from './serverBinary.ts';
 
-const GRID_COLUMN_COUNT = 30;
+/** The first 400 cities of the grid have the test browser's time zone offset, that of Berlin. */
+const GRID_COLUMN_COUNT = 12;
 
 /**
  * Imports a university in a new euro-area city and returns its name. Cities with different values
- * of `index` (up to 999) lie over 50 km apart, beyond the reach of every distance filter.
+ * of `index` lie over 50 km apart, beyond the reach of every distance filter.
  */
 export async function importTestUniversity(
   runServerCommand: ServerCommandRunner,
@@ -17,8 +18,8 @@ export async function importTestUniversity(
   const cityName = `Testheim ${String(index).padStart(3, '0')}`;
   const name = `University of ${cityName}`;
   const emailDomain = `uni-${index}.example`;
-  const latitude = 52 - Math.floor(index / GRID_COLUMN_COUNT) * 0.6;
-  const longitude = 7.5 + (index % GRID_COLUMN_COUNT);
+  const latitude = 54 - Math.floor(index / GRID_COLUMN_COUNT) * 0.5;
+  const longitude = 8 + (index % GRID_COLUMN_COUNT) * 0.9;
 
   await using directory = await mkdtempDisposable(path.join(tmpdir(), 'semestead-import-'));
   const filePath = path.join(directory.path, 'universities.csv');

@@ -45,6 +45,17 @@ it('reports the region after a movement', async () => {
   expect(onRegionChange).toHaveBeenLastCalledWith(COLOGNE);
 });
 
+it('keeps a region that the map reported before it was ready', async () => {
+  const onRegionChange = jest.fn();
+  const visibleRegion = { ...AACHEN, latitudeDelta: 0.07 };
+  const map = await renderMap({ onRegionChange });
+  await fireEvent(map, 'regionChangeComplete', visibleRegion);
+
+  await fireEvent(map, 'mapReady');
+
+  expect(onRegionChange).toHaveBeenLastCalledWith(visibleRegion);
+});
+
 it('defers a movement that is requested before the map is ready', async () => {
   const ref = createRef();
   const map = await renderMap({ ref });

@@ -13,30 +13,34 @@ export function DeviceMapView({ ref, ...props }: MapViewProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const mapRef = useRef<MapView>(null);
   const isMapReady = useRef(false);
-  const latestRegion = useRef(props.initialRegion);
+  const deferredRegion = useRef<MapRegion | null>(null);
+  const hasReportedRegion = useRef(false);
 
+  function reportRegion(region: MapRegion): void {
+    hasReportedRegion.current = true;
+    props.onRegionChange?.(region);
+  }
+
+  // The native map drops a movement that is requested before it is ready.
   useImperativeHandle(ref, () => ({
     moveToRegion(region) {
-      latestRegion.current = region;
       if (isMapReady.current) {
         mapRef.current?.animateToRegion(region);
+      } else {
+        deferredRegion.current = region;
       }
     },
   }));
 
-  // The native map drops a movement that is requested before it is ready.
   function handleMapReady(): void {
     isMapReady.current = true;
-    if (latestRegion.current !== props.initialRegion) {
-      mapRef.current?.animateToRegion(latestRegion.current, 0);
+    if (deferredRegion.current) {
+      mapRef.current?.animateToRegion(deferredRegion.current, 0);
+      deferredRegion.current = null;
     }
-    props.onRegionChange?.(latestRegion.current);
-  }
-
-  function handleRegionChange(region: MapRegion): void {
-    if (isMapReady.current) {
-      latestRegion.current = region;
-      props.onRegionChange?.(region);
+    // The native map does not always report its first region.
+    if (!hasReportedRegion.current) {
+      reportRegion(props.initialRegion);
     }
   }
 
@@ -59,7 +63,7 @@ export function DeviceMapView({ ref, ...props }: MapViewProps): ReactElement {
         showsMyLocationButton={false}
         toolbarEnabled={false}
         onMapReady={handleMapReady}
-        onRegionChangeComplete={handleRegionChange}
+        onRegionChangeComplete={reportRegion}
         style={StyleSheet.absoluteFill}
       >
         {props.circle && (
