@@ -12,17 +12,25 @@ interface ScrollScreenProps {
   header?: ReactNode;
   /** Buttons that stay at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** A new value starts the content at the top, for a screen with several steps. */
+  contentKey?: string | number;
   children: ReactNode;
 }
 
 /** A screen whose content scrolls, and keeps the focused field clear of the keyboard. */
-export function ScrollScreen({ header, footer, children }: ScrollScreenProps): ReactElement {
+export function ScrollScreen({
+  header,
+  footer,
+  contentKey,
+  children,
+}: ScrollScreenProps): ReactElement {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
+        key={contentKey}
         // The margin leaves room for the error text under the focused field.
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"

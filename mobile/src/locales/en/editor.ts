@@ -52,7 +52,7 @@ export const editor = {
     retryUniversities: 'Couldn’t load the universities. Try again',
     afterReply: 'Exact address only after I reply',
     afterReplyHint:
-      'Everyone sees the street and the rough area. With this off, a student sees the house number as soon as they message you.',
+      'Otherwise students get it as soon as they message you. Until then they only see the street.',
   },
   price: {
     step: 'Price',

@@ -32,7 +32,7 @@ export function LookupStatus({ status, hasPin, error }: LookupStatusProps): Reac
   );
   useAnnouncement(hasFailed || status === 'found' ? message : undefined);
   if (error && status !== 'searching') {
-    return <FieldError message={error} />;
+    return <FieldError message={hasFailed && !hasPin ? message : error} />;
   }
   return (
     <View style={styles.status}>

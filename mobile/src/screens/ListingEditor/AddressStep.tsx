@@ -61,7 +61,11 @@ export function AddressStep({ form }: EditorStepProps): ReactElement {
         />
         {city.value && (
           <>
-            <LookupStatus status={lookup.status} hasPin={pin.value !== null} error={pin.error} />
+            <LookupStatus
+              status={lookup.status}
+              hasPin={pin.value !== null}
+              error={address.error ? undefined : pin.error}
+            />
             <PinMap
               key={city.value.id}
               pin={pin.value}
@@ -75,7 +79,6 @@ export function AddressStep({ form }: EditorStepProps): ReactElement {
           </>
         )}
       </View>
-      {city.value && <UniversityChoice form={form} city={city.value} pin={pin.value} />}
       <ControlledSwitchRow
         control={form.control}
         name="exactAddressAfterReply"
@@ -83,6 +86,7 @@ export function AddressStep({ form }: EditorStepProps): ReactElement {
         description={translate('editor.address.afterReplyHint')}
         hasSeparator={false}
       />
+      {city.value && <UniversityChoice form={form} city={city.value} pin={pin.value} />}
     </>
   );
 }

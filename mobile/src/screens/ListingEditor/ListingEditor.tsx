@@ -33,6 +33,7 @@ export function ListingEditor({ listing, savedValues }: ListingEditorProps): Rea
   const canPublish = listing?.allowedActions.includes('publish') ?? true;
   return (
     <ScrollScreen
+      contentKey={editor.stepIndex}
       header={<EditorHeader editor={editor} status={status} />}
       footer={<EditorFooter editor={editor} status={status} canPublish={canPublish} />}
     >

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { useCurrentUser } from '../../api/currentUser';
 import type { Schema } from '../../api/types';
 import { useUploads } from '../../components/uploads/useUploads';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -60,8 +61,9 @@ export function useListingEditor(
   useDiscardGuard(hasChanges, release);
   useHardwareBack(stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined);
 
-  // Leaves only after the render that turns the discard guard off.
-  const isSaved = Boolean(submission.data) && !hasChanges;
+  // Leaves only after the renders that turn the discard guard off and add the lister's tab.
+  const isLister = useCurrentUser().roles.includes('lister');
+  const isSaved = Boolean(submission.data) && !hasChanges && isLister;
   useEffect(() => {
     if (isSaved) {
       navigation.navigate('Tabs', { screen: 'MyListings' }, { pop: true });

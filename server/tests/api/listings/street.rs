@@ -1,5 +1,8 @@
 use rstest::rstest;
 use semestead_server::listings::remove_house_number;
+use serde_json::json;
+
+use crate::support::{ResponseExt, spawn_test_app};
 
 #[rstest]
 #[case("Turmstraße 12", "Turmstraße")]
@@ -43,4 +46,18 @@ fn number_in_street_name_is_kept(#[case] typed: &str, #[case] expected: &str) {
 #[test]
 fn number_alone_is_no_street() {
     assert_eq!(remove_house_number("No. 12a"), None);
+}
+
+#[tokio::test]
+async fn public_street_has_no_house_number() {
+    let app = spawn_test_app().await;
+    let user = app.create_user().await;
+
+    let response = user
+        .post("/listings/public-street")
+        .json(&json!({ "exactAddress": "Turmstraße 12" }))
+        .await
+        .expect_json();
+
+    assert_eq!(response, json!({ "street": "Turmstraße" }));
 }

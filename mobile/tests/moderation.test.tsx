@@ -1,0 +1,95 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { readData } from '../../dev/client/api';
+import { approveListing, createPendingListing } from '../../dev/client/listings';
+import { uploadMedia } from '../../dev/client/media';
+import { loadQueueOfLister } from '../../dev/client/moderation';
+import { createUniversity, createUser, type SignedInUser } from '../../dev/client/users';
+import { fillField, pressButton, renderApp, stack } from './support/renderApp';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function createQueueItem() {
+  const university = await createUniversity(stack);
+  const lister = await createUser(stack, { university, roles: ['lister'] });
+  const moderator = await createUser(stack, { university, roles: ['seeker', 'moderator'] });
+  const { id } = await createPendingListing(stack, lister, university);
+  return { lister, moderator, params: { path: { id } } };
+}
+
+/** Leaves the items of other tests out of the queue that the app receives. */
+function limitQueueToLister(moderator: SignedInUser, lister: SignedInUser) {
+  const sendRequest = globalThis.fetch;
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(async (request, options) =>
+      (request as Request).url?.endsWith('/moderation/verifications')
+        ? Response.json(await loadQueueOfLister(moderator, lister))
+        : sendRequest(request, options),
+    );
+}
+
+async function openQueueItem(moderator: SignedInUser, lister: SignedInUser) {
+  limitQueueToLister(moderator, lister);
+  const services = await renderApp(moderator);
+  await pressButton('Profile & privacy');
+  await pressButton(/^Moderation queue/);
+  await pressButton(/waiting/);
+  return services;
+}
+
+describe('the moderation queue', () => {
+  it('has no row for other users', async () => {
+    await renderApp(await createUser(stack, { university: await createUniversity(stack) }));
+
+    await pressButton('Profile & privacy');
+
+    await screen.findByText('Sign out');
+    expect(screen.queryByText('Moderation queue')).not.toBeOnTheScreen();
+  });
+
+  it('shows what changed since the last approval', async () => {
+    const { lister, moderator, params } = await createQueueItem();
+    await approveListing(moderator, params.path.id);
+    await lister.api.PATCH('/listings/{id}', { params, body: { priceMonthly: 45_000 } });
+
+    await openQueueItem(moderator, lister);
+
+    expect(await screen.findByText('Before: €420')).toBeOnTheScreen();
+    expect(screen.getByText('Now: €450')).toBeOnTheScreen();
+  });
+
+  it('opens a PDF proof in the system viewer', async () => {
+    const { lister, moderator, params } = await createQueueItem();
+    const proofKey = await uploadMedia(lister, 'proof', new Blob(['%PDF-1.4\n%%EOF\n']));
+    await lister.api.PATCH('/listings/{id}', { params, body: { proofKey } });
+    const services = await openQueueItem(moderator, lister);
+
+    await pressButton(/Open the PDF/);
+
+    await waitFor(() =>
+      expect(services.files.previewRemoteFile).toHaveBeenCalledWith(
+        expect.objectContaining({
+          url: `${stack.apiUrl}/media/${proofKey}`,
+          headers: { Authorization: `Bearer ${moderator.token}` },
+        }),
+      ),
+    );
+  });
+
+  it('rejects with a typed reason', async () => {
+    const { lister, moderator, params } = await createQueueItem();
+    await openQueueItem(moderator, lister);
+    await pressButton('Reject');
+    await pressButton('Write another reason');
+    await fillField('Reason', 'Add a photo of the kitchen.');
+
+    await pressButton('Reject with this reason');
+
+    await screen.findByText('All caught up');
+    expect(await readData(lister.api.GET('/listings/{id}', { params }))).toMatchObject({
+      status: 'rejected',
+      rejectReason: 'Add a photo of the kitchen.',
+    });
+  });
+});
