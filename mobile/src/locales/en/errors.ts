@@ -16,6 +16,7 @@ export const errors = {
     not_found: 'This is no longer available.',
     invalid_status_transition: 'This listing has changed in the meantime. Check it and try again.',
     verification_outdated: 'This was changed or decided in the meantime.',
+    conversation_closed: 'This message can’t be sent in this chat.',
     payload_too_large: 'That file is too large. Photos can be up to 5 MB, documents up to 10 MB.',
     unsupported_media_type: 'We can’t read that file. Use a JPEG or PNG, or a PDF for documents.',
     validation_failed: 'Some details need another look.',
