@@ -1,7 +1,7 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 
-const TEST_FILES = ['**/*.test.*', 'e2e/screenshots/**'];
+const TEST_FILES = ['**/*.test.*', 'mobile/tests/**', 'e2e/{tests,screenshots}/**'];
 
 const lucideRestriction = {
   name: 'lucide-react-native',
