@@ -72,7 +72,8 @@ scene('detail', async ({ page, text, logins, capture }) => {
   await capture('6-detail-viewer');
   await page.getByRole('button', { name: text.common.close }).click();
 
-  await page.getByText(text.listing.location.title).hover();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.mouse.move(160, 400);
   await page.mouse.wheel(0, 2000);
   await capture('6-detail-location');
 });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { LaunchOptions } from '../../dev/app/browser/launchOptions.ts';
 import type { SignedInUser } from '../../dev/client/users.ts';
 
-export interface OpenAppOptions extends Pick<LaunchOptions, 'photoPermission'> {
+export interface OpenAppOptions extends Pick<LaunchOptions, 'photoPermission' | 'link'> {
   path?: string;
 }
 

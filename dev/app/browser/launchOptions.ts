@@ -5,6 +5,8 @@ export interface LaunchOptions {
   userId?: string;
   /** Makes the camera and the photo library refuse. */
   photoPermission?: 'denied';
+  /** A `semestead://` link that starts the app. */
+  link?: string;
 }
 
 const parameters = new URLSearchParams(window.location.hash.slice(1));

@@ -1,6 +1,8 @@
 import type { LocationService } from '@semestead/mobile/src/services/map';
 import type { SystemService, TokenStorage } from '@semestead/mobile/src/services/system';
 
+import { readLaunchOption } from './launchOptions';
+
 const TOKEN_STORAGE_KEY = 'dev.sessionToken';
 const LOCATION_TIMEOUT_MS = 10_000;
 
@@ -32,6 +34,14 @@ export const fakeSystemService: SystemService = {
     reportVisibility();
     return () => document.removeEventListener('visibilitychange', reportVisibility);
   },
+  subscribeToLinks(listener) {
+    const link = readLaunchOption('link');
+    if (link) {
+      listener(link);
+    }
+    return () => undefined;
+  },
+  getLanguageTags: () => [...navigator.languages],
   applyAppearance(preference) {
     document.documentElement.style.colorScheme =
       preference === 'system' ? 'light dark' : preference;
@@ -41,6 +51,9 @@ export const fakeSystemService: SystemService = {
   },
   async openWebPage(url) {
     window.open(url, '_blank', 'noopener');
+  },
+  async shareText(text) {
+    console.info(`[dev] A phone opens its share sheet with: ${text}`);
   },
   playHaptic(kind) {
     console.debug(`[dev] Haptic feedback: ${kind}`);

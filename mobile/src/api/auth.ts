@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { getLanguage } from '../locales';
 import { useServices } from '../services';
 import { endSession, startSession } from '../stores/sessionLifecycle';
 import { callApi } from './client';
@@ -7,7 +8,8 @@ import type { Schema } from './types';
 
 export function useRequestSignInCode(): UseMutationResult<unknown, Error, string> {
   return useMutation({
-    mutationFn: (email) => callApi((client) => client.POST('/auth/start', { body: { email } })),
+    mutationFn: (email) =>
+      callApi((client) => client.POST('/auth/start', { body: { email, locale: getLanguage() } })),
     meta: { handlesError: true },
   });
 }

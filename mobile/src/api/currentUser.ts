@@ -7,7 +7,10 @@ import {
 } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 
+import { useServices } from '../services';
+import type { LocalFile } from '../services/files';
 import { callApi } from './client';
+import { uploadMedia } from './media';
 import type { Schema } from './types';
 
 type User = Schema<'User'>;
@@ -38,7 +41,31 @@ export function useUpdateCurrentUser(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => callApi((client) => client.PATCH('/me', { body })),
-    onSuccess: (user) => queryClient.setQueryData(currentUserKey, user),
+    onSuccess: (user, patch) => {
+      queryClient.setQueryData(currentUserKey, user);
+      // Distances, the deck and the verification all depend on the university and the city.
+      if (patch.universityId !== undefined || patch.cityId !== undefined) {
+        void queryClient.invalidateQueries();
+      }
+    },
     meta,
+  });
+}
+
+/** Uploads `file` as the user's photo. Null removes the photo. */
+export function useChangeAvatar(): UseMutationResult<User, Error, LocalFile | null> {
+  const { files } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (file) => {
+      const avatarKey = file && (await uploadMedia(files, { file, category: 'avatar' }));
+      return callApi((client) => client.PATCH('/me', { body: { avatarKey } }));
+    },
+    onSuccess: (user, file) => {
+      queryClient.setQueryData(currentUserKey, user);
+      if (file) {
+        files.deleteFile(file);
+      }
+    },
   });
 }

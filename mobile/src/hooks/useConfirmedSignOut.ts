@@ -2,18 +2,23 @@ import { useSignOut } from '../api/auth';
 import { translate } from '../locales';
 import { requestConfirmation } from '../stores/confirmation';
 
-export function useConfirmedSignOut(): { confirmSignOut: () => Promise<void>; isPending: boolean } {
+interface ConfirmedSignOut {
+  confirmSignOut: () => Promise<void>;
+  isPending: boolean;
+}
+
+export function useConfirmedSignOut(scope: 'here' | 'everywhere' = 'here'): ConfirmedSignOut {
   const signOut = useSignOut();
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate('account.signOut.title'),
-      message: translate('account.signOut.message'),
-      confirmLabel: translate('account.signOut.label'),
+      title: translate(`account.signOut.${scope}.title`),
+      message: translate(`account.signOut.${scope}.message`),
+      confirmLabel: translate(`account.signOut.${scope}.label`),
       isDestructive: true,
     });
     if (isConfirmed) {
-      signOut.mutate({});
+      signOut.mutate({ everywhere: scope === 'everywhere' });
     }
   }
 

@@ -5,8 +5,12 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { setApiUrl } from '../api/client';
+import { useAppLocale } from '../locales';
+import { resolveLocale } from '../locales/languages';
+import { receiveLink } from '../navigation/listingLinks';
 import { useServices, type Services } from '../services';
 import { hydrateStores } from '../stores/persistedStore';
+import { usePreferences } from '../stores/preferences';
 import { useSessionStore } from '../stores/session';
 import { restoreSession } from '../stores/sessionLifecycle';
 import { DISPLAY_FONT } from '../theme';
@@ -23,6 +27,10 @@ export function useStartup(): boolean {
     const subscriptions = [
       services.system.subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline)),
       services.system.subscribeToForeground((isFocused) => focusManager.setFocused(isFocused)),
+      // Android keeps the app running while the user changes the phone's language.
+      services.system.subscribeToForeground(() => applyLocale(services)),
+      usePreferences.subscribe(() => applyLocale(services)),
+      services.system.subscribeToLinks(receiveLink),
       useSessionStore.subscribe(({ wasRevoked }) => {
         if (wasRevoked) {
           void services.tokenStorage.deleteToken();
@@ -34,6 +42,12 @@ export function useStartup(): boolean {
   }, [services, showBoundary]);
 
   return isRestored && (isFontLoaded || fontError !== null);
+}
+
+function applyLocale({ system }: Services): void {
+  useAppLocale.setState(
+    resolveLocale(usePreferences.getState().language, system.getLanguageTags()),
+  );
 }
 
 async function restoreState(services: Services): Promise<void> {

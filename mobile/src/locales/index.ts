@@ -1,27 +1,36 @@
 import type { Locale } from 'date-fns';
-import { enGB } from 'date-fns/locale/en-GB';
 import { I18n } from 'i18n-js';
+import { create } from 'zustand';
 
-import { en } from './en';
+import type { en } from './en';
+import { LANGUAGES, resolveLocale, type AppLocale, type Language } from './languages';
 import type { MessageArguments, MessageAt, MessageKey } from './types';
 
 export type TranslationKey = MessageKey<typeof en>;
 
-const i18n = new I18n({ en });
+/** The navigator remounts when this changes, so that no screen has to subscribe to it. */
+export const useAppLocale = create<AppLocale>(() => resolveLocale('system', []));
+
+const i18n = new I18n(
+  Object.fromEntries(Object.entries(LANGUAGES).map(([code, { messages }]) => [code, messages])),
+);
 
 /** Returns the text for `key` in the current language. Call it while rendering, not at import. */
 export function translate<Key extends TranslationKey>(
   key: Key,
   ...[parameters]: MessageArguments<MessageAt<typeof en, Key>>
 ): string {
-  return i18n.t(key, parameters);
+  return i18n.t(key, { ...parameters, locale: getLanguage() });
 }
 
-/** The BCP 47 tag for numbers and dates. */
+export function getLanguage(): Language {
+  return useAppLocale.getState().language;
+}
+
 export function getFormattingLocale(): string {
-  return 'en-GB';
+  return useAppLocale.getState().tag;
 }
 
 export function getDateLocale(): Locale {
-  return enGB;
+  return LANGUAGES[getLanguage()].dateLocale;
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useLanguageSync } from '../hooks/useLanguageSync';
+import { AccountDetailsScreen } from '../screens/Account/AccountDetailsScreen';
 import { AccountScreen } from '../screens/Account/AccountScreen';
 import { ListingDetailScreen } from '../screens/ListingDetail/ListingDetailScreen';
 import { ListingEditorScreen } from '../screens/ListingEditor/ListingEditorScreen';
@@ -11,6 +13,7 @@ import { EDITOR_OPTIONS, SCREEN_OPTIONS, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 export function MainNavigator(): ReactElement {
+  useLanguageSync();
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -24,6 +27,7 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="ListingReview" component={ListingReviewScreen} />
 
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="AccountDetails" component={AccountDetailsScreen} />
     </Stack.Navigator>
   );
 }

@@ -7,12 +7,14 @@ import { useCurrentUser } from '../api/currentUser';
 import { translate } from '../locales';
 import { MyListingsScreen } from '../screens/MyListings/MyListingsScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
+import { useListingLinks } from './listingLinks';
 import type { TabRoutes } from './routes';
 import { createTabIcon, TabPill } from './TabPill';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
+  useListingLinks();
   const { roles } = useCurrentUser();
   return (
     <Tab.Navigator

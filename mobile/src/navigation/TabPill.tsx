@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BackgroundFade } from '../components/ui/BackgroundFade';
 import { CountBadge } from '../components/ui/CountBadge';
 import { Icon } from '../components/ui/Icon';
 import { IconButton } from '../components/ui/IconButton';
@@ -33,7 +34,8 @@ export function TabPill({ state, descriptors, navigation }: BottomTabBarProps): 
   }
 
   return (
-    <View style={[styles.frame, { bottom }]}>
+    <View style={[styles.frame, { paddingBottom: bottom }]}>
+      <BackgroundFade edge="bottom" height={bottom + sizes.tabBar + spacing.md} maxOpacity={0.96} />
       <View style={styles.bar}>
         <View role="tablist" style={styles.pill}>
           {state.routes.map((route, index) => (
@@ -84,7 +86,7 @@ function TabButton({ options, isSelected, onPress }: TabButtonProps): ReactEleme
 }
 
 const useStyles = createStylesHook((colors) => ({
-  frame: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  frame: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   bar: {
     ...contentColumn,
     flexDirection: 'row',

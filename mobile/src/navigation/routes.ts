@@ -22,6 +22,7 @@ type ListingRoutes = {
 
 type AccountRoutes = {
   Account: undefined;
+  AccountDetails: undefined;
 };
 
 type ModerationRoutes = {

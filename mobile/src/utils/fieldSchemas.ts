@@ -34,5 +34,3 @@ export const emailSchema = z
   .string()
   .trim()
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, { error: () => translate('errors.emailFormat') });
-
-export const displayNameSchema = createRequiredTextSchema(60);

@@ -21,7 +21,7 @@ export function isAvailableNow(availableFrom: string): boolean {
   return availableFrom <= toCalendarDate(new Date());
 }
 
-/** Formats as "from 1 Apr", "1 Apr to 30 Sep" or "free now". */
+/** Formats as "From 1 Apr", "1 Apr to 30 Sep" or "Free now". */
 export function formatAvailability(availableFrom: string, availableUntil: string | null): string {
   const from = formatCalendarDate(availableFrom, 'short');
   const until = availableUntil && formatCalendarDate(availableUntil, 'short');

@@ -87,6 +87,9 @@ export function createFakeServices(): FakeServices {
     system: {
       subscribeToConnectivity: jest.fn(connectivity.subscribe),
       subscribeToForeground: jest.fn(foreground.subscribe),
+      subscribeToLinks: jest.fn().mockReturnValue(() => undefined),
+      getLanguageTags: jest.fn().mockReturnValue(['en-GB']),
+      shareText: jest.fn().mockResolvedValue(undefined),
       applyAppearance: jest.fn(),
       openAppSettings: jest.fn().mockResolvedValue(undefined),
       openWebPage: jest.fn().mockResolvedValue(undefined),

@@ -30,6 +30,7 @@ interface ListingCardProps {
 export function ListingCard({ listing, onOpen }: ListingCardProps): ReactElement {
   const navigation = useNavigation();
   const isOwnListing = useCurrentUser().id === listing.ownerId;
+  const isActive = listing.status === 'active';
   const [coverKey = ''] = listing.photoKeys;
 
   function openDetail(): void {
@@ -46,7 +47,7 @@ export function ListingCard({ listing, onOpen }: ListingCardProps): ReactElement
         <MediaImage
           mediaKey={coverKey}
           size="card"
-          style={[styles.photo, listing.status !== 'active' && styles.unavailable]}
+          style={[styles.photo, !isActive && styles.unavailable]}
         />
         <Text variant="secondary" color="foregroundMuted">
           <Text variant="price">{formatMoney(listing.priceMonthly, listing.currency)}</Text>
@@ -57,10 +58,17 @@ export function ListingCard({ listing, onOpen }: ListingCardProps): ReactElement
           {joinFacts([
             translate(`listing.typeInCity.${listing.type}`, { city: listing.cityName }),
             formatDistance(listing.distance),
-            formatAvailability(listing.availableFrom, listing.availableUntil),
           ])}
         </Text>
-        <StatusTag listing={listing} />
+        <View style={styles.tags}>
+          <StatusTag listing={listing} />
+          {isActive && (
+            <Tag
+              label={formatAvailability(listing.availableFrom, listing.availableUntil)}
+              style={styles.availability}
+            />
+          )}
+        </View>
       </Touchable>
       {!isOwnListing && (
         <SaveButton listingId={listing.id} isSaved={listing.saved} style={styles.saveButton} />
@@ -76,12 +84,11 @@ function StatusTag({ listing }: { listing: Schema<'ListingCard'> }): ReactElemen
         label={translate(`listing.unavailable.${listing.status}.tag`)}
         icon={listing.status === 'rented' ? KeyRound : Pause}
         tone="warning"
-        style={styles.tag}
       />
     );
   }
   if (listing.verified) {
-    return <Tag label={translate('listing.verified')} icon={BadgeCheck} style={styles.tag} />;
+    return <Tag label={translate('listing.verified')} icon={BadgeCheck} />;
   }
   return null;
 }
@@ -110,7 +117,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.photo,
   },
   unavailable: { opacity: 0.5 },
-  tag: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  // Lies over the photo, but follows the text, so that a screen reader starts with the rent.
+  tags: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: PHOTO_ASPECT_RATIO,
+    padding: spacing.sm,
+  },
+  availability: { marginTop: 'auto' },
   saveButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   skeleton: { gap: spacing.xl, paddingHorizontal: sizes.sideInset },
   skeletonCard: { gap: spacing.xs },

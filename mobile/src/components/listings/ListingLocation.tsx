@@ -41,7 +41,7 @@ export function ListingLocation({ listing }: { listing: LocatedListing }): React
     id: 'listing',
     coordinate: center,
     accessibilityLabel: address,
-    content: <MapLabel icon={House} isEmphasized />,
+    content: <MapLabel icon={House} variant="accent" />,
   };
   const addressRule = listing.exactAddressAfterReply ? 'afterReply' : 'afterMessage';
   return (

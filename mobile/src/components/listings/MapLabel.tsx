@@ -1,24 +1,31 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, radii, spacing, useColors } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+
+const VARIANT_COLORS = {
+  price: { fill: 'elevatedBackground', label: 'foreground' },
+  accent: { fill: 'brand', label: 'onBrand' },
+  landmark: { fill: 'foreground', label: 'background' },
+} as const;
 
 interface MapLabelProps {
   text?: string;
   icon?: LucideIcon;
-  isEmphasized?: boolean;
+  variant: keyof typeof VARIANT_COLORS;
 }
 
 /** The content of a map marker: a price, a count or a landmark. */
-export function MapLabel({ text, icon, isEmphasized = false }: MapLabelProps): ReactElement {
+export function MapLabel({ text, icon, variant }: MapLabelProps): ReactElement {
   const styles = useStyles();
-  const color = isEmphasized ? 'onBrand' : 'foreground';
+  const { fill, label: color } = VARIANT_COLORS[variant];
+  const backgroundColor = useColors()[fill];
   return (
     <View style={styles.target}>
-      <View style={[styles.label, isEmphasized && styles.emphasized]}>
+      <View style={[styles.label, { backgroundColor }]}>
         {icon && <Icon icon={icon} size={16} color={color} />}
         {text !== undefined && (
           <Text variant="captionStrong" color={color} numberOfLines={1} allowFontScaling={false}>
@@ -42,8 +49,8 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.elevatedBackground,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.foregroundMuted,
     boxShadow: '0 1px 5px rgba(6, 14, 12, 0.3)',
   },
-  emphasized: { backgroundColor: colors.brand },
 }));

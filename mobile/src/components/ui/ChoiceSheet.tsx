@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
@@ -18,25 +18,34 @@ interface ChoiceSheetProps<Value> {
   onClose: () => void;
 }
 
-/** A single choice that closes on selection. */
+/** A single choice. `onChange` runs after the sheet has gone, so it may unmount the screen. */
 export function ChoiceSheet<Value extends string>({
   choices,
   value,
   onChange,
   ...sheetProps
 }: ChoiceSheetProps<Value>): ReactElement {
+  const [chosenValue, setChosenValue] = useState<Value | null>(null);
+
+  function applyChoice(): void {
+    setChosenValue(null);
+    if (chosenValue !== null) {
+      onChange(chosenValue);
+    }
+  }
+
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} onDismissed={applyChoice}>
       {choices.map((choice, index) => (
         <OptionRow
           key={choice.value}
           label={choice.label}
           description={choice.description}
-          isSelected={choice.value === value}
+          isSelected={choice.value === (chosenValue ?? value)}
           hasSeparator={index < choices.length - 1}
           onPress={() => {
+            setChosenValue(choice.value);
             sheetProps.onClose();
-            onChange(choice.value);
           }}
         />
       ))}

@@ -7,8 +7,6 @@ export const signIn = {
       messages: 'Free to message',
     },
     continue: 'Continue with email',
-    terms: 'Terms',
-    privacy: 'Privacy policy',
     revoked: 'You were signed out. Sign in again to carry on.',
   },
   email: {

@@ -1,43 +1,51 @@
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../api/currentUser';
-import { Button } from '../../components/ui/Button';
 import { NavigationBar } from '../../components/ui/NavigationBar';
+import { Row } from '../../components/ui/Row';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
-import { Text } from '../../components/ui/Text';
-import { UserAvatar } from '../../components/UserAvatar';
-import { useConfirmedSignOut } from '../../hooks/useConfirmedSignOut';
+import { Section } from '../../components/ui/Section';
 import { translate } from '../../locales';
-import { spacing } from '../../theme';
+import type { ScreenProps } from '../../navigation/routes';
 import { ModerationRow } from '../Moderation/ModerationRow';
+import { AboutRows } from './AboutRows';
+import { AccountIdentity } from './AccountIdentity';
+import { AppearanceRow } from './AppearanceRow';
+import { LanguageRow } from './LanguageRow';
+import { PrivacyRows } from './PrivacyRows';
+import { SignOutRows } from './SignOutRows';
 
-export function AccountScreen(): ReactElement {
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const user = useCurrentUser();
-  const { confirmSignOut, isPending } = useConfirmedSignOut();
   return (
     <ScrollScreen header={<NavigationBar title={translate('account.title')} />}>
-      <View style={styles.identity}>
-        <UserAvatar name={user.displayName} avatarKey={user.avatarKey} diameter={72} />
-        <View style={styles.names}>
-          <Text variant="heading">{user.displayName}</Text>
-          <Text variant="secondary" color="foregroundMuted">
-            {user.email}
-          </Text>
-        </View>
-      </View>
-      {user.roles.includes('moderator') && <ModerationRow />}
-      <Button
-        label={translate('account.signOut.label')}
-        variant="secondary"
-        isLoading={isPending}
-        onPress={confirmSignOut}
-      />
+      <Section>
+        <AccountIdentity />
+        <Row
+          icon={UserRoundPen}
+          label={translate('account.details.title')}
+          onPress={() => navigation.navigate('AccountDetails')}
+        />
+        {user.roles.includes('moderator') && <ModerationRow />}
+      </Section>
+
+      <Section title={translate('account.sections.settings')}>
+        <AppearanceRow />
+        <LanguageRow />
+      </Section>
+
+      <Section title={translate('account.sections.privacy')}>
+        <PrivacyRows />
+      </Section>
+
+      <Section title={translate('account.sections.about')}>
+        <AboutRows />
+      </Section>
+
+      <Section title={translate('account.sections.account')}>
+        <SignOutRows />
+      </Section>
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  names: { flex: 1 },
-});

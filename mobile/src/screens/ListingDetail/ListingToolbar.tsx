@@ -3,15 +3,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useCurrentUser } from '../../api/currentUser';
 import type { Schema } from '../../api/types';
 import { SaveButton } from '../../components/listings/SaveButton';
+import { BackgroundFade } from '../../components/ui/BackgroundFade';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { translate } from '../../locales';
-import { createStylesHook, spacing, useColors } from '../../theme';
+import { createStylesHook, spacing } from '../../theme';
+import { ListingMenu } from './ListingMenu';
 
 interface ListingToolbarProps {
   listing: Schema<'Listing'>;
@@ -27,7 +28,7 @@ export function ListingToolbar({ listing, isOpaque }: ListingToolbarProps): Reac
   const isOwnListing = useCurrentUser().id === listing.ownerId;
   return (
     <View style={[styles.toolbar, isOpaque && styles.opaque, { paddingTop: top + spacing.xs }]}>
-      <StatusBarFade height={top + spacing.xs} />
+      <BackgroundFade edge="top" height={top + spacing.xs} maxOpacity={0.55} />
       <IconButton
         icon={ChevronLeft}
         label={translate('common.back')}
@@ -38,24 +39,7 @@ export function ListingToolbar({ listing, isOpaque }: ListingToolbarProps): Reac
         {isOpaque && listing.title}
       </Text>
       {!isOwnListing && <SaveButton listingId={listing.id} isSaved={listing.saved} />}
-    </View>
-  );
-}
-
-/** Keeps the clock and the battery readable on any photo. */
-function StatusBarFade({ height }: { height: number }): ReactElement {
-  const { background } = useColors();
-  return (
-    <View style={[StyleSheet.absoluteFill, { height }]}>
-      <Svg aria-hidden width="100%" height="100%">
-        <Defs>
-          <LinearGradient id="statusBarFade" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={background} stopOpacity={0.7} />
-            <Stop offset="1" stopColor={background} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#statusBarFade)" />
-      </Svg>
+      {listing.status === 'active' && <ListingMenu listing={listing} />}
     </View>
   );
 }

@@ -22,7 +22,7 @@ import { ClusterSheet } from './ClusterSheet';
 import { buildListingMarkers, buildUniversityMarker, getMapFocus } from './mapMarkers';
 import { MapStatus } from './MapStatus';
 
-const CITY_SPAN_METERS = 4_500;
+const CITY_SPAN_METERS = 3_200;
 const STREET_SPAN_METERS = 500;
 
 export function ListingMapScreen({ navigation }: ScreenProps<'ListingMap'>): ReactElement {

@@ -2,7 +2,6 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 
 import type { Schema } from '../../api/types';
 import { MapLabel } from '../../components/listings/MapLabel';
-import { Tag } from '../../components/ui/Tag';
 import { translate } from '../../locales';
 import type { MapMarker } from '../../services/map';
 import { toCoordinate } from '../../utils/mapRegions';
@@ -28,7 +27,7 @@ export function buildUniversityMarker(university: Schema<'University'>): MapMark
     id: `university/${university.id}`,
     coordinate: toCoordinate(university),
     accessibilityLabel: university.name,
-    content: <Tag icon={GraduationCap} label={university.shortName} tone="brand" />,
+    content: <MapLabel icon={GraduationCap} variant="landmark" />,
   };
 }
 
@@ -47,7 +46,7 @@ export function buildListingMarkers(
       id: `listing/${pin.id}`,
       coordinate: toCoordinate(pin),
       accessibilityLabel: translate('map.pin', { price }),
-      content: <MapLabel text={price} />,
+      content: <MapLabel text={price} variant="price" />,
       onPress: () => onOpenListing(pin.id),
     };
   });
@@ -55,7 +54,7 @@ export function buildListingMarkers(
     id: `cluster/${cluster.lat},${cluster.lng},${cluster.count}`,
     coordinate: toCoordinate(cluster),
     accessibilityLabel: translate('map.cluster', { count: cluster.count }),
-    content: <MapLabel text={String(cluster.count)} isEmphasized />,
+    content: <MapLabel text={String(cluster.count)} variant="accent" />,
     onPress: () => onOpenCluster(cluster),
   }));
   return [...pins, ...clusters];

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useUpdateCurrentUser } from '../../api/currentUser';
+import { useCurrentUser, useUpdateCurrentUser } from '../../api/currentUser';
 import { findFieldErrorText } from '../../api/errorText';
 import { Button } from '../../components/ui/Button';
 import { NavigationBar } from '../../components/ui/NavigationBar';
@@ -11,11 +11,9 @@ import { SubmitError } from '../../components/ui/SubmitError';
 import { useConfirmedSignOut } from '../../hooks/useConfirmedSignOut';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { translate } from '../../locales';
-import { LocationStep } from './LocationStep';
-import { NameStep } from './NameStep';
-import { initialOnboardingValues, onboardingSchema, toUserPatch } from './onboardingForm';
+import { accountSchema, toAccountValues, toUserPatch } from '../../utils/accountForm';
 import { OnboardingProgress } from './OnboardingProgress';
-import { RoleStep } from './RoleStep';
+import { LocationStep, NameStep, RoleStep } from './onboardingSteps';
 
 const STEPS = [NameStep, RoleStep, LocationStep] as const;
 
@@ -24,8 +22,8 @@ export function OnboardingScreen(): ReactElement {
   const userUpdate = useUpdateCurrentUser({ handlesError: true });
   const { confirmSignOut } = useConfirmedSignOut();
   const form = useForm({
-    resolver: zodResolver(onboardingSchema),
-    defaultValues: initialOnboardingValues,
+    resolver: zodResolver(accountSchema),
+    defaultValues: toAccountValues(useCurrentUser()),
     mode: 'onChange',
   });
   const Step = STEPS[stepIndex] ?? NameStep;
@@ -68,7 +66,7 @@ export function OnboardingScreen(): ReactElement {
         />
       }
     >
-      <Step form={form} onSubmit={submitStep} />
+      <Step control={form.control} onSubmit={submitStep} />
       {isLastStep && <SubmitError error={userUpdate.error} onRetry={saveAnswers} />}
     </ScrollScreen>
   );

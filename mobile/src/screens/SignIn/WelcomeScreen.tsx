@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { buildApiUrl } from '../../api/client';
+import { buildPolicyUrl } from '../../api/policies';
 import { Button } from '../../components/ui/Button';
 import { Logo } from '../../components/ui/Logo';
 import { Notice } from '../../components/ui/Notice';
@@ -55,8 +55,8 @@ function PolicyLinks(): ReactElement {
       {(['terms', 'privacy'] as const).map((page) => (
         <TextButton
           key={page}
-          label={translate(`signIn.welcome.${page}`)}
-          onPress={() => system.openWebPage(buildApiUrl(`/policies/${page}`))}
+          label={translate(`account.policies.${page}`)}
+          onPress={() => system.openWebPage(buildPolicyUrl(page))}
         />
       ))}
     </View>

@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as Haptics from 'expo-haptics';
+import { getLocales } from 'expo-localization';
 import * as WebBrowser from 'expo-web-browser';
-import { Appearance, AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking, Share } from 'react-native';
 
 import type { HapticKind, SystemService } from '../system';
 
@@ -36,12 +37,21 @@ export function createDeviceSystemService(apiUrl: string): SystemService {
       });
       return () => subscription.remove();
     },
+    subscribeToLinks(listener) {
+      void Linking.getInitialURL().then((url) => url && listener(url));
+      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+      return () => subscription.remove();
+    },
+    getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     applyAppearance(preference) {
       Appearance.setColorScheme(preference === 'system' ? 'auto' : preference);
     },
     openAppSettings: () => Linking.openSettings(),
     async openWebPage(url) {
       await WebBrowser.openBrowserAsync(url);
+    },
+    async shareText(message) {
+      await Share.share({ message });
     },
     playHaptic(kind) {
       void HAPTIC_EFFECTS[kind]();

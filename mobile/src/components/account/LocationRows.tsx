@@ -1,0 +1,36 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import type { AccountForm } from '../../utils/accountForm';
+import { CityRow } from '../catalogue/CityRow';
+import { UniversityRow } from '../catalogue/UniversityRow';
+
+/** The university, which a lister does not need, and the city, which choosing a university fills in. */
+export function LocationRows({ control }: Pick<AccountForm, 'control'>): ReactElement {
+  const role = useWatch({ control, name: 'role' });
+  const university = useController({ control, name: 'university' });
+  const city = useController({ control, name: 'city' });
+  return (
+    <View>
+      {role !== 'lister' && (
+        <UniversityRow
+          icon={GraduationCap}
+          university={university.field.value}
+          onChange={(selectedUniversity) => {
+            university.field.onChange(selectedUniversity);
+            city.field.onChange(selectedUniversity.city);
+          }}
+        />
+      )}
+      <CityRow
+        icon={MapPin}
+        city={city.field.value}
+        error={city.fieldState.error?.message}
+        onChange={city.field.onChange}
+      />
+    </View>
+  );
+}

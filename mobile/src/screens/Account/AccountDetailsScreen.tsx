@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, type ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+
+import { useCurrentUser, useUpdateCurrentUser } from '../../api/currentUser';
+import { findFieldErrorText } from '../../api/errorText';
+import { DisplayNameField } from '../../components/account/DisplayNameField';
+import { LocationRows } from '../../components/account/LocationRows';
+import { RoleOptions } from '../../components/account/RoleOptions';
+import { Button } from '../../components/ui/Button';
+import { NavigationBar } from '../../components/ui/NavigationBar';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { Section } from '../../components/ui/Section';
+import { SubmitError } from '../../components/ui/SubmitError';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { translate } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+import { requestConfirmation } from '../../stores/confirmation';
+import { accountSchema, toAccountValues, toUserPatch } from '../../utils/accountForm';
+
+export function AccountDetailsScreen({ navigation }: ScreenProps<'AccountDetails'>): ReactElement {
+  const user = useCurrentUser();
+  const userUpdate = useUpdateCurrentUser({ handlesError: true });
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(accountSchema),
+    defaultValues: toAccountValues(user),
+  });
+  const isSaved = userUpdate.isSuccess;
+  useDiscardGuard(useFormState({ control }).isDirty && !isSaved);
+
+  // Leaves after the render in which the guard is off.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  const saveDetails = handleSubmit(async (values) => {
+    const patch = toUserPatch(values);
+    const changesUniversity = patch.universityId && patch.universityId !== user.universityId;
+    if (user.studentVerified && changesUniversity && !(await confirmUniversityChange())) {
+      return;
+    }
+    userUpdate.mutate(patch, {
+      onError: (error) => {
+        const message = findFieldErrorText(error, 'displayName');
+        if (message) {
+          setError('displayName', { message });
+        }
+      },
+    });
+  });
+
+  return (
+    <ScrollScreen
+      header={<NavigationBar title={translate('account.details.title')} />}
+      footer={
+        <>
+          <SubmitError error={userUpdate.error} onRetry={saveDetails} />
+          <Button
+            label={translate('common.save')}
+            isLoading={userUpdate.isPending}
+            onPress={saveDetails}
+          />
+        </>
+      }
+    >
+      <DisplayNameField control={control} hint={translate('onboarding.name.message')} />
+      <Section title={translate('onboarding.role.title')}>
+        <RoleOptions control={control} />
+      </Section>
+      <Section title={translate('account.details.location')}>
+        <LocationRows control={control} />
+      </Section>
+    </ScrollScreen>
+  );
+}
+
+function confirmUniversityChange(): Promise<boolean> {
+  return requestConfirmation({
+    title: translate('account.details.universityChange.title'),
+    message: translate('account.details.universityChange.message'),
+    confirmLabel: translate('account.details.universityChange.confirm'),
+    isDestructive: true,
+  });
+}

@@ -1,0 +1,23 @@
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import type { ReactElement } from 'react';
+
+import { ChoiceRow } from '../../components/ui/ChoiceRow';
+import { translate } from '../../locales';
+import { usePreferences } from '../../stores/preferences';
+
+const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+export function AppearanceRow(): ReactElement {
+  return (
+    <ChoiceRow
+      icon={SunMoon}
+      label={translate('account.appearance.label')}
+      choices={APPEARANCES.map((value) => ({
+        value,
+        label: translate(`account.appearance.${value}`),
+      }))}
+      value={usePreferences((preferences) => preferences.appearance)}
+      onChange={(appearance) => usePreferences.setState({ appearance })}
+    />
+  );
+}
