@@ -3,6 +3,7 @@
 
 mod catalogue;
 mod chat_closing;
+mod chat_conversations;
 mod chat_delivery;
 mod chat_listings;
 mod chat_messages;
@@ -13,6 +14,7 @@ mod jobs;
 mod listings;
 mod media;
 mod media_images;
+mod notification_mail;
 mod notifications;
 mod openapi;
 mod rate_limits;

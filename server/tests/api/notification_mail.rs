@@ -1,0 +1,89 @@
+use chrono::TimeDelta;
+use rstest::rstest;
+use serde_json::json;
+
+use crate::support::spawn_test_chat;
+
+const MAIL_DELAY: TimeDelta = TimeDelta::minutes(15);
+
+#[tokio::test]
+async fn unread_conversation_is_mailed_after_15_minutes_in_the_users_language() {
+    let chat = spawn_test_chat().await;
+    chat.recipient
+        .patch("/me")
+        .json(&json!({ "locale": "de" }))
+        .await
+        .assert_status_ok();
+    chat.send_messages(&["Hello"]).await;
+
+    chat.app.send_notifications_after(MAIL_DELAY).await;
+
+    let mails = chat.app.smtp.get_mails(&chat.recipient.email);
+    assert_eq!(mails[0].subject, "Ana hat dir geschrieben");
+}
+
+#[rstest]
+#[case("delivered", 1)]
+#[case("read", 0)]
+#[tokio::test]
+async fn only_a_read_receipt_prevents_the_mail(
+    #[case] receipt: &str,
+    #[case] expected_count: usize,
+) {
+    let chat = spawn_test_chat().await;
+    chat.send_messages(&["Hello"]).await;
+    chat.app
+        .open_socket(&chat.recipient)
+        .await
+        .send_receipt(receipt, chat.id, 1)
+        .await;
+
+    chat.app.send_notifications_after(MAIL_DELAY).await;
+
+    assert_eq!(
+        chat.app.smtp.get_mails(&chat.recipient.email).len(),
+        expected_count
+    );
+}
+
+#[rstest]
+#[case("delivered", 1)]
+#[case("read", 2)]
+#[tokio::test]
+async fn conversation_is_mailed_again_only_after_it_was_read(
+    #[case] receipt: &str,
+    #[case] expected_count: usize,
+) {
+    let chat = spawn_test_chat().await;
+    chat.send_messages(&["Hello"]).await;
+    chat.app.send_notifications_after(MAIL_DELAY).await;
+    chat.app
+        .open_socket(&chat.recipient)
+        .await
+        .send_receipt(receipt, chat.id, 1)
+        .await;
+
+    chat.send_messages(&["Anyone there?"]).await;
+    chat.app.send_notifications_after(MAIL_DELAY).await;
+
+    assert_eq!(
+        chat.app.smtp.get_mails(&chat.recipient.email).len(),
+        expected_count
+    );
+}
+
+#[tokio::test]
+async fn rejection_mail_has_the_title_and_the_reason_as_typed() {
+    let chat = spawn_test_chat().await;
+    let overrides = json!({ "title": "<b>%{reason}</b>" });
+    let listing_id = chat
+        .app
+        .create_pending_listing(&chat.recipient, overrides)
+        .await;
+    chat.app.reject_listing(listing_id, "Too dark").await;
+
+    chat.app.run_jobs().await;
+
+    let body = &chat.app.smtp.get_mails(&chat.recipient.email)[0].body;
+    assert!(body.contains("“<b>%{reason}</b>”: Too dark"), "{body}");
+}
