@@ -40,7 +40,8 @@ export function PickerField<Value extends string | number>({
       <FieldLabel text={label} />
       <View style={styles.frame}>
         <Picker
-          aria-label={label}
+          // The native pickers drop `aria-label`.
+          accessibilityLabel={label}
           prompt={label}
           mode="dropdown"
           selectedValue={value}
