@@ -58,7 +58,9 @@ scene('new listing', async ({ page, text, logins, createUser, capture }) => {
 
   await next.click();
   await capture('7a-proof-empty');
-  await pickFiles(page, [PDF_FILE], () => getButton(page, text.uploads.addDocument).click());
+  await pickFiles(page, [PDF_FILE], () =>
+    page.getByRole('button', { name: text.uploads.addDocument }).click(),
+  );
   await expect(page.getByText(text.uploads.uploaded)).toBeVisible();
   await capture('7b-proof');
 

@@ -34,7 +34,7 @@ export async function addPhotos(
   labels: PhotoLabels = commonText.photos,
 ): Promise<void> {
   const files = await Promise.all(Array.from({ length: count }, createPhotoFile));
-  await getButton(page, labels.addTitle.other).click();
+  await page.getByRole('button', { name: labels.addTitle.other }).click();
   await pickFiles(page, files, () => getButton(page, labels.library).click());
 }
 

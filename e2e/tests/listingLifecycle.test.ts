@@ -95,8 +95,6 @@ test('a listing is published, rejected, fixed, resubmitted, approved, paused and
     await getButton(page, 'Edit and resubmit').click();
     await openStep(page, 'Details');
     await page.getByLabel('Title', { exact: true }).fill(fixedTitle);
-    await getButton(page, 'Next').click();
-    await getButton(page, 'Preview').click();
     await getButton(page, 'Resubmit').click();
     await expectGroup(page, 'Pending review');
   });

@@ -24,7 +24,7 @@ async function startAtStep(title: string) {
 }
 
 async function addPhoto() {
-  await pressButton('Add photos');
+  await pressButton(/^Add photos/);
   await pressButton('Choose from library');
 }
 
@@ -142,7 +142,7 @@ describe('files', () => {
 
   it('deletes the copy of the proof once it is saved', async () => {
     const { lister, services } = await startAtStep('Proof');
-    await pressButton('Add a document');
+    await pressButton(/^Add a document/);
     await screen.findByText('Uploaded');
 
     const listing = await saveDraft(lister);
@@ -171,7 +171,7 @@ describe('files', () => {
       byteCount: 11 * 1024 * 1024,
     });
 
-    await pressButton('Add a document');
+    await pressButton(/^Add a document/);
 
     expect(await screen.findByText(/over 10 MB/)).toBeOnTheScreen();
     expect(services.files.uploadFile).not.toHaveBeenCalled();
@@ -180,7 +180,7 @@ describe('files', () => {
   it('links to the settings when the camera is denied', async () => {
     const { services } = await startAtStep('Photos');
     services.files.pickPhotos.mockResolvedValue({ status: 'permissionDenied' });
-    await pressButton('Add photos');
+    await pressButton(/^Add photos/);
     await pressButton('Take a photo');
 
     await pressButton('Open settings');

@@ -31,8 +31,14 @@ const meta = { isTransient: true };
 const queueOptions = infiniteQueryOptions({
   ...cursorPaging,
   queryKey: queueKey,
-  queryFn: ({ pageParam: cursor }): Promise<Page<VerificationItem>> =>
-    callApi((client) => client.GET('/moderation/verifications', { params: { query: { cursor } } })),
+  queryFn: ({ pageParam: cursor, client: queryClient }): Promise<Page<VerificationItem>> => {
+    if (!cursor) {
+      void queryClient.invalidateQueries({ queryKey: moderationCountsKey });
+    }
+    return callApi((client) =>
+      client.GET('/moderation/verifications', { params: { query: { cursor } } }),
+    );
+  },
   gcTime: 0,
   meta,
 });
@@ -122,7 +128,6 @@ export function useSkipOutdatedItem(id: string): UseMutationResult<string | null
   return useMutation({
     mutationFn: async () => {
       const subjectId = getCachedItems(queryClient).find((item) => item.id === id)?.subjectId;
-      void queryClient.invalidateQueries({ queryKey: moderationCountsKey });
       const items = flattenPages(
         await queryClient.fetchInfiniteQuery({ ...queueOptions, staleTime: 0 }),
       );

@@ -21,21 +21,29 @@ interface ImageViewerProps {
   mediaKeys: string[];
   /** The image to start on, or null while the viewer is closed. */
   openIndex: number | null;
+  /** Keeps the images out of the phone's disk cache. */
+  isConfidential?: boolean;
   onClose: () => void;
 }
 
 /** Shows images on the full screen, with zoom. */
-export function ImageViewer({ mediaKeys, openIndex, onClose }: ImageViewerProps): ReactElement {
+export function ImageViewer(props: ImageViewerProps): ReactElement {
+  const { openIndex, onClose } = props;
   return (
     <ModalLayer isOpen={openIndex !== null} label={translate('photos.viewer')} onClose={onClose}>
       <ThemeContext value={VIEWER_THEME}>
-        <ViewerContent mediaKeys={mediaKeys} openIndex={openIndex} onClose={onClose} />
+        <ViewerContent {...props} />
       </ThemeContext>
     </ModalLayer>
   );
 }
 
-function ViewerContent({ mediaKeys, openIndex, onClose }: ImageViewerProps): ReactElement {
+function ViewerContent({
+  mediaKeys,
+  openIndex,
+  isConfidential,
+  onClose,
+}: ImageViewerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(openIndex ?? 0);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -54,6 +62,7 @@ function ViewerContent({ mediaKeys, openIndex, onClose }: ImageViewerProps): Rea
           <MediaImage
             mediaKey={mediaKey}
             size="full"
+            cachePolicy={isConfidential ? 'memory' : 'memory-disk'}
             contentFit="contain"
             allowDownscaling={false}
             accessibilityLabel={translate('photos.photoLabel', position)}

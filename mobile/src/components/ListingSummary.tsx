@@ -41,7 +41,7 @@ export function ListingSummary({ listing, children, onPress }: ListingSummaryPro
         <Text variant="bodyStrong" numberOfLines={2}>
           {getListingTitle(listing)}
         </Text>
-        <Text variant="caption" color="foregroundMuted" numberOfLines={2}>
+        <Text variant="caption" color="foregroundMuted" numberOfLines={1}>
           {joinFacts([price, listing.exactAddress ?? listing.street ?? listing.city?.name])}
         </Text>
         {children}

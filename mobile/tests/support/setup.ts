@@ -19,6 +19,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./FakeModal'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 
 Object.assign(globalThis, nodeNetworkApi);

@@ -20,12 +20,7 @@ export function AddFileButton(props: AddFileButtonProps): ReactElement {
   const { icon, label, hint, onPress, style } = props;
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={hint}
-      onPress={() => onPress()}
-      style={[styles.slot, style]}
-    >
+    <Touchable onPress={() => onPress()} style={[styles.slot, style]}>
       <Icon icon={icon} size={28} color="brand" />
       <Text variant="secondaryStrong" color="brand" align="center">
         {label}

@@ -46,8 +46,8 @@ export function PhotoTile(props: PhotoTileProps): ReactElement {
         <View style={styles.menuHint}>
           <Icon icon={Ellipsis} size={16} />
         </View>
-        {isCover && isUploaded && <Tag label={translate('uploads.cover')} style={styles.cover} />}
       </Touchable>
+      {isCover && isUploaded && <Tag label={translate('uploads.cover')} style={styles.cover} />}
       {uploadState.status === 'uploading' && (
         <UploadProgress progress={uploadState.progress} style={styles.progress} />
       )}
@@ -83,6 +83,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.background,
   },
-  cover: { position: 'absolute', left: spacing.xs, bottom: spacing.xs },
+  cover: { position: 'absolute', left: spacing.xs, bottom: spacing.xs, pointerEvents: 'none' },
   progress: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
 }));

@@ -62,13 +62,16 @@ function EditorHeader({ editor, status }: EditorHeaderProps): ReactElement {
   const navigation = useNavigation();
   const title = editor.steps[editor.stepIndex]?.title ?? translate('editor.preview.step');
   useAnnouncement(title);
+  // A fix that is only saved would stay rejected. The preview offers both.
+  const isResubmit = status === 'rejected' && editor.stepIndex < PREVIEW_INDEX;
+  const saveLabel = translate(status === 'draft' ? 'editor.saveDraft' : 'common.save');
   return (
     <>
       <TitleBar title={title}>
         <TextButton
-          label={translate(status === 'draft' ? 'editor.saveDraft' : 'common.save')}
+          label={isResubmit ? translate('myListings.publishLabel.rejected') : saveLabel}
           isDisabled={editor.isSubmitting}
-          onPress={() => editor.submit(false)}
+          onPress={() => editor.submit(isResubmit)}
           style={styles.save}
         />
         <IconButton icon={X} label={translate('common.close')} onPress={navigation.goBack} />

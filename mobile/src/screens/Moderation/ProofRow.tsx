@@ -44,6 +44,7 @@ export function ProofRow({ label, proofKey, isPdf }: ProofRowProps): ReactElemen
       />
       <ImageViewer
         mediaKeys={[proofKey]}
+        isConfidential
         openIndex={isViewerOpen ? 0 : null}
         onClose={() => setIsViewerOpen(false)}
       />
