@@ -21,7 +21,7 @@ export interface Mail {
   code: string | null;
 }
 
-async function callDevService<Result>(url: string, body?: object): Promise<Result> {
+export async function callDevService<Result>(url: string, body?: object): Promise<Result> {
   const response = await fetch(url, body && { method: 'POST', body: JSON.stringify(body) });
   if (!response.ok) {
     throw new Error(`${url} answered ${response.status}: ${await response.text()}`);

@@ -2,6 +2,7 @@ import { readData } from '../client/api.ts';
 import type { StackAddress } from '../client/devService.ts';
 import { SAMPLE_UNIVERSITY_NAME } from '../client/testLogins.ts';
 import { findUniversity, signIn } from '../client/users.ts';
+import { seedConversations } from './conversations.ts';
 import type { SeedContext, SeededLogins } from './context.ts';
 import { seedListings } from './listings.ts';
 import { OTHER_LISTERS } from './listingSamples.ts';
@@ -27,6 +28,7 @@ export async function seedSampleCity(
   const university = await findUniversity(logins.seeker.api, SAMPLE_UNIVERSITY_NAME);
   const context: SeedContext = { stack, pictures, logins, university };
 
-  await seedListings(context);
+  const listings = await seedListings(context);
+  await seedConversations(context, listings);
   return logins;
 }

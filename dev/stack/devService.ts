@@ -13,6 +13,7 @@ import pWaitFor from 'p-wait-for';
 import type { DevConfig, Mail } from '../client/devService.ts';
 import { drawRoom } from '../seed/pictures/rooms.ts';
 import { createFakeGeocoder } from './fakeGeocoder.ts';
+import { createFakePushGateway } from './fakePushGateway.ts';
 import type { ServerCommandRunner } from './serverBinary.ts';
 import { importTestUniversity } from './testUniversities.ts';
 
@@ -91,6 +92,7 @@ function createRoutes(options: DevServiceOptions): Hono {
     .route('/dev', createMailRoutes(options.mails))
     .route('/dev', createOperatorRoutes(options.runServerCommand))
     .route('/dev', createPhotoRoutes())
+    .route('/push', createFakePushGateway())
     .route('/geocoder', createFakeGeocoder(options.databaseUrl));
 
   const root = options.webDirectory;

@@ -73,7 +73,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     SMTP_URL: smtpSink.url,
     MAIL_FROM: 'Semestead <hello@semestead.example>',
     GEOCODER_URL: `${devServiceUrl}/geocoder/`,
-    PUSH_GATEWAY_URL: '',
+    PUSH_GATEWAY_URL: `${devServiceUrl}/push`,
     ...RAISED_RATE_LIMITS,
     ...options.environment,
   };

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { LaunchOptions } from '../../dev/app/browser/launchOptions.ts';
 import type { SignedInUser } from '../../dev/client/users.ts';
 
-export interface OpenAppOptions extends Pick<LaunchOptions, 'photoPermission' | 'link'> {
+export interface OpenAppOptions extends Omit<LaunchOptions, 'token' | 'userId'> {
   path?: string;
 }
 
@@ -20,9 +20,11 @@ export async function openApp(
   { path = '/', ...launchOptions }: OpenAppOptions = {},
 ): Promise<void> {
   const session = user && { token: user.token, userId: user.id };
+  // Without notifications, neither their offer nor a banner covers the screen under test.
+  const options = { pushPermission: 'denied', ...launchOptions, ...session };
   // A navigation that changes only the fragment would not load the page again.
   await page.goto('about:blank');
-  await page.goto(`${path}#${new URLSearchParams({ ...launchOptions, ...session })}`);
+  await page.goto(`${path}#${new URLSearchParams(options)}`);
 }
 
 /** Runs `openPicker`, and answers the photo or document picker that it opens with `files`. */

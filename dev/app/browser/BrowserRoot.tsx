@@ -1,15 +1,15 @@
 import { App } from '@semestead/mobile/src/App';
-import type { Services } from '@semestead/mobile/src/services';
 import { hydrateStores } from '@semestead/mobile/src/stores/persistedStore';
 import { startSession } from '@semestead/mobile/src/stores/sessionLifecycle';
 import { use, type ReactNode } from 'react';
 
-import { fetchDevConfig } from '../../client/devService.ts';
+import { fetchDevConfig, type StackAddress } from '../../client/devService.ts';
 import { DevPanel } from '../panel/DevPanel';
 import { DevPanelDrawer } from '../panel/DevPanelDrawer';
+import { FakePushBanner } from '../push/FakePushBanner';
 import { readLaunchOption } from './launchOptions';
 import { PhoneFrame } from './PhoneFrame';
-import { createBrowserServices } from './services';
+import { createBrowserServices, type BrowserServices } from './services';
 import { loadSystemFont } from './systemFont';
 
 const MIN_FRAMED_WINDOW_WIDTH = 800;
@@ -21,8 +21,8 @@ const devServiceUrl = `http://${window.location.hostname}:${devServicePort}`;
 const isInsideFrame = window.parent !== window;
 const isWideWindow = window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH;
 
-async function prepareServices(apiUrl: string): Promise<Services> {
-  const services = await createBrowserServices(apiUrl);
+async function prepareServices(stack: StackAddress): Promise<BrowserServices> {
+  const services = await createBrowserServices(stack);
   await hydrateStores();
   const [token, userId] = [readLaunchOption('token'), readLaunchOption('userId')];
   if (token && userId) {
@@ -32,7 +32,7 @@ async function prepareServices(apiUrl: string): Promise<Services> {
 }
 
 const configPromise = fetchDevConfig(devServiceUrl);
-const servicesPromise = configPromise.then((config) => prepareServices(config.apiUrl));
+const servicesPromise = configPromise.then(prepareServices);
 const fontPromise = loadSystemFont();
 
 export default function BrowserRoot(): ReactNode {
@@ -47,6 +47,7 @@ export default function BrowserRoot(): ReactNode {
   return (
     <>
       <App services={services} />
+      <FakePushBanner push={services.push} />
       {config.showsPanel && !isInsideFrame && <DevPanelDrawer>{panel}</DevPanelDrawer>}
     </>
   );

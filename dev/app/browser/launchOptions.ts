@@ -5,6 +5,10 @@ export interface LaunchOptions {
   userId?: string;
   /** Makes the camera and the photo library refuse. */
   photoPermission?: 'denied';
+  /** Sets the notification permission, which then outlives a reload. */
+  pushPermission?: 'granted' | 'undetermined' | 'denied';
+  /** The JSON `data` of a notification whose tap starts the app. */
+  tappedPush?: string;
   /** A `semestead://` link that starts the app. */
   link?: string;
 }

@@ -56,18 +56,24 @@ function serializeCache(cache: PersistedClient): string {
 
 /** Keeps the last good result of a query whose refetch failed, and marks it for a new fetch. */
 function toStoredQuery(query: StoredQuery): StoredQuery {
-  const { data } = query.state;
   return {
     ...query,
     state: {
       ...query.state,
-      data: isPaged(data) ? takeFirstPages(data) : data,
+      data: limitStoredData(query),
       status: 'success',
       error: null,
       fetchFailureReason: null,
       isInvalidated: true,
     },
   };
+}
+
+function limitStoredData({ state: { data }, meta }: StoredQuery): unknown {
+  if (meta?.persistedTailLength && Array.isArray(data)) {
+    return data.slice(-meta.persistedTailLength);
+  }
+  return isPaged(data) ? takeFirstPages(data) : data;
 }
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {

@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { translate } from '../locales';
 import { showToast } from '../stores/toast';
@@ -7,8 +7,12 @@ import { hasConnectionReason, hasErrorCode, isRetryable } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `isTransient` keeps a query out of the offline cache. */
-    queryMeta: { isTransient?: boolean };
+    queryMeta: {
+      /** Keeps the query out of the offline cache. */
+      isTransient?: boolean;
+      /** Keeps only this many of an array's last items in the offline cache. */
+      persistedTailLength?: number;
+    };
     /** `handlesError` turns the error toast off, for a form that shows the error itself. */
     mutationMeta: { handlesError?: boolean };
   }
@@ -44,6 +48,12 @@ export function createQueryClient(): QueryClient {
       },
     }),
   });
+}
+
+/** Unlike `invalidateQueries`, also repeats a first fetch, whose answer may predate a change. */
+export async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
 }
 
 /** Offers `retry` when another attempt may succeed. */

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { CurrentUserContext, useCurrentUserQuery } from '../api/currentUser';
+import { ChatProvider } from '../chat/ChatProvider';
 import { LaunchView } from '../components/LaunchView';
 import { QueryFallback } from '../components/ui/QueryFallback';
 import { Screen } from '../components/ui/Screen';
+import { PushHandler } from '../push/PushHandler';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { MainNavigator } from './MainNavigator';
 import { SCREEN_OPTIONS, Stack } from './stack';
@@ -21,7 +23,14 @@ export function SignedInNavigator(): ReactElement {
   }
   return (
     <CurrentUserContext value={user}>
-      {user.displayName === null ? <OnboardingNavigator /> : <MainNavigator />}
+      {user.displayName === null ? (
+        <OnboardingNavigator />
+      ) : (
+        <ChatProvider>
+          <MainNavigator />
+          <PushHandler />
+        </ChatProvider>
+      )}
     </CurrentUserContext>
   );
 }

@@ -1,10 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 
+import { useUnreadMessageCount } from '../api/conversations';
 import { useCurrentUser } from '../api/currentUser';
 import { translate } from '../locales';
+import { ChatsScreen } from '../screens/Chats/ChatsScreen';
 import { MyListingsScreen } from '../screens/MyListings/MyListingsScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { useListingLinks } from './listingLinks';
@@ -16,6 +19,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactElement {
   useListingLinks();
   const { roles } = useCurrentUser();
+  const unreadCount = useUnreadMessageCount();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -25,6 +29,15 @@ export function TabNavigator(): ReactElement {
         name="Search"
         component={SearchScreen}
         options={{ title: translate('tabs.search'), tabBarIcon: createTabIcon(Search) }}
+      />
+      <Tab.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={{
+          title: translate('tabs.chats'),
+          tabBarIcon: createTabIcon(MessageCircle),
+          tabBarBadge: unreadCount,
+        }}
       />
       {roles.includes('lister') && (
         <Tab.Screen

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Search: undefined;
+  Chats: undefined;
   MyListings: undefined;
 };
 
@@ -20,6 +21,11 @@ type ListingRoutes = {
   SavedListings: undefined;
 };
 
+type ChatRoutes = {
+  Conversation: { conversationId: string };
+  Notifications: undefined;
+};
+
 type AccountRoutes = {
   Account: undefined;
   AccountDetails: undefined;
@@ -32,6 +38,7 @@ type ModerationRoutes = {
 
 export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & SignInRoutes &
   ListingRoutes &
+  ChatRoutes &
   ModerationRoutes &
   AccountRoutes;
 

@@ -3,6 +3,7 @@ import { createContext, useContext, type ComponentType } from 'react';
 import type { DatePickerProps } from './datePicker';
 import type { FileService } from './files';
 import type { LocationService, MapViewProps } from './map';
+import type { PushService } from './push';
 import type { SystemService, TokenStorage } from './system';
 
 /** Everything that the app needs from the phone. The entry point supplies the implementations. */
@@ -12,6 +13,7 @@ export interface Services {
   tokenStorage: TokenStorage;
   files: FileService;
   location: LocationService;
+  push: PushService;
   system: SystemService;
   DatePicker: ComponentType<DatePickerProps>;
   MapView: ComponentType<MapViewProps>;

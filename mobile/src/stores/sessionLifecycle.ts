@@ -32,5 +32,9 @@ export async function endSession(services: Services): Promise<void> {
 }
 
 async function eraseAccountData(services: Services): Promise<void> {
-  await Promise.all([eraseAccountStores(), services.files.deleteAllFiles()]);
+  await Promise.all([
+    eraseAccountStores(),
+    services.files.deleteAllFiles(),
+    services.push.dismissAll(),
+  ]);
 }

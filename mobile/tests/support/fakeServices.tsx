@@ -6,12 +6,14 @@ import type { Services } from '../../src/services';
 import type { DatePickerProps } from '../../src/services/datePicker';
 import type { FileService } from '../../src/services/files';
 import type { LocationService, MapViewProps } from '../../src/services/map';
+import type { PushService } from '../../src/services/push';
 import type { SystemService, TokenStorage } from '../../src/services/system';
 import { createFakeFileService } from './fakeFiles';
 
 export interface FakeServices extends Services {
   files: jest.Mocked<FileService>;
   location: jest.Mocked<LocationService>;
+  push: jest.Mocked<PushService>;
   system: jest.Mocked<SystemService>;
   setOnline(isOnline: boolean): void;
   setForeground(isForeground: boolean): void;
@@ -75,7 +77,7 @@ function FakeMapView({ ref, ...props }: MapViewProps): ReactElement {
   );
 }
 
-/** A phone that is online, in the foreground, and denies its location. */
+/** A phone that is online, in the foreground, and denies its location and notifications. */
 export function createFakeServices(): FakeServices {
   const connectivity = createObservableFlag();
   const foreground = createObservableFlag();
@@ -84,6 +86,14 @@ export function createFakeServices(): FakeServices {
     tokenStorage: createFakeTokenStorage(),
     files: createFakeFileService(),
     location: { getCurrentCoordinate: jest.fn().mockResolvedValue(null) },
+    push: {
+      getPermission: jest.fn().mockResolvedValue('denied'),
+      requestPermission: jest.fn().mockResolvedValue('granted'),
+      register: jest.fn().mockResolvedValue(crypto.randomUUID()),
+      onReceive: jest.fn().mockReturnValue(jest.fn()),
+      onTap: jest.fn().mockReturnValue(jest.fn()),
+      dismissAll: jest.fn().mockResolvedValue(undefined),
+    },
     system: {
       subscribeToConnectivity: jest.fn(connectivity.subscribe),
       subscribeToForeground: jest.fn(foreground.subscribe),

@@ -100,7 +100,13 @@ function NextPageStatus({ query }: { query: ListQuery }): ReactElement | null {
   return null;
 }
 
-function RetryNotice({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+export function RetryNotice({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactElement {
   return (
     <Notice icon={CloudAlert} tone="warning" message={getErrorText(error)} style={styles.notice}>
       <TextButton label={translate('common.retry')} onPress={onRetry} style={styles.retry} />

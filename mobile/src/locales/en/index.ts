@@ -1,4 +1,5 @@
 import * as account from './account';
+import * as chat from './chat';
 import * as common from './common';
 import * as editor from './editor';
 import * as errors from './errors';
@@ -10,6 +11,7 @@ import * as uploads from './uploads';
 
 export const en = {
   ...account,
+  ...chat,
   ...common,
   ...editor,
   ...errors,

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import type { ReactElement } from 'react';
 
@@ -31,6 +32,11 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
       </Section>
 
       <Section title={translate('account.sections.settings')}>
+        <Row
+          icon={Bell}
+          label={translate('notifications.title')}
+          onPress={() => navigation.navigate('Notifications')}
+        />
         <AppearanceRow />
         <LanguageRow />
       </Section>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useOpenConversation } from '../../api/conversations';
 import { useCurrentUser } from '../../api/currentUser';
 import type { Schema } from '../../api/types';
 import { ListingPrice } from '../../components/listings/ListingPrice';
@@ -9,11 +10,13 @@ import { ActionBar } from '../../components/ui/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
+import { getMemberName } from '../../utils/chatText';
 
 /** The rent and the main action. */
 export function ListingActionBar({ listing }: { listing: Schema<'Listing'> }): ReactElement {
   const navigation = useNavigation();
   const isOwnListing = useCurrentUser().id === listing.ownerId;
+  const openConversation = useOpenConversation();
   return (
     <ActionBar hasSeparator>
       <View style={styles.content}>
@@ -25,6 +28,15 @@ export function ListingActionBar({ listing }: { listing: Schema<'Listing'> }): R
             <Button
               label={translate('listing.edit')}
               onPress={() => navigation.navigate('ListingEditor', { listingId: listing.id })}
+            />
+          )}
+          {!isOwnListing && listing.status === 'active' && (
+            <Button
+              label={translate('conversation.messageLister', {
+                name: getMemberName(listing.owner),
+              })}
+              isLoading={openConversation.isPending}
+              onPress={() => openConversation.mutate({ listingId: listing.id })}
             />
           )}
         </View>

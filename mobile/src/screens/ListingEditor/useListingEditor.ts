@@ -9,6 +9,7 @@ import { useUploads } from '../../components/uploads/useUploads';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { translate } from '../../locales';
+import { useOfferNotifications } from '../../push/permission';
 import { showToast } from '../../stores/toast';
 import type { StepSummary } from './EditorStepper';
 import { EDITOR_STEPS, hasFieldIn, PREVIEW_INDEX, type EditorStep } from './editorSteps';
@@ -43,6 +44,7 @@ export function useListingEditor(
   savedValues: ListingValues,
 ): ListingEditorState {
   const navigation = useNavigation();
+  const offerNotifications = useOfferNotifications();
   const { formId, form, values, hasChanges, stepIndex, setStepIndex, setListingId, release } =
     useKeptListingForm(listing?.id, savedValues);
   const { errors: shownErrors } = useFormState({ control: form.control });
@@ -111,6 +113,9 @@ export function useListingEditor(
           if (savedListing) {
             release();
             showToast({ message: getSavedMessage(savedListing, shouldPublish) });
+            if (shouldPublish) {
+              void offerNotifications();
+            }
           }
         },
         onError: (error) => {

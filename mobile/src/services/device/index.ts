@@ -3,6 +3,7 @@ import { DeviceDatePicker } from './DeviceDatePicker';
 import { DeviceMapView } from './DeviceMapView';
 import { deviceFileService } from './files';
 import { deviceLocationService } from './location';
+import { devicePushService } from './push';
 import { createDeviceSystemService } from './system';
 import { deviceTokenStorage } from './tokenStorage';
 
@@ -12,6 +13,7 @@ export function createDeviceServices(apiUrl: string): Services {
     tokenStorage: deviceTokenStorage,
     files: deviceFileService,
     location: deviceLocationService,
+    push: devicePushService,
     system: createDeviceSystemService(apiUrl),
     DatePicker: DeviceDatePicker,
     MapView: DeviceMapView,

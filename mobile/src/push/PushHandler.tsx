@@ -1,0 +1,50 @@
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useContext, useEffect, useEffectEvent } from 'react';
+
+import { usePushRegistration } from '../api/notifications';
+import { ownListingsKey } from '../api/ownListings';
+import type { StackRoutes } from '../navigation/routes';
+import { useServices } from '../services';
+import type { PushData } from '../services/push';
+import { usePushPermission } from './permission';
+
+/** Registers the phone and routes taps. Render it after the navigator, which must mount first. */
+export function PushHandler(): null {
+  const { push } = useServices();
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
+  usePushRegistration(usePushPermission() === 'granted');
+
+  function isConversationShown(conversationId: string): boolean {
+    const route = container?.getCurrentRoute();
+    return (
+      route?.name === 'Conversation' &&
+      (route.params as StackRoutes['Conversation']).conversationId === conversationId
+    );
+  }
+
+  const handleReceive = useEffectEvent((data: PushData) => {
+    if (data.type === 'listing_status') {
+      void queryClient.invalidateQueries({ queryKey: ownListingsKey });
+    }
+    return { showsBanner: !('conversationId' in data && isConversationShown(data.conversationId)) };
+  });
+
+  const handleTap = useEffectEvent((data: PushData) => {
+    switch (data.type) {
+      case 'message':
+      case 'match':
+        navigation.navigate('Conversation', { conversationId: data.conversationId }, { pop: true });
+        break;
+      case 'listing_status':
+        navigation.navigate('ListingDetail', { listingId: data.listingId });
+        break;
+    }
+  });
+
+  useEffect(() => push.onReceive((data) => handleReceive(data)), [push]);
+  useEffect(() => push.onTap((data) => handleTap(data)), [push]);
+  return null;
+}

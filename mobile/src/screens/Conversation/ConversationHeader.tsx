@@ -1,0 +1,68 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schema } from '../../api/types';
+import { usePresence } from '../../chat/presence';
+import { MemberAvatar } from '../../components/MemberAvatar';
+import { Icon } from '../../components/ui/Icon';
+import { NavigationBar } from '../../components/ui/NavigationBar';
+import { Text } from '../../components/ui/Text';
+import { translate } from '../../locales';
+import { spacing } from '../../theme';
+import { formatLastSeen, getMemberName } from '../../utils/chatText';
+import { ListingHeaderCard } from './ListingHeaderCard';
+
+interface ConversationHeaderProps {
+  conversation: Schema<'Conversation'>;
+}
+
+export function ConversationHeader({ conversation }: ConversationHeaderProps): ReactElement {
+  return (
+    <>
+      <NavigationBar title={<MemberTitle member={conversation.otherMember} />} />
+      {conversation.kind === 'listing' && <ListingHeaderCard conversation={conversation} />}
+    </>
+  );
+}
+
+function useStatusText(member: Schema<'OtherMember'>): string {
+  const presence = usePresence(member);
+  if (presence?.isOnline) {
+    return translate('conversation.online');
+  }
+  return presence?.lastSeenAt
+    ? formatLastSeen(new Date(presence.lastSeenAt))
+    : translate(`chats.role.${member.role}`);
+}
+
+function MemberTitle({ member }: { member: Schema<'OtherMember'> }): ReactElement {
+  const statusText = useStatusText(member);
+  return (
+    <View style={styles.member}>
+      <MemberAvatar member={member} diameter={40} />
+      <View style={styles.labels}>
+        <View style={styles.nameLine}>
+          <Text role="heading" variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            {getMemberName(member)}
+          </Text>
+          {member.studentVerified && (
+            <View accessible role="img" aria-label={translate('conversation.verifiedStudent')}>
+              <Icon icon={BadgeCheck} size={17} color="brand" />
+            </View>
+          )}
+        </View>
+        <Text variant="caption" color="foregroundMuted" numberOfLines={1}>
+          {statusText}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  member: { flexDirection: 'row', alignItems: 'center', gap: 10, marginLeft: -spacing.xxs },
+  labels: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,64 @@
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useConversation } from '../../api/conversations';
+import { hasErrorCode } from '../../api/errors';
+import { Button } from '../../components/ui/Button';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { NavigationBar } from '../../components/ui/NavigationBar';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import { Screen } from '../../components/ui/Screen';
+import { translate } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+import { ConversationFooter } from './ConversationFooter';
+import { ConversationHeader } from './ConversationHeader';
+import { MessageHistory } from './MessageHistory';
+import { MessagesSkeleton } from './MessagesSkeleton';
+
+export function ConversationScreen({
+  route,
+  navigation,
+}: ScreenProps<'Conversation'>): ReactElement {
+  const query = useConversation(route.params.conversationId);
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const isGone = hasErrorCode(query.error, 'not_found');
+
+  if (query.data && !isGone) {
+    return (
+      // The footer's own padding for the home indicator moves under the keyboard.
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.screen}
+      >
+        <Screen header={<ConversationHeader conversation={query.data} />}>
+          <MessageHistory conversation={query.data} />
+          <ConversationFooter conversation={query.data} />
+        </Screen>
+      </KeyboardAvoidingView>
+    );
+  }
+  return (
+    <Screen header={<NavigationBar />}>
+      {isGone ? (
+        <EmptyView
+          icon={MessageCircleOff}
+          title={translate('conversation.gone.title')}
+          message={translate('conversation.gone.message')}
+        >
+          <Button
+            label={translate('conversation.gone.action')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Chats' })}
+          />
+        </EmptyView>
+      ) : (
+        <QueryFallback query={query} skeleton={<MessagesSkeleton />} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

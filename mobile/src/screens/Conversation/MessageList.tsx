@@ -1,0 +1,140 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useLoadOlderMessages } from '../../api/messages';
+import type { Schema } from '../../api/types';
+import { IconButton } from '../../components/ui/IconButton';
+import { Text } from '../../components/ui/Text';
+import { TextButton } from '../../components/ui/TextButton';
+import { translate } from '../../locales';
+import { FLOATING_SHADOW, spacing, useColors } from '../../theme';
+import { formatDayHeading } from '../../utils/chatText';
+import { parseCalendarDate } from '../../utils/dates';
+import { OutgoingMessageRow } from './OutgoingMessageRow';
+import { StoredMessageRow } from './StoredMessageRow';
+import type { TimelineRow } from './timeline';
+
+/** Within this distance of the latest message, the list follows new ones. */
+const FOLLOW_DISTANCE = 160;
+
+interface MessageListProps {
+  conversation: Schema<'Conversation'>;
+  rows: TimelineRow[];
+  /** The sequence number of the oldest loaded message. */
+  firstSequence: number;
+  onOpenImage: (imageKey: string) => void;
+}
+
+/** Inverted, so that neither older pages nor the keyboard move the messages in view. */
+export function MessageList({
+  conversation,
+  rows,
+  firstSequence,
+  onOpenImage,
+}: MessageListProps): ReactElement {
+  const colors = useColors();
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const olderMessages = useLoadOlderMessages(conversation.id);
+  const [latestRow] = rows;
+
+  function scrollToLatest(): void {
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  function loadOlderMessages(): void {
+    if (firstSequence > 1 && !olderMessages.isPending) {
+      olderMessages.mutate(firstSequence);
+    }
+  }
+
+  const followLatestRow = useEffectEvent(() => {
+    if (isFollowing || latestRow?.kind === 'outgoing') {
+      scrollToLatest();
+    }
+  });
+  useEffect(() => followLatestRow(), [latestRow?.key]);
+
+  function renderRow({ item }: { item: TimelineRow }): ReactElement {
+    switch (item.kind) {
+      case 'day':
+        return <DayHeading calendarDate={item.calendarDate} />;
+      case 'outgoing':
+        return <OutgoingMessageRow message={item.message} />;
+      case 'stored':
+        return (
+          <StoredMessageRow
+            message={item.message}
+            otherMemberId={conversation.otherMember.id}
+            isOtherMemberDeleted={conversation.otherMember.isDeleted}
+            onOpenImage={onOpenImage}
+          />
+        );
+    }
+  }
+
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        ref={listRef}
+        inverted
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        renderItem={renderRow}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        showsVerticalScrollIndicator={false}
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: FOLLOW_DISTANCE }}
+        onScroll={({ nativeEvent }) =>
+          setIsFollowing(nativeEvent.contentOffset.y < FOLLOW_DISTANCE)
+        }
+        onEndReached={loadOlderMessages}
+        onEndReachedThreshold={1}
+        contentContainerStyle={styles.content}
+        ListFooterComponent={
+          <View style={styles.olderStatus}>
+            {olderMessages.isPending && !olderMessages.isPaused && (
+              <ActivityIndicator aria-label={translate('common.loading')} color={colors.brand} />
+            )}
+            {olderMessages.isError && (
+              <TextButton label={translate('common.retryNextPage')} onPress={loadOlderMessages} />
+            )}
+          </View>
+        }
+      />
+      {!isFollowing && (
+        <IconButton
+          icon={ChevronDown}
+          label={translate('conversation.showLatest')}
+          fill="elevatedBackground"
+          onPress={scrollToLatest}
+          style={styles.latestButton}
+        />
+      )}
+    </View>
+  );
+}
+
+function DayHeading({ calendarDate }: { calendarDate: string }): ReactElement {
+  return (
+    <Text variant="caption" color="foregroundMuted" align="center" style={styles.day}>
+      {formatDayHeading(parseCalendarDate(calendarDate))}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { paddingHorizontal: spacing.md },
+  day: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  olderStatus: { paddingVertical: spacing.xxs },
+  latestButton: {
+    position: 'absolute',
+    right: spacing.md,
+    bottom: spacing.xs,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

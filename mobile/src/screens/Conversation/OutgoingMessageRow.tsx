@@ -1,0 +1,71 @@
+import { Image } from 'expo-image';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { removeMessage, retryMessage, type OutgoingMessage } from '../../chat/outbox';
+import { TextButton } from '../../components/ui/TextButton';
+import { translate } from '../../locales';
+import { useServices } from '../../services';
+import { requestConfirmation } from '../../stores/confirmation';
+import { spacing } from '../../theme';
+import { BUBBLE_IMAGE_STYLE, MessageBubble } from './MessageBubble';
+
+export function OutgoingMessageRow({ message }: { message: OutgoingMessage }): ReactElement {
+  const { files } = useServices();
+  const { body, image, failure, clientMessageId } = message;
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: translate('conversation.discard.title'),
+      message: translate('conversation.discard.message'),
+      confirmLabel: translate('conversation.discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      removeMessage(files, clientMessageId);
+    }
+  }
+
+  return (
+    <MessageBubble
+      isOwn
+      variant={failure ? 'failed' : 'own'}
+      text={body}
+      image={
+        image && (
+          <Image
+            accessible
+            accessibilityLabel={translate('conversation.photo')}
+            source={{ uri: files.getFileUri(image) }}
+            recyclingKey={clientMessageId}
+            style={BUBBLE_IMAGE_STYLE}
+          />
+        )
+      }
+      caption={translate(failure ? 'conversation.state.failed' : 'conversation.state.queued')}
+      markIcon={failure ? CircleAlert : Clock}
+    >
+      {failure && (
+        <View style={styles.actions}>
+          <TextButton
+            label={translate('conversation.discard.label')}
+            color="foregroundMuted"
+            onPress={confirmDiscard}
+          />
+          <TextButton
+            label={translate('common.retry')}
+            icon={RotateCw}
+            onPress={() => retryMessage(message)}
+          />
+        </View>
+      )}
+    </MessageBubble>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.lg, paddingRight: spacing.xxs },
+});

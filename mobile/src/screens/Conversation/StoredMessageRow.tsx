@@ -1,0 +1,60 @@
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { memo, type ReactElement } from 'react';
+
+import type { Schema } from '../../api/types';
+import { useMessageState } from '../../chat/receipts';
+import { MediaImage } from '../../components/MediaImage';
+import { Touchable } from '../../components/ui/Touchable';
+import { translate } from '../../locales';
+import { getErasedText } from '../../utils/chatText';
+import { formatTime } from '../../utils/dates';
+import { BUBBLE_IMAGE_STYLE, MessageBubble } from './MessageBubble';
+
+/** The other member is passed as plain values, so that a change of presence renders no row. */
+interface StoredMessageRowProps {
+  message: Schema<'Message'>;
+  otherMemberId: string;
+  isOtherMemberDeleted: boolean;
+  onOpenImage: (imageKey: string) => void;
+}
+
+export const StoredMessageRow = memo(function StoredMessageRow({
+  message,
+  otherMemberId,
+  isOtherMemberDeleted,
+  onOpenImage,
+}: StoredMessageRowProps): ReactElement {
+  const state = useMessageState(message);
+  const { body, imageKey, senderId, sentAt } = message;
+  const isOwn = senderId !== otherMemberId;
+  const time = formatTime(new Date(sentAt));
+  const erasedText = getErasedText(message, { id: otherMemberId, isDeleted: isOtherMemberDeleted });
+  if (erasedText) {
+    return <MessageBubble isOwn={isOwn} variant="erased" text={erasedText} caption={time} />;
+  }
+
+  const image = imageKey && (
+    <Touchable
+      aria-label={translate('conversation.openPhoto')}
+      onPress={() => onOpenImage(imageKey)}
+    >
+      <MediaImage mediaKey={imageKey} size="card" style={BUBBLE_IMAGE_STYLE} />
+    </Touchable>
+  );
+  if (!isOwn) {
+    return <MessageBubble isOwn={false} text={body} image={image} caption={time} />;
+  }
+  // Delivered and read share an icon, so read is also written out.
+  const isRead = state === 'read';
+  return (
+    <MessageBubble
+      isOwn
+      text={body}
+      image={image}
+      caption={isRead ? translate('conversation.readCaption', { time }) : time}
+      markIcon={state === 'sent' ? Check : CheckCheck}
+      markLabel={isRead ? undefined : translate(`conversation.state.${state}`)}
+    />
+  );
+});
