@@ -25,6 +25,11 @@ pub enum ErrorCode {
     InvalidStatusTransition,
     VerificationOutdated,
     ConversationClosed,
+    AlreadyVerified,
+    StudentEmailTaken,
+    StudentVerificationRequired,
+    RoommateProfileRequired,
+    SwipeLimitReached,
     PayloadTooLarge,
     UnsupportedMediaType,
     ValidationFailed,
@@ -41,10 +46,15 @@ impl ErrorCode {
         match self {
             Self::MalformedRequest => StatusCode::BAD_REQUEST,
             Self::Unauthenticated => StatusCode::UNAUTHORIZED,
-            Self::Forbidden | Self::AccountSuspended => StatusCode::FORBIDDEN,
+            Self::Forbidden
+            | Self::AccountSuspended
+            | Self::StudentVerificationRequired
+            | Self::RoommateProfileRequired => StatusCode::FORBIDDEN,
             Self::NotFound => StatusCode::NOT_FOUND,
             Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
             Self::ConversationClosed
+            | Self::AlreadyVerified
+            | Self::StudentEmailTaken
             | Self::InvalidStatusTransition
             | Self::VerificationOutdated => StatusCode::CONFLICT,
             Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
@@ -53,7 +63,7 @@ impl ErrorCode {
             | Self::CodeIncorrect
             | Self::CodeExpired
             | Self::CodeAttemptsExceeded => StatusCode::UNPROCESSABLE_ENTITY,
-            Self::RateLimited => StatusCode::TOO_MANY_REQUESTS,
+            Self::RateLimited | Self::SwipeLimitReached => StatusCode::TOO_MANY_REQUESTS,
             Self::InternalError => StatusCode::INTERNAL_SERVER_ERROR,
             Self::ServiceUnavailable => StatusCode::SERVICE_UNAVAILABLE,
         }
@@ -71,7 +81,7 @@ pub struct ApiError {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub fields: Option<FieldErrors>,
-    /// Set with `rate_limited`, and equal to the `Retry-After` header.
+    /// Set with status 429, and equal to the `Retry-After` header.
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub retry_after_seconds: Option<i64>,

@@ -32,6 +32,9 @@ impl RateLimit {
         Self::new("RATE_LIMIT_SIGN_IN_CODES_PER_IP_PER_HOUR", 2_000, HOUR);
     pub const SIGN_IN_ATTEMPTS_PER_IP: Self =
         Self::new("RATE_LIMIT_SIGN_IN_ATTEMPTS_PER_IP_PER_HOUR", 4_000, HOUR);
+    pub const STUDENT_CODES_PER_HOUR: Self =
+        Self::new("RATE_LIMIT_STUDENT_CODES_PER_HOUR", 5, HOUR);
+    pub const STUDENT_CODES_PER_DAY: Self = Self::new("RATE_LIMIT_STUDENT_CODES_PER_DAY", 15, DAY);
     pub const UPLOADS: Self = Self::new("RATE_LIMIT_UPLOADS_PER_DAY", 600, DAY);
     pub const GEOCODING: Self = Self::new("RATE_LIMIT_GEOCODING_PER_HOUR", 120, HOUR);
     pub const LISTINGS: Self = Self::new("RATE_LIMIT_LISTINGS_PER_DAY", 50, DAY);
@@ -43,6 +46,8 @@ impl RateLimit {
         Self::SIGN_IN_CODES_PER_DAY,
         Self::SIGN_IN_CODES_PER_IP,
         Self::SIGN_IN_ATTEMPTS_PER_IP,
+        Self::STUDENT_CODES_PER_HOUR,
+        Self::STUDENT_CODES_PER_DAY,
         Self::UPLOADS,
         Self::GEOCODING,
         Self::LISTINGS,

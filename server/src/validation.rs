@@ -28,6 +28,7 @@ pub enum FieldErrorCode {
     EndBeforeStart,
     TooFarFromCity,
     NotInCity,
+    NotUniversityEmail,
     UploadExpired,
 }
 

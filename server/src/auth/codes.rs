@@ -28,12 +28,14 @@ const REQUEST_LIFETIME: TimeDelta = TimeDelta::days(1);
 #[sqlx(type_name = "code_purpose", rename_all = "snake_case")]
 pub enum CodePurpose {
     SignIn,
+    Student,
 }
 
 impl CodePurpose {
     fn get_translation_prefix(self) -> &'static str {
         match self {
             Self::SignIn => "sign_in_code",
+            Self::Student => "student_code",
         }
     }
 }

@@ -30,9 +30,9 @@ use crate::{
     auth, chat,
     config::Config,
     error::{ApiError, ErrorCode},
-    geocoding, listings, media, moderation, notifications, realtime,
+    geocoding, listings, media, moderation, notifications, realtime, roommates,
     state::AppState,
-    universities, users,
+    students, universities, users,
 };
 
 const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
@@ -49,6 +49,8 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(moderation::create_router())
         .merge(notifications::create_router())
         .merge(realtime::create_router())
+        .merge(roommates::create_router())
+        .merge(students::create_router())
         .merge(universities::create_router())
         .merge(users::create_router())
 }

@@ -18,6 +18,7 @@ use crate::{
     notifications::{self, Notification},
     rate_limits,
     state::AppState,
+    students,
 };
 
 const NOTIFICATION_CHANNEL: &str = "jobs";
@@ -44,6 +45,7 @@ pub enum Job {
     DeleteUnattachedUploads,
     DeleteExpiredGeocodingResults,
     DeleteExpiredProofs,
+    DeleteExpiredStudentDocuments,
     DeleteExpiredCodes,
     DeleteExpiredSessions,
     DeleteExpiredRateLimitCounters,
@@ -54,6 +56,7 @@ const TIMED_JOBS: &[(Job, TimeDelta)] = &[
     (Job::DeleteUnattachedUploads, TimeDelta::hours(1)),
     (Job::DeleteExpiredGeocodingResults, TimeDelta::days(1)),
     (Job::DeleteExpiredProofs, TimeDelta::hours(1)),
+    (Job::DeleteExpiredStudentDocuments, TimeDelta::hours(1)),
     (Job::DeleteExpiredCodes, TimeDelta::hours(1)),
     (Job::DeleteExpiredSessions, TimeDelta::days(1)),
     (Job::DeleteExpiredRateLimitCounters, TimeDelta::hours(1)),
@@ -80,6 +83,7 @@ async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
         Job::DeleteUnattachedUploads => media::delete_unattached_uploads(pool, now).await?,
         Job::DeleteExpiredGeocodingResults => geocoding::delete_expired_results(pool, now).await?,
         Job::DeleteExpiredProofs => listings::delete_expired_proofs(pool, now).await?,
+        Job::DeleteExpiredStudentDocuments => students::delete_expired_documents(pool, now).await?,
         Job::DeleteExpiredCodes => auth::codes::delete_expired_codes(pool, now).await?,
         Job::DeleteExpiredSessions => auth::sessions::delete_expired_sessions(pool, now).await?,
         Job::DeleteExpiredRateLimitCounters => {

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::{MediaCategory, types::Media};
-use crate::{auth::CurrentUser, chat, listings};
+use crate::{auth::CurrentUser, chat, listings, roommates};
 
 /// Returns `None` both for an unknown key and for a file that `viewer` may not read.
 pub async fn find_readable_media(
@@ -38,6 +38,6 @@ async fn can_read_media(pool: &PgPool, viewer: &CurrentUser, media: &Media) -> s
         MediaCategory::Proof => Ok(viewer.is_moderator()),
         MediaCategory::Listing => listings::can_view_listing(pool, viewer, record_id).await,
         MediaCategory::Message => chat::is_conversation_member(pool, viewer.id, record_id).await,
-        MediaCategory::Profile => Ok(false),
+        MediaCategory::Profile => roommates::can_view_photos(pool, viewer.id, record_id).await,
     }
 }

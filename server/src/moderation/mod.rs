@@ -1,5 +1,6 @@
 //! The moderators' queue.
 
+mod student_routes;
 mod verification_routes;
 pub mod verifications;
 

@@ -14,6 +14,7 @@ use crate::{
     listings::{self, ListingReview},
     pagination::{Page, PageQuery},
     state::AppState,
+    students,
     validation::validate_multiline,
 };
 
@@ -26,11 +27,13 @@ pub fn create_router() -> OpenApiRouter<AppState> {
         .routes(routes!(get_verification))
         .routes(routes!(approve_verification))
         .routes(routes!(reject_verification))
+        .merge(super::student_routes::create_router())
 }
 
 #[derive(Serialize, ToSchema)]
 struct ModerationCounts {
     listings: i64,
+    students: i64,
 }
 
 /// Counts the items that wait for the caller.
@@ -39,10 +42,13 @@ async fn get_moderation_counts(
     State(state): State<AppState>,
     Moderator(moderator): Moderator,
 ) -> ApiResult<Json<ModerationCounts>> {
-    let listings =
-        verifications::count_pending_verifications(&state.pool, SubjectType::Listing, moderator.id)
-            .await?;
-    Ok(Json(ModerationCounts { listings }))
+    let count_pending = |subject_type| {
+        verifications::count_pending_verifications(&state.pool, subject_type, moderator.id)
+    };
+    Ok(Json(ModerationCounts {
+        listings: count_pending(SubjectType::Listing).await?,
+        students: count_pending(SubjectType::Student).await?,
+    }))
 }
 
 #[derive(Serialize, ToSchema)]
@@ -56,7 +62,7 @@ struct VerificationItem {
     review: ListingReview,
 }
 
-/// Lists the pending items, oldest first, without the caller's own.
+/// Lists the pending listings, oldest first, without the caller's own.
 #[utoipa::path(get, path = "/moderation/verifications", tag = "moderation", params(PageQuery), responses((status = OK, body = Page<VerificationItem>)))]
 async fn list_verifications(
     State(state): State<AppState>,
@@ -158,6 +164,16 @@ async fn decide_verification(
     match verification.subject_type {
         SubjectType::Listing => {
             listings::decide_listing(
+                &mut transaction,
+                &verification,
+                reviewer_id,
+                decision,
+                state.now(),
+            )
+            .await?
+        }
+        SubjectType::Student => {
+            students::decide_student_document(
                 &mut transaction,
                 &verification,
                 reviewer_id,

@@ -18,6 +18,7 @@ use crate::{
 #[sqlx(type_name = "verification_subject_type", rename_all = "lowercase")]
 pub enum SubjectType {
     Listing,
+    Student,
 }
 
 #[derive(Debug, PartialEq, Eq, sqlx::Type)]

@@ -52,6 +52,9 @@ pub async fn compose_content(
         Notification::ListingStatus { listing_id } if user.notify_listing_status => {
             compose_listing_status(pool, listing_id, locale).await?
         }
+        Notification::StudentStatus if user.notify_listing_status => {
+            compose_student_status(pool, user_id, locale).await?
+        }
         _ => None,
     };
     Ok(text.map(|(title, body)| Content {
@@ -157,6 +160,35 @@ async fn compose_listing_status(
                 .into(),
             )
         }
+    }))
+}
+
+/// The decision is obsolete once the student has sent another letter or changed the university.
+async fn compose_student_status(
+    pool: &PgPool,
+    user_id: Uuid,
+    locale: &str,
+) -> sqlx::Result<Option<Text>> {
+    let reject_reason = sqlx::query_scalar!(
+        "SELECT reject_reason FROM student_documents WHERE user_id = $1 AND decided_at IS NOT NULL",
+        user_id,
+    )
+    .fetch_optional(pool)
+    .await?;
+    Ok(reject_reason.map(|reject_reason| match reject_reason {
+        Some(reason) => (
+            t!("notifications.student_rejected.title", locale = locale).into(),
+            t!(
+                "notifications.student_rejected.body",
+                locale = locale,
+                reason = reason
+            )
+            .into(),
+        ),
+        None => (
+            t!("notifications.student_approved.title", locale = locale).into(),
+            t!("notifications.student_approved.body", locale = locale).into(),
+        ),
     }))
 }
 

@@ -26,6 +26,8 @@ pub enum Notification {
     /// A moderator has approved or rejected the listing.
     #[serde(rename_all = "camelCase")]
     ListingStatus { listing_id: Uuid },
+    /// A moderator has approved or rejected the user's admission letter.
+    StudentStatus,
 }
 
 /// The job composes the text, and sends nothing if the notification is off or obsolete by then.

@@ -70,6 +70,12 @@ pub enum ServerEvent {
         #[schema(required)]
         last_seen_at: Option<DateTime<Utc>>,
     },
+    /// Goes to both users of a new match.
+    #[serde(rename = "match.new", rename_all = "camelCase")]
+    MatchNew {
+        match_id: Uuid,
+        conversation_id: Uuid,
+    },
     /// The conversation takes no more messages, and may be hidden. Fetch it again.
     #[serde(rename = "conversation.closed", rename_all = "camelCase")]
     ConversationClosed { conversation_id: Uuid },

@@ -9,6 +9,7 @@ use crate::{
     http::Json,
     media::{self, Attachment, MediaCategory},
     state::AppState,
+    students,
     universities::{find_city_by_id, find_university_by_id},
     validation::{FieldError, FieldErrorCode, FieldErrors, validate_single_line},
 };
@@ -39,6 +40,12 @@ async fn update_current_user(
     let mut transaction = state.pool.begin().await?;
     let patch = validate_patch(&mut transaction, &user, patch).await?;
     queries::update_user(&mut *transaction, user.id, &patch).await?;
+    if patch
+        .university_id
+        .is_some_and(|id| id != user.university_id)
+    {
+        students::clear_verification(&mut transaction, user.id, state.now()).await?;
+    }
     if let Some(avatar_key) = patch.avatar_key {
         let avatar = Attachment {
             owner_id: user.id,

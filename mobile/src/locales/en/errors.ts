@@ -17,6 +17,12 @@ export const errors = {
     invalid_status_transition: 'This listing has changed in the meantime. Check it and try again.',
     verification_outdated: 'This was changed or decided in the meantime.',
     conversation_closed: 'This message can’t be sent in this chat.',
+    already_verified: 'You’re already verified.',
+    student_email_taken:
+      'That address already verifies another account. Sign in to that account, or send an admission letter.',
+    student_verification_required: 'Verify that you’re a student to see roommate profiles.',
+    roommate_profile_required: 'Turn on your roommate profile to see other students.',
+    swipe_limit_reached: 'You’ve used today’s swipes. You get new ones at midnight.',
     payload_too_large: 'That file is too large. Photos can be up to 5 MB, documents up to 10 MB.',
     unsupported_media_type: 'We can’t read that file. Use a JPEG or PNG, or a PDF for documents.',
     validation_failed: 'Some details need another look.',
@@ -40,6 +46,7 @@ export const errors = {
     end_before_start: 'Choose a date after the start.',
     too_far_from_city: 'The pin must be within %{limit} km of the city.',
     not_in_city: 'Choose one in the same city.',
+    not_university_email: 'That isn’t a student address at your university.',
     upload_expired: 'This upload has expired. Add it again.',
   },
 } as const;

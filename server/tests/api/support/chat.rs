@@ -60,7 +60,14 @@ impl TestApp {
     pub async fn create_match_conversation(&self, first: &TestUser, second: &TestUser) -> Uuid {
         let mut connection = self.pool.acquire().await.unwrap();
         let (member_ids, now) = ([first.id, second.id], self.state.now());
-        let id = chat::create_match_conversation(&mut connection, Uuid::new_v4(), member_ids, now);
+        let insert = "INSERT INTO matches (id, first_user_id, second_user_id, created_at)
+                      VALUES (gen_random_uuid(), least($1, $2), greatest($1, $2), $3) RETURNING id";
+        let query = sqlx::query_scalar(insert)
+            .bind(first.id)
+            .bind(second.id)
+            .bind(now);
+        let match_id = query.fetch_one(&mut *connection).await.unwrap();
+        let id = chat::create_match_conversation(&mut connection, match_id, member_ids, now);
         id.await.unwrap()
     }
 

@@ -6,6 +6,7 @@ mod clock;
 mod database;
 mod listings;
 mod media;
+mod roommates;
 mod schema;
 mod smtp;
 mod socket;

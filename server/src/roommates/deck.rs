@@ -1,0 +1,109 @@
+//! Who may use the deck, and its order.
+
+use chrono::{DateTime, Utc};
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use crate::{
+    auth::CurrentUser,
+    error::{ApiError, ApiResult, ErrorCode},
+    geo::MIN_KM_PER_LATITUDE_DEGREE,
+    pagination::{Page, PageRequest},
+};
+
+const NEARBY_RADIUS_KM: f64 = 50.0;
+
+/// A verified seeker with an active profile.
+pub struct DeckViewer {
+    pub id: Uuid,
+    lat: f64,
+    lng: f64,
+    /// The bounds of the current calendar day in the viewer's city.
+    pub day_start: DateTime<Utc>,
+    pub day_end: DateTime<Utc>,
+}
+
+pub fn require_verified_student(user: &CurrentUser) -> ApiResult<()> {
+    if !user.student_verified {
+        let message = "student verification is required";
+        return Err(ApiError::new(
+            ErrorCode::StudentVerificationRequired,
+            message,
+        ));
+    }
+    Ok(())
+}
+
+pub async fn load_deck_viewer(
+    connection: &mut PgConnection,
+    user: &CurrentUser,
+    now: DateTime<Utc>,
+) -> ApiResult<DeckViewer> {
+    require_verified_student(user)?;
+    sqlx::query_as!(
+        DeckViewer,
+        r#"SELECT user_id AS id, lat, lng,
+                  midnight AT TIME ZONE time_zone AS "day_start!",
+                  (midnight + interval '1 day') AT TIME ZONE time_zone AS "day_end!"
+           FROM roommate_profiles
+           JOIN cities ON cities.id = city_id,
+                date_trunc('day', $2::timestamptz AT TIME ZONE time_zone) AS midnight
+           WHERE user_id = $1 AND is_in_deck"#,
+        user.id,
+        now,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| {
+        let message = "the seeker role and an active roommate profile are required";
+        ApiError::new(ErrorCode::RoommateProfileRequired, message)
+    })
+}
+
+/// Ranks every eligible candidate, and returns one page of their ids.
+///
+/// A match has been swiped, so all candidates are strangers. A city would give the university
+/// away, so a candidate whose university is not visible is never nearby.
+pub async fn rank_candidates(
+    connection: &mut PgConnection,
+    viewer: &DeckViewer,
+    is_nearby_only: bool,
+    page: &PageRequest<(i32, Uuid)>,
+) -> sqlx::Result<Page<Uuid>> {
+    let (after_score, after_id) = page.after.unzip();
+    // One branch of the union runs. Unlike an OR, it lets a cached plan use the index.
+    let rows = sqlx::query!(
+        r#"WITH candidates AS NOT MATERIALIZED (
+               SELECT * FROM list_compatibility_scores($1, 'everyone')
+               WHERE is_in_deck AND user_id NOT IN (
+                   SELECT $1
+                   UNION ALL SELECT to_id FROM swipes WHERE from_id = $1
+                   UNION ALL SELECT user_id FROM list_hidden_users($1)
+               ) AND ($7::integer IS NULL OR (score, user_id) < ($7, $8))
+           )
+           SELECT score AS "score!", user_id AS "user_id!" FROM (
+               SELECT score, user_id FROM candidates WHERE NOT $2
+               UNION ALL
+               SELECT score, user_id FROM candidates
+               WHERE $2 AND is_university_visible AND city_id = ANY (ARRAY(
+                   SELECT id FROM cities
+                   WHERE lat BETWEEN $3::float8 - $6 AND $3 + $6
+                     AND calculate_distance_km(lat, lng, $3, $4) <= $5
+               ))
+           ) AS ranked
+           ORDER BY score DESC, user_id DESC LIMIT $9"#,
+        viewer.id,
+        is_nearby_only,
+        viewer.lat,
+        viewer.lng,
+        NEARBY_RADIUS_KM,
+        NEARBY_RADIUS_KM / MIN_KM_PER_LATITUDE_DEGREE,
+        after_score,
+        after_id,
+        page.row_limit(),
+    )
+    .fetch_all(connection)
+    .await?;
+    let ranked = page.build_page(rows, |row| (row.score, row.user_id));
+    Ok(ranked.map(|row| row.user_id))
+}

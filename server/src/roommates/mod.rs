@@ -1,0 +1,25 @@
+//! Roommate profiles, the deck, swipes and matches. The score and the visibility rule are SQL
+//! functions in migrations/0011_roommates.sql, because the deck is ranked in the database.
+
+mod compatibility;
+mod deck;
+mod match_routes;
+mod matches;
+mod own_profile;
+mod profiles;
+mod routes;
+mod swipes;
+mod types;
+
+use utoipa_axum::router::OpenApiRouter;
+
+pub use self::{
+    matches::end_match,
+    own_profile::{OwnRoommateProfile, find_own_profile},
+    profiles::{RoommateProfile, can_view_photos, load_profiles},
+};
+use crate::state::AppState;
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    routes::create_router().merge(match_routes::create_router())
+}
