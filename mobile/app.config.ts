@@ -27,6 +27,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_IDENTIFIER,
+    // Without this file of the operator's Firebase project, Android gives no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

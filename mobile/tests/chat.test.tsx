@@ -8,6 +8,7 @@ import { createUser } from '../../dev/client/users';
 import * as bubbleModule from '../src/screens/Conversation/MessageBubble';
 import { endSession, startSession } from '../src/stores/sessionLifecycle';
 import { createConversation, sendText, showChats, showConversation } from './support/chat';
+import { createCityWithListings } from './support/listings';
 import { fillField, pressButton, renderApp, restartApp, stack } from './support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
@@ -41,6 +42,22 @@ describe('Chats', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('tab', { name: 'Chats' })).toBeOnTheScreen();
+  });
+
+  it('lists a conversation whose first message is still queued', async () => {
+    const { seeker } = await createCityWithListings({});
+    const services = await renderApp(seeker);
+    await userEvent.press(await screen.findByText('Bright room near campus'));
+    await pressButton('Message Lena');
+    await screen.findByText('Say hello to Lena');
+    await act(() => services.setOnline(false));
+    await sendText('Hello');
+
+    await pressButton('Back');
+    await pressButton('Back');
+    await showChats();
+
+    expect(await screen.findByText('Queued: Hello')).toBeOnTheScreen();
   });
 
   it('leaves chats about places out of the roommate filter', async () => {
@@ -105,7 +122,9 @@ describe('a conversation', () => {
 
     await sendText(body);
 
-    await waitFor(async () => expect(await listMessageBodies(seeker, conversationId)).toContain(body));
+    await waitFor(async () =>
+      expect(await listMessageBodies(seeker, conversationId)).toContain(body),
+    );
   });
 
   it('refuses 2,001 emoji and says by how much', async () => {

@@ -25,7 +25,10 @@ async function openSettings(permission: PushPermission) {
 
 describe('the notification permission', () => {
   it('is requested only after the first message and its explanation', async () => {
-    const { push } = await renderWithPermission((await createConversation()).seeker, 'undetermined');
+    const { push } = await renderWithPermission(
+      (await createConversation()).seeker,
+      'undetermined',
+    );
     await showConversation('Lena');
     await sendText('Hello');
     await screen.findByText('Don’t miss a reply');

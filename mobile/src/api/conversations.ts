@@ -63,12 +63,15 @@ function findListedConversation(queryClient: QueryClient, id: string): Conversat
     .find((conversation) => conversation.id === id);
 }
 
+export function fetchConversation(id: string): Promise<Conversation> {
+  return callApi((client) => client.GET('/conversations/{id}', { params: { path: { id } } }));
+}
+
 export function useConversation(id: string): UseQueryResult<Conversation> {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: conversationKeys.detail(id),
-    queryFn: () =>
-      callApi((client) => client.GET('/conversations/{id}', { params: { path: { id } } })),
+    queryFn: () => fetchConversation(id),
     initialData: () => findListedConversation(queryClient, id),
     staleTime: 0,
   });

@@ -46,7 +46,10 @@ async function simulateFaultyChat(seed: number) {
     } else if (choice < 0.65) {
       const burstLength = choice < 0.42 ? 40 : 1;
       for (let position = 0; position < burstLength; position++) {
-        server.storeMessage('other-user', { conversationId, clientMessageId: `${step}/${position}` });
+        server.storeMessage('other-user', {
+          conversationId,
+          clientMessageId: `${step}/${position}`,
+        });
       }
     } else if (choice < 0.75) {
       server.dropConnections();
@@ -73,7 +76,9 @@ describe.each(SEEDS)('with the faults of seed %i', (seed) => {
     const { server, writtenBodies } = await simulateFaultyChat(seed);
 
     const storedBodies = CONVERSATION_IDS.map((id) =>
-      server.listMessages(id).flatMap(({ senderId, body }) => (senderId === OWN_USER_ID ? [body] : [])),
+      server
+        .listMessages(id)
+        .flatMap(({ senderId, body }) => (senderId === OWN_USER_ID ? [body] : [])),
     );
     expect(storedBodies).toEqual(writtenBodies);
     expect(listOutbox()).toEqual([]);

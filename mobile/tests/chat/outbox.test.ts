@@ -103,7 +103,10 @@ describe('the outbox', () => {
     enqueueMessage({ conversationId, body: 'Second' });
     await advanceSeconds(60);
 
-    expect(listOutbox().map(({ failure }) => failure)).toEqual(['repeatedErrors', 'repeatedErrors']);
+    expect(listOutbox().map(({ failure }) => failure)).toEqual([
+      'repeatedErrors',
+      'repeatedErrors',
+    ]);
   });
 
   it('sends failed messages in order after a retry', async () => {

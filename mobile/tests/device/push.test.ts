@@ -28,7 +28,9 @@ describe('devicePushService', () => {
   it('creates a channel on Android only', async () => {
     await devicePushService.register();
 
-    expect(mocks.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+    expect(mocks.setNotificationChannelAsync).toHaveBeenCalledTimes(
+      Platform.OS === 'android' ? 1 : 0,
+    );
   });
 
   it.each([
@@ -36,13 +38,18 @@ describe('devicePushService', () => {
     { granted: false, canAskAgain: true, expected: 'undetermined' },
     { granted: false, canAskAgain: false, expected: 'denied' },
   ])('reports the permission as $expected', async ({ expected, ...status }) => {
-    mocks.getPermissionsAsync.mockResolvedValue(status as Notifications.NotificationPermissionsStatus);
+    mocks.getPermissionsAsync.mockResolvedValue(
+      status as Notifications.NotificationPermissionsStatus,
+    );
 
     expect(await devicePushService.getPermission()).toBe(expected);
   });
 
   it('reports the tap that started the app, and clears it', () => {
-    mocks.getLastNotificationResponse.mockReturnValue({ notification, actionIdentifier: 'default' });
+    mocks.getLastNotificationResponse.mockReturnValue({
+      notification,
+      actionIdentifier: 'default',
+    });
     const listener = jest.fn();
 
     devicePushService.onTap(listener);
@@ -55,6 +62,8 @@ describe('devicePushService', () => {
     devicePushService.onReceive(() => ({ showsBanner: false }));
     const [handler] = mocks.setNotificationHandler.mock.lastCall!;
 
-    expect(await handler!.handleNotification(notification)).toMatchObject({ shouldShowBanner: false });
+    expect(await handler!.handleNotification(notification)).toMatchObject({
+      shouldShowBanner: false,
+    });
   });
 });

@@ -105,7 +105,10 @@ export class FakeChatServer {
   }
 
   private answerSend(content: Schema<'NewMessage'>): Schema<'ServerEvent'> {
-    const ids = { conversationId: content.conversationId, clientMessageId: content.clientMessageId };
+    const ids = {
+      conversationId: content.conversationId,
+      clientMessageId: content.clientMessageId,
+    };
     const error = this.sendErrors.shift();
     if (error) {
       return { type: 'error', message: 'injected failure', ...error, ...ids };

@@ -1,6 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { translate } from '../../locales';
@@ -8,17 +8,25 @@ import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+interface ConnectivityBannerProps {
+  message?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Renders nothing while the phone is online. */
-export function ConnectivityBanner(): ReactElement | null {
+export function ConnectivityBanner({
+  message,
+  style,
+}: ConnectivityBannerProps): ReactElement | null {
   const styles = useStyles();
   if (useIsOnline()) {
     return null;
   }
   return (
-    <View role="status" style={styles.banner}>
+    <View role="status" style={[styles.banner, style]}>
       <Icon icon={WifiOff} size={16} color="warning" />
       <Text variant="captionStrong" color="warning" style={styles.text}>
-        {translate('common.offlineBanner')}
+        {message ?? translate('common.offlineBanner')}
       </Text>
     </View>
   );

@@ -8,11 +8,17 @@ import { ConnectivityBanner } from './ConnectivityBanner';
 interface ScreenProps {
   /** A `TitleBar` or a `NavigationBar`. */
   header?: ReactNode;
+  /** Replaces the default `ConnectivityBanner`. */
+  banner?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of a screen: background, top safe area, header and the offline banner. */
-export function Screen({ header, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  banner = <ConnectivityBanner />,
+  children,
+}: ScreenProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const backgroundColor = useColors().background;
   return (
@@ -21,7 +27,7 @@ export function Screen({ header, children }: ScreenProps): ReactElement {
     >
       <View style={[contentColumn, { flex: 1 }]}>
         {header}
-        <ConnectivityBanner />
+        {banner}
         {children}
       </View>
     </View>

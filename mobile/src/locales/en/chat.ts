@@ -29,6 +29,7 @@ export const conversation = {
   deletedUserMessage: 'Message from a deleted user',
   removedMessage: 'This message was removed',
   verifiedStudent: 'Verified student',
+  offline: 'You’re offline. Messages will be sent later.',
   online: 'Online',
   lastSeenToday: 'Last seen at %{time}',
   lastSeenYesterday: 'Last seen yesterday',
@@ -76,7 +77,7 @@ export const conversation = {
   },
   start: {
     title: 'Say hello to %{name}',
-    listing: 'A line about you and when you’d like to move in gets the best answers.',
+    listing: 'Say a little about yourself, and when you’d like to move in.',
     roommate: 'You liked each other. Ask what they’re looking for in a place.',
   },
   gone: {
@@ -105,6 +106,6 @@ export const notifications = {
   offer: {
     title: 'Don’t miss a reply',
     message:
-      'Good rooms go fast. We’ll tell you about new messages, matches and your listings, and nothing else.',
+      'Hear right away about messages, matches and your listings. You choose which in Profile & privacy.',
   },
 } as const;

@@ -19,6 +19,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { translate } from '../../locales';
 import { sizes } from '../../theme';
 import { ConversationRow } from './ConversationRow';
+import { useUnstartedConversations } from './useUnstartedConversations';
 
 const FILTERS = ['all', 'listing', 'roommate'] as const;
 
@@ -30,6 +31,10 @@ export function ChatsScreen(): ReactElement {
   // Only a seeker has roommate chats to tell apart.
   const filter = isSeeker ? chosenFilter : 'all';
   const query = useConversations(filter === 'all' ? undefined : filter);
+  const unstarted = useUnstartedConversations().filter(
+    ({ id, kind }) =>
+      (filter === 'all' || filter === kind) && !query.data?.some((listed) => listed.id === id),
+  );
   const listRef = useRef<FlashListRef<Schema<'Conversation'>>>(null);
   useScrollToTop(listRef);
   useRefetchOnFocus(conversationKeys.overview);
@@ -61,7 +66,7 @@ export function ChatsScreen(): ReactElement {
         key={filter}
         ref={listRef}
         query={query}
-        items={query.data}
+        items={query.data && [...unstarted, ...query.data]}
         keyExtractor={(conversation) => conversation.id}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
         skeleton={<RowsSkeleton leading="avatar" />}

@@ -43,8 +43,9 @@ export function usePreview(conversation: Schema<'Conversation'>): Preview {
       ? { text: translate('chats.failedPreview', { text }), color: 'error' }
       : { text: translate('chats.queuedPreview', { text }), color: 'foregroundMuted' };
   }
-  const text = draft
-    ? translate('chats.draftPreview', { text: summarizeBody(draft) })
-    : describeLastMessage(conversation);
+  const text =
+    draft && conversation.status === 'open'
+      ? translate('chats.draftPreview', { text: summarizeBody(draft) })
+      : describeLastMessage(conversation);
   return { text, color: 'foregroundMuted' };
 }

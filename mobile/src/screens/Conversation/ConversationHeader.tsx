@@ -1,6 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Schema } from '../../api/types';
 import { usePresence } from '../../chat/presence';
@@ -18,10 +19,14 @@ interface ConversationHeaderProps {
 }
 
 export function ConversationHeader({ conversation }: ConversationHeaderProps): ReactElement {
+  // On a small phone, the card and the keyboard would leave no room for messages.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <>
       <NavigationBar title={<MemberTitle member={conversation.otherMember} />} />
-      {conversation.kind === 'listing' && <ListingHeaderCard conversation={conversation} />}
+      {conversation.kind === 'listing' && !isKeyboardVisible && (
+        <ListingHeaderCard conversation={conversation} />
+      )}
     </>
   );
 }

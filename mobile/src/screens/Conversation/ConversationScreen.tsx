@@ -7,12 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConversation } from '../../api/conversations';
 import { hasErrorCode } from '../../api/errors';
 import { Button } from '../../components/ui/Button';
+import { ConnectivityBanner } from '../../components/ui/ConnectivityBanner';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { translate } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 import { ConversationFooter } from './ConversationFooter';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageHistory } from './MessageHistory';
@@ -34,7 +36,12 @@ export function ConversationScreen({
         keyboardVerticalOffset={-bottomInset}
         style={styles.screen}
       >
-        <Screen header={<ConversationHeader conversation={query.data} />}>
+        <Screen
+          header={<ConversationHeader conversation={query.data} />}
+          banner={
+            <ConnectivityBanner message={translate('conversation.offline')} style={styles.banner} />
+          }
+        >
           <MessageHistory conversation={query.data} />
           <ConversationFooter conversation={query.data} />
         </Screen>
@@ -61,4 +68,4 @@ export function ConversationScreen({
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({ screen: { flex: 1 }, banner: { marginHorizontal: spacing.md } });

@@ -9,7 +9,7 @@ import { joinFacts } from '../../utils/text';
 
 export const BUBBLE_RADIUS = 20;
 
-export const BUBBLE_IMAGE_STYLE = { width: 220, height: 220, borderRadius: BUBBLE_RADIUS - 4 };
+export const BUBBLE_IMAGE_STYLE = { width: 228, height: 180, borderRadius: BUBBLE_RADIUS - 4 };
 
 const BUBBLE_COLORS = {
   own: { fill: 'brand', text: 'onBrand', caption: 'onBrand' },
