@@ -140,6 +140,17 @@ scene('refusal', async ({ page, text, stack, seeker, lister, createActiveListing
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
+scene('history', async ({ page, text, stack, seeker, lister, createActiveListing, capture }) => {
+  const conversationId = await startConversation(stack, seeker, (await createActiveListing()).id);
+  const bodies = Array.from({ length: 20 }, (_, index) => `House rule ${index + 1}`);
+  await sendMessages(stack, lister, conversationId, ...bodies);
+  await openApp(page, seeker, buildTap(conversationId));
+  await page.getByText('House rule 20').hover();
+  await page.mouse.wheel(0, -400);
+  await expect(getButton(page, text.conversation.showLatest)).toBeVisible();
+  await capture('19-history');
+});
+
 scene('unavailable', async ({ page, text, stack, seeker, createActiveListing, capture }) => {
   const conversationId = await startConversation(stack, seeker, (await createActiveListing()).id);
   await stallRequests(page, /\/messages$/);

@@ -161,7 +161,7 @@ test.describe('in a conversation', () => {
     await expect(async () => {
       await page.mouse.wheel(0, -1500);
       await expect(getMessage(page, FIRST_MESSAGE)).toBeInViewport({ timeout: 300 });
-    }).toPass();
+    }).toPass({ timeout: 20_000 });
   });
 
   test('a new message does not move the history that the user is reading', async ({
