@@ -7,6 +7,7 @@ import type { SeedContext, SeededLogins } from './context.ts';
 import { seedListings } from './listings.ts';
 import { OTHER_LISTERS } from './listingSamples.ts';
 import { loadPictures } from './pictures/index.ts';
+import { seedStudents } from './students.ts';
 import { seedTestLogins } from './users.ts';
 
 /** Tells by an account that only the seed sets up. */
@@ -30,5 +31,6 @@ export async function seedSampleCity(
 
   const listings = await seedListings(context);
   await seedConversations(context, listings);
+  await seedStudents(context);
   return logins;
 }

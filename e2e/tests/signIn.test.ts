@@ -37,6 +37,7 @@ test('acceptance 1: a new seeker signs up and finds no demo data', async ({ page
   await page.getByLabel('Search by name or city', { exact: true }).fill('rwth');
   await page.getByRole('button', { name: 'RWTH Aachen University' }).click();
   await page.getByRole('button', { name: 'Get started' }).click();
+  await page.getByRole('button', { name: 'Not now' }).click();
 
   await expect(page.getByText(/^No places/)).toBeVisible();
 });

@@ -74,6 +74,7 @@ describe('onboarding', () => {
     await fillField('Search by name or city', university.name);
     await pressButton(new RegExp(`^${university.name}`));
     await pressButton('Get started');
+    await pressButton('Not now');
     await screen.findByRole('tab', { name: 'Search' });
 
     const { data: account } = await user.api.GET('/me');

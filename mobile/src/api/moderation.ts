@@ -101,20 +101,24 @@ async function advanceQueue(queryClient: QueryClient, id: string): Promise<strin
 
 export type Decision = { verdict: 'approve' } | { verdict: 'reject'; reason: string };
 
+export function sendDecision(id: string, decision: Decision): Promise<unknown> {
+  const params = { path: { id } };
+  return callApi((client) =>
+    decision.verdict === 'approve'
+      ? client.POST('/moderation/verifications/{id}/approve', { params })
+      : client.POST('/moderation/verifications/{id}/reject', {
+          params,
+          body: { reason: decision.reason },
+        }),
+  );
+}
+
 /** Resolves to the id of the next item, or null when the queue is empty. */
 export function useDecision(id: string): UseMutationResult<string | null, Error, Decision> {
   const queryClient = useQueryClient();
-  const params = { path: { id } };
   return useMutation({
     mutationFn: async (decision) => {
-      await callApi((client) =>
-        decision.verdict === 'approve'
-          ? client.POST('/moderation/verifications/{id}/approve', { params })
-          : client.POST('/moderation/verifications/{id}/reject', {
-              params,
-              body: { reason: decision.reason },
-            }),
-      );
+      await sendDecision(id, decision);
       void queryClient.invalidateQueries({ queryKey: listingKeys.all });
       return advanceQueue(queryClient, id);
     },

@@ -7,10 +7,16 @@ import { ConversationScreen } from '../screens/Conversation/ConversationScreen';
 import { ListingDetailScreen } from '../screens/ListingDetail/ListingDetailScreen';
 import { ListingEditorScreen } from '../screens/ListingEditor/ListingEditorScreen';
 import { ListingMapScreen } from '../screens/ListingMap/ListingMapScreen';
+import { EndedMatchesScreen } from '../screens/Matches/EndedMatchesScreen';
+import { MatchesScreen } from '../screens/Matches/MatchesScreen';
 import { ListingReviewScreen } from '../screens/Moderation/ListingReviewScreen';
 import { ModerationQueueScreen } from '../screens/Moderation/ModerationQueueScreen';
+import { StudentReviewScreen } from '../screens/Moderation/StudentReviewScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { RoommateProfileScreen } from '../screens/RoommateProfile/RoommateProfileScreen';
+import { RoommateProfileEditorScreen } from '../screens/RoommateProfileEditor/RoommateProfileEditorScreen';
 import { SavedListingsScreen } from '../screens/SavedListings/SavedListingsScreen';
+import { StudentVerificationScreen } from '../screens/StudentVerification/StudentVerificationScreen';
 import { EDITOR_OPTIONS, SCREEN_OPTIONS, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -25,6 +31,16 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="ListingMap" component={ListingMapScreen} />
       <Stack.Screen name="SavedListings" component={SavedListingsScreen} />
 
+      <Stack.Screen name="StudentVerification" component={StudentVerificationScreen} />
+      <Stack.Screen
+        name="RoommateProfileEditor"
+        component={RoommateProfileEditorScreen}
+        options={EDITOR_OPTIONS}
+      />
+      <Stack.Screen name="RoommateProfile" component={RoommateProfileScreen} />
+      <Stack.Screen name="Matches" component={MatchesScreen} />
+      <Stack.Screen name="EndedMatches" component={EndedMatchesScreen} />
+
       <Stack.Screen
         name="Conversation"
         component={ConversationScreen}
@@ -34,6 +50,7 @@ export function MainNavigator(): ReactElement {
 
       <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
       <Stack.Screen name="ListingReview" component={ListingReviewScreen} />
+      <Stack.Screen name="StudentReview" component={StudentReviewScreen} />
 
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="AccountDetails" component={AccountDetailsScreen} />

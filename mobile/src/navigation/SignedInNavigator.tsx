@@ -1,14 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { CurrentUserContext, useCurrentUserQuery } from '../api/currentUser';
+import { CurrentUserContext, useCurrentUser, useCurrentUserQuery } from '../api/currentUser';
 import { ChatProvider } from '../chat/ChatProvider';
 import { LaunchView } from '../components/LaunchView';
 import { QueryFallback } from '../components/ui/QueryFallback';
 import { Screen } from '../components/ui/Screen';
 import { PushHandler } from '../push/PushHandler';
-import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { MatchSheetHost } from '../screens/Matches/MatchSheetHost';
 import { MainNavigator } from './MainNavigator';
-import { SCREEN_OPTIONS, Stack } from './stack';
+import { OnboardingNavigator } from './OnboardingNavigator';
 
 /** Loads the account, then shows onboarding or the app. */
 export function SignedInNavigator(): ReactElement {
@@ -23,22 +23,26 @@ export function SignedInNavigator(): ReactElement {
   }
   return (
     <CurrentUserContext value={user}>
-      {user.displayName === null ? (
-        <OnboardingNavigator />
-      ) : (
-        <ChatProvider>
-          <MainNavigator />
-          <PushHandler />
-        </ChatProvider>
-      )}
+      <AccountNavigator />
     </CurrentUserContext>
   );
 }
 
-function OnboardingNavigator(): ReactElement {
+function AccountNavigator(): ReactElement {
+  const { displayName, roles, university, studentVerified } = useCurrentUser();
+  const [isOnboarding, setIsOnboarding] = useState(displayName === null);
+  const canVerify = roles.includes('seeker') && university !== null && !studentVerified;
+  if (isOnboarding && displayName !== null && !canVerify) {
+    setIsOnboarding(false);
+  }
+  if (isOnboarding) {
+    return <OnboardingNavigator onFinish={() => setIsOnboarding(false)} />;
+  }
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-    </Stack.Navigator>
+    <ChatProvider>
+      <MainNavigator />
+      <PushHandler />
+      <MatchSheetHost />
+    </ChatProvider>
   );
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 
 import { useUnreadMessageCount } from '../api/conversations';
@@ -9,6 +10,7 @@ import { useCurrentUser } from '../api/currentUser';
 import { translate } from '../locales';
 import { ChatsScreen } from '../screens/Chats/ChatsScreen';
 import { MyListingsScreen } from '../screens/MyListings/MyListingsScreen';
+import { RoommatesScreen } from '../screens/Roommates/RoommatesScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { useListingLinks } from './listingLinks';
 import type { TabRoutes } from './routes';
@@ -30,6 +32,13 @@ export function TabNavigator(): ReactElement {
         component={SearchScreen}
         options={{ title: translate('tabs.search'), tabBarIcon: createTabIcon(Search) }}
       />
+      {roles.includes('seeker') && (
+        <Tab.Screen
+          name="Roommates"
+          component={RoommatesScreen}
+          options={{ title: translate('tabs.roommates'), tabBarIcon: createTabIcon(UsersRound) }}
+        />
+      )}
       <Tab.Screen
         name="Chats"
         component={ChatsScreen}

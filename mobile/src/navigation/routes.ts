@@ -1,8 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Schema } from '../api/types';
+
 export type TabRoutes = {
   Search: undefined;
+  Roommates: undefined;
   Chats: undefined;
   MyListings: undefined;
 };
@@ -12,6 +15,7 @@ type SignInRoutes = {
   SignInEmail: undefined;
   SignInCode: { email: string };
   Onboarding: undefined;
+  OnboardingVerification: undefined;
 };
 
 type ListingRoutes = {
@@ -26,6 +30,15 @@ type ChatRoutes = {
   Notifications: undefined;
 };
 
+type RoommateRoutes = {
+  StudentVerification: undefined;
+  RoommateProfileEditor: undefined;
+  /** `profile` is the copy from a card or a match, which shows at once and while offline. */
+  RoommateProfile: { userId: string; profile?: Schema<'RoommateProfile'>; canSwipe?: boolean };
+  Matches: undefined;
+  EndedMatches: undefined;
+};
+
 type AccountRoutes = {
   Account: undefined;
   AccountDetails: undefined;
@@ -34,10 +47,12 @@ type AccountRoutes = {
 type ModerationRoutes = {
   ModerationQueue: undefined;
   ListingReview: { verificationId: string };
+  StudentReview: { verificationId: string };
 };
 
 export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & SignInRoutes &
   ListingRoutes &
+  RoommateRoutes &
   ChatRoutes &
   ModerationRoutes &
   AccountRoutes;

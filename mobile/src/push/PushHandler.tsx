@@ -4,6 +4,7 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 
 import { usePushRegistration } from '../api/notifications';
 import { ownListingsKey } from '../api/ownListings';
+import { studentVerificationKey } from '../api/students';
 import type { StackRoutes } from '../navigation/routes';
 import { useServices } from '../services';
 import type { PushData } from '../services/push';
@@ -28,6 +29,8 @@ export function PushHandler(): null {
   const handleReceive = useEffectEvent((data: PushData) => {
     if (data.type === 'listing_status') {
       void queryClient.invalidateQueries({ queryKey: ownListingsKey });
+    } else if (data.type === 'student_status') {
+      void queryClient.invalidateQueries({ queryKey: studentVerificationKey });
     }
     return { showsBanner: !('conversationId' in data && isConversationShown(data.conversationId)) };
   });
@@ -40,6 +43,10 @@ export function PushHandler(): null {
         break;
       case 'listing_status':
         navigation.navigate('ListingDetail', { listingId: data.listingId });
+        break;
+      case 'student_status':
+        void queryClient.invalidateQueries({ queryKey: studentVerificationKey });
+        navigation.navigate('StudentVerification');
         break;
     }
   });

@@ -12,6 +12,7 @@ export interface PickerOption<Value> {
 
 interface PickerFieldProps<Value> {
   label: string;
+  isLabelHidden?: boolean;
   options: PickerOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
@@ -20,6 +21,7 @@ interface PickerFieldProps<Value> {
 /** The platform's picker: a wheel on iOS and a drop-down on Android. */
 export function PickerField<Value extends string | number>({
   label,
+  isLabelHidden = false,
   options,
   value,
   onChange,
@@ -37,7 +39,7 @@ export function PickerField<Value extends string | number>({
 
   return (
     <View style={styles.field}>
-      <FieldLabel text={label} />
+      {!isLabelHidden && <FieldLabel text={label} />}
       <View style={styles.frame}>
         <Picker
           // The native pickers drop `aria-label`.

@@ -5,8 +5,10 @@ import * as editor from './editor';
 import * as errors from './errors';
 import * as listing from './listing';
 import * as moderation from './moderation';
+import * as roommates from './roommates';
 import * as search from './search';
 import * as signIn from './signIn';
+import * as students from './students';
 import * as uploads from './uploads';
 
 export const en = {
@@ -17,7 +19,9 @@ export const en = {
   ...errors,
   ...listing,
   ...moderation,
+  ...roommates,
   ...search,
   ...signIn,
+  ...students,
   ...uploads,
 };

@@ -1,5 +1,6 @@
 export const moderation = {
   title: 'Moderation queue',
+  kinds: { listings: 'Listings', students: 'Students' },
   listingCount: { one: '1 listing is waiting', other: '%{count} listings, oldest first' },
   remaining: '%{count} left',
   new: 'New',

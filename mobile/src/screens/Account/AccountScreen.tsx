@@ -16,6 +16,7 @@ import { AppearanceRow } from './AppearanceRow';
 import { LanguageRow } from './LanguageRow';
 import { PrivacyRows } from './PrivacyRows';
 import { SignOutRows } from './SignOutRows';
+import { StudentRows } from './StudentRows';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const user = useCurrentUser();
@@ -28,6 +29,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
           label={translate('account.details.title')}
           onPress={() => navigation.navigate('AccountDetails')}
         />
+        {user.roles.includes('seeker') && <StudentRows />}
         {user.roles.includes('moderator') && <ModerationRow />}
       </Section>
 

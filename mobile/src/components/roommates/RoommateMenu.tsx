@@ -1,0 +1,75 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState, type ReactElement } from 'react';
+
+import { useUnmatch } from '../../api/matches';
+import type { Schema } from '../../api/types';
+import { translate } from '../../locales';
+import { requestConfirmation } from '../../stores/confirmation';
+import { showToast } from '../../stores/toast';
+import { getFirstName } from '../../utils/roommateText';
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import { IconButton } from '../ui/IconButton';
+
+interface RoommateMenuProps {
+  user: Schema<'PublicUser'>;
+  /** Set while the user is a match, which offers to unmatch. */
+  matchId?: string;
+  /** The actions of the screen, listed first. */
+  actions?: SheetAction[];
+  onUnmatched?: () => void;
+}
+
+/** The "more" button for another student. Renders nothing without an action. */
+export function RoommateMenu(props: RoommateMenuProps): ReactElement | null {
+  const { user, matchId, actions = [], onUnmatched } = props;
+  const [isOpen, setIsOpen] = useState(false);
+  const unmatch = useUnmatch();
+  const name = getFirstName(user);
+
+  async function confirmUnmatch(id: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: translate('matches.unmatch.title', { name }),
+      message: translate('matches.unmatch.message'),
+      confirmLabel: translate('matches.unmatch.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      unmatch.mutate(id, {
+        onSuccess: () => {
+          showToast({ message: translate('matches.unmatch.done', { name }) });
+          onUnmatched?.();
+        },
+      });
+    }
+  }
+
+  const allActions = [...actions];
+  if (matchId) {
+    allActions.push({
+      label: translate('matches.unmatch.action'),
+      icon: UserRoundX,
+      isDestructive: true,
+      onPress: () => confirmUnmatch(matchId),
+    });
+  }
+  if (allActions.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={translate('matches.actionsFor', { name })}
+        disabled={unmatch.isPending}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isOpen}
+        title={name}
+        actions={allActions}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

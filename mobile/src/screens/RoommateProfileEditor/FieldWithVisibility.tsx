@@ -1,0 +1,71 @@
+import Eye from 'lucide-react-native/icons/eye';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useController } from 'react-hook-form';
+
+import { ChoiceSheet } from '../../components/ui/ChoiceSheet';
+import { Tag } from '../../components/ui/Tag';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { translate } from '../../locales';
+import { sizes, spacing } from '../../theme';
+import type { ProfileControl, ProfileField } from './profileForm';
+
+const VISIBILITIES = ['everyone', 'matches', 'hidden'] as const;
+const VISIBILITY_ICONS = { everyone: Eye, matches: HeartHandshake, hidden: Lock };
+
+interface FieldWithVisibilityProps {
+  control: ProfileControl;
+  field: ProfileField;
+  children: ReactNode;
+}
+
+/** A field under its title, with the button that sets who sees it. */
+export function FieldWithVisibility(props: FieldWithVisibilityProps): ReactElement {
+  const { control, field, children } = props;
+  const { value, onChange } = useController({ control, name: `visibility.${field}` }).field;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = translate(`roommateProfile.fields.${field}`);
+  const visibility = translate(`profileEditor.visibility.${value}.label`);
+  return (
+    <View>
+      <View style={styles.header}>
+        <Text variant="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
+        <Touchable
+          aria-label={translate('profileEditor.visibility.button', { field: title, visibility })}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.button}
+        >
+          <Tag
+            icon={VISIBILITY_ICONS[value]}
+            label={visibility}
+            tone={value === 'everyone' ? 'neutral' : 'brand'}
+          />
+        </Touchable>
+      </View>
+      {children}
+      <ChoiceSheet
+        isOpen={isSheetOpen}
+        title={translate('profileEditor.visibility.title')}
+        choices={VISIBILITIES.map((choice) => ({
+          value: choice,
+          label: translate(`profileEditor.visibility.${choice}.label`),
+          description: translate(`profileEditor.visibility.${choice}.description`),
+        }))}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flex: 1 },
+  button: { minHeight: sizes.touchTarget, maxWidth: '60%', justifyContent: 'center' },
+});

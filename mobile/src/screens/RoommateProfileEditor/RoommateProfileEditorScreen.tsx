@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOwnRoommateProfile } from '../../api/roommates';
+import type { Schema } from '../../api/types';
+import { Button } from '../../components/ui/Button';
+import { ControlledSwitchRow } from '../../components/ui/ControlledSwitchRow';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { SubmitError } from '../../components/ui/SubmitError';
+import { TitleBar } from '../../components/ui/TitleBar';
+import { translate } from '../../locales';
+import { spacing } from '../../theme';
+import { HabitFields } from './HabitFields';
+import { PreviewSheet } from './PreviewSheet';
+import { BioField, BudgetField, MoveInField, PhotosField, UniversityField } from './profileFields';
+import { useProfileEditor } from './useProfileEditor';
+
+export function RoommateProfileEditorScreen(): ReactElement {
+  const query = useOwnRoommateProfile();
+  if (query.data === undefined) {
+    return (
+      <Screen header={<EditorHeader />}>
+        <QueryFallback query={query} skeleton={<RowsSkeleton />} />
+      </Screen>
+    );
+  }
+  return <ProfileEditor profile={query.data} />;
+}
+
+function EditorHeader(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <TitleBar title={translate('profileEditor.title')}>
+      <IconButton icon={X} label={translate('common.close')} onPress={navigation.goBack} />
+    </TitleBar>
+  );
+}
+
+interface ProfileEditorProps {
+  profile: Schema<'OwnRoommateProfile'> | null;
+}
+
+function ProfileEditor({ profile }: ProfileEditorProps): ReactElement {
+  const { control, uploads, isSaving, error, saveProfile } = useProfileEditor(profile);
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  return (
+    <ScrollScreen
+      header={<EditorHeader />}
+      footer={
+        <>
+          <SubmitError error={error} onRetry={saveProfile} />
+          <View style={styles.buttons}>
+            <Button
+              label={translate('profileEditor.preview.open')}
+              variant="secondary"
+              onPress={() => setIsPreviewOpen(true)}
+            />
+            <Button
+              label={translate('common.save')}
+              isLoading={isSaving}
+              onPress={saveProfile}
+              style={styles.save}
+            />
+          </View>
+        </>
+      }
+    >
+      <View style={styles.fields}>
+        <PhotosField control={control} uploads={uploads} />
+        <BudgetField control={control} />
+        <UniversityField control={control} />
+        <MoveInField control={control} />
+        <HabitFields control={control} />
+        <BioField control={control} />
+        {profile && (
+          <ControlledSwitchRow
+            control={control}
+            name="isPaused"
+            label={translate('profileEditor.paused.label')}
+            description={translate('profileEditor.paused.description')}
+          />
+        )}
+        <PreviewSheet
+          control={control}
+          isOpen={isPreviewOpen}
+          onClose={() => setIsPreviewOpen(false)}
+        />
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  save: { flex: 1 },
+});

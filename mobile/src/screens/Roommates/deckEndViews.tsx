@@ -1,0 +1,87 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Undo from 'lucide-react-native/icons/undo-2';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+
+import type { Schema } from '../../api/types';
+import { Button } from '../../components/ui/Button';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { TextButton } from '../../components/ui/TextButton';
+import { translate } from '../../locales';
+import { useDeckFilter } from '../../stores/deckFilter';
+import { formatDuration, formatTime } from '../../utils/dates';
+import type { DeckState } from './useDeck';
+
+const TICK_SECONDS = 60;
+
+export function EmptyDeckView({ deck }: { deck: DeckState }): ReactElement {
+  const isNearbyOnly = useDeckFilter((filter) => filter.isNearbyOnly);
+  return (
+    <EmptyView
+      icon={UsersRound}
+      title={translate('deck.empty.title')}
+      message={translate(isNearbyOnly ? 'deck.empty.nearbyMessage' : 'deck.empty.message')}
+    >
+      {isNearbyOnly && (
+        <Button
+          label={translate('deck.empty.widen')}
+          onPress={() => useDeckFilter.setState({ isNearbyOnly: false })}
+        />
+      )}
+      <Button
+        label={translate('deck.empty.refresh')}
+        variant="secondary"
+        isLoading={deck.query.isFetching}
+        onPress={deck.query.refetch}
+      />
+      <UndoButton deck={deck} />
+    </EmptyView>
+  );
+}
+
+interface SwipeLimitViewProps {
+  deck: DeckState;
+  allowance: Schema<'SwipeAllowance'>;
+}
+
+export function SwipeLimitView({ deck, allowance }: SwipeLimitViewProps): ReactElement {
+  const [now, setNow] = useState(() => new Date());
+  const resetTime = new Date(allowance.resetsAt);
+
+  const handleTick = useEffectEvent(() => {
+    setNow(new Date());
+    if (resetTime <= new Date()) {
+      void deck.query.refetch();
+    }
+  });
+  useEffect(() => {
+    const timer = setInterval(handleTick, TICK_SECONDS * 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  const message = translate('deck.limit.message', {
+    limit: allowance.dailyLimit,
+    time: formatTime(resetTime),
+    duration: formatDuration(Math.max(differenceInSeconds(resetTime, now), TICK_SECONDS)),
+  });
+  return (
+    <EmptyView icon={MoonStar} title={translate('deck.limit.title')} message={message}>
+      <UndoButton deck={deck} />
+    </EmptyView>
+  );
+}
+
+function UndoButton({ deck }: { deck: DeckState }): ReactElement | null {
+  if (!deck.query.data?.allowance?.canUndo) {
+    return null;
+  }
+  return (
+    <TextButton
+      icon={Undo}
+      label={translate('deck.undo')}
+      isDisabled={deck.isUndoing}
+      onPress={deck.undoPass}
+    />
+  );
+}

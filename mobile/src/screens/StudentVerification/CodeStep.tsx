@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { useConfirmStudentCode, useRequestStudentCode } from '../../api/students';
+import { CodeEntry } from '../../components/CodeEntry';
+import { Introduction } from '../../components/ui/Introduction';
+import { NavigationBar } from '../../components/ui/NavigationBar';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { translate } from '../../locales';
+import { showToast } from '../../stores/toast';
+
+export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
+  const confirmation = useConfirmStudentCode();
+  const codeRequest = useRequestStudentCode();
+  useHardwareBack(onBack);
+
+  async function confirmCode(code: string): Promise<void> {
+    await confirmation.mutateAsync(code);
+    showToast({ message: translate('student.verified.toast') });
+  }
+
+  return (
+    <ScrollScreen header={<NavigationBar onBack={onBack} />}>
+      <Introduction
+        title={translate('student.code.title')}
+        message={translate('signIn.code.message', { email })}
+      />
+      <CodeEntry submitCode={confirmCode} resendCode={() => codeRequest.mutateAsync(email)} />
+    </ScrollScreen>
+  );
+}

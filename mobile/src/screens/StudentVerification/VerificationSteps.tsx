@@ -1,0 +1,77 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useState, type ReactElement } from 'react';
+
+import { useStudentVerification } from '../../api/students';
+import type { Schema } from '../../api/types';
+import { Button } from '../../components/ui/Button';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { NavigationBar } from '../../components/ui/NavigationBar';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import { Screen } from '../../components/ui/Screen';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { TextButton } from '../../components/ui/TextButton';
+import { TitleBar } from '../../components/ui/TitleBar';
+import { translate } from '../../locales';
+import { EmailStep } from './EmailStep';
+import { LetterStep } from './LetterStep';
+
+interface VerificationStepsProps {
+  university: Schema<'University'>;
+  /** Offers "Not now" in place of the back button, at the end of onboarding. */
+  isSkippable?: boolean;
+  /** Called when the user skips, or has sent a letter. */
+  onClose: () => void;
+}
+
+/** Verification by code or by letter. It ends when the account becomes verified. */
+export function VerificationSteps(props: VerificationStepsProps): ReactElement {
+  const { university, isSkippable = false, onClose } = props;
+  const query = useStudentVerification();
+  const [chosenMethod, setChosenMethod] = useState<'email' | 'letter' | null>(null);
+  const chooseLetter = (): void => setChosenMethod('letter');
+  const chooseEmail = university.emailDomains[0] ? () => setChosenMethod('email') : undefined;
+  const header = isSkippable ? (
+    <TitleBar title={<></>}>
+      <TextButton label={translate('common.notNow')} onPress={onClose} />
+    </TitleBar>
+  ) : (
+    <NavigationBar />
+  );
+
+  if (!query.data) {
+    return (
+      <Screen header={header}>
+        <QueryFallback query={query} skeleton={<RowsSkeleton />} />
+      </Screen>
+    );
+  }
+  const { status, rejectReason } = query.data;
+  if (status === 'pending' && !chosenMethod) {
+    return (
+      <Screen header={header}>
+        <EmptyView
+          icon={Hourglass}
+          title={translate('student.pending.title')}
+          message={translate('student.pending.message')}
+        >
+          {chooseEmail && (
+            <Button label={translate('student.letter.useEmail')} onPress={chooseEmail} />
+          )}
+          <TextButton label={translate('student.pending.replace')} onPress={chooseLetter} />
+        </EmptyView>
+      </Screen>
+    );
+  }
+  const method = chosenMethod ?? (status === 'rejected' || !chooseEmail ? 'letter' : 'email');
+  return method === 'email' ? (
+    <EmailStep header={header} university={university} onChooseLetter={chooseLetter} />
+  ) : (
+    <LetterStep
+      header={header}
+      university={university}
+      rejectReason={rejectReason}
+      onChooseEmail={chooseEmail}
+      onSent={onClose}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { createAccountStore } from './persistedStore';
+
+export const useDeckFilter = createAccountStore('deck-filter', { isNearbyOnly: false });
