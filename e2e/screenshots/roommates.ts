@@ -44,7 +44,7 @@ scene('deck', async ({ page, text, logins, capture }) => {
   await openRoommatesTab(page, logins.seeker, text);
   await getButton(page, text.deck.settings).click();
   await capture('1e-settings');
-  await page.keyboard.press('Escape');
+  await getButton(page, text.common.done).click();
   await setOffline(page);
   await capture('1f-offline');
 });

@@ -20,7 +20,7 @@ export async function openNearbyDeck(page: Page, user: SignedInUser, text = en):
   await openRoommatesTab(page, user, text);
   await getButton(page, text.deck.settings).click();
   await page.getByRole('switch', { name: text.deck.nearby.label }).click();
-  await page.keyboard.press('Escape');
+  await getButton(page, text.common.done).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 

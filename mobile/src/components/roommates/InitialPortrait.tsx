@@ -1,15 +1,35 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createStylesHook } from '../../theme';
+import { createStylesHook, radii, spacing, typography } from '../../theme';
 import { Text } from '../ui/Text';
 
-/** Fills the position of a missing photo with the initial, in the doorway of the logo. */
-export function InitialPortrait({ name }: { name: string }): ReactElement {
+const MAX_ARCH_HEIGHT = 150;
+const MAX_BIO_LINE_COUNT = 5;
+/** The padding and the gap around the arch and the bio. */
+const BLANK_HEIGHT = 3 * spacing.lg;
+
+interface InitialPortraitProps {
+  name: string;
+  bio: string | undefined;
+}
+
+/** Replaces a missing photo: the initial in the logo's doorway, and as much of the bio as fits. */
+export function InitialPortrait({ name, bio }: InitialPortraitProps): ReactElement {
   const styles = useStyles();
   const [height, setHeight] = useState(0);
-  const width = Math.min(height * 0.56, 200);
-  const arch = { width, borderTopLeftRadius: width / 2, borderTopRightRadius: width / 2 };
+  const archHeight = Math.min(height * (bio ? 0.38 : 0.6), MAX_ARCH_HEIGHT);
+  const width = archHeight * 0.84;
+  const arch = {
+    width,
+    height: archHeight,
+    borderTopLeftRadius: width / 2,
+    borderTopRightRadius: width / 2,
+  };
+  const bioLineCount = Math.min(
+    Math.floor((height - archHeight - BLANK_HEIGHT) / typography.price.lineHeight),
+    MAX_BIO_LINE_COUNT,
+  );
   return (
     <View
       aria-hidden
@@ -28,6 +48,11 @@ export function InitialPortrait({ name }: { name: string }): ReactElement {
           </Text>
         </View>
       )}
+      {bio && bioLineCount > 0 ? (
+        <Text variant="price" color="brand" align="center" numberOfLines={bioLineCount}>
+          {bio}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -35,13 +60,16 @@ export function InitialPortrait({ name }: { name: string }): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   ground: {
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
     backgroundColor: colors.brandContainer,
   },
   arch: {
-    height: '76%',
     alignItems: 'center',
     justifyContent: 'center',
+    paddingTop: spacing.xxs,
+    borderRadius: radii.field,
     backgroundColor: colors.brand,
   },
 }));

@@ -1,11 +1,17 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../api/types';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
-import { formatBudget, formatStudyPlan, getFirstName } from '../../utils/roommateText';
+import {
+  formatBudget,
+  formatStudyPlan,
+  getFirstName,
+  hasPrivateAnswers,
+} from '../../utils/roommateText';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { ScoreRing } from './ScoreRing';
@@ -22,8 +28,8 @@ export function ProfileSummary({ profile, isCompact = false }: ProfileSummaryPro
   return (
     <View style={styles.summary}>
       <View style={styles.text}>
-        <View style={styles.nameLine}>
-          <Text variant="heading" numberOfLines={1} style={styles.name}>
+        <View style={styles.line}>
+          <Text variant="heading" numberOfLines={1} style={styles.lineText}>
             {getFirstName(profile.user)}
           </Text>
           {profile.user.studentVerified && (
@@ -42,6 +48,14 @@ export function ProfileSummary({ profile, isCompact = false }: ProfileSummaryPro
             {fact}
           </Text>
         ))}
+        {hasPrivateAnswers(profile) && (
+          <View style={styles.line}>
+            <Icon icon={Lock} size={14} color="foregroundMuted" />
+            <Text variant="caption" color="foregroundMuted" style={styles.lineText}>
+              {translate('roommateProfile.somePrivate')}
+            </Text>
+          </View>
+        )}
       </View>
       {profile.compatibility && (
         <ScoreRing score={profile.compatibility.score} diameter={isCompact ? 52 : 68} />
@@ -53,6 +67,6 @@ export function ProfileSummary({ profile, isCompact = false }: ProfileSummaryPro
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  lineText: { flexShrink: 1 },
 });

@@ -1,13 +1,11 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 
 import type { Schema } from '../../api/types';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
-import { translate } from '../../locales';
 import { createStylesHook, radii, spacing } from '../../theme';
-import { formatAnswer, getFirstName, hasPrivateAnswers } from '../../utils/roommateText';
+import { formatAnswer, getFirstName } from '../../utils/roommateText';
 import { Tag } from '../ui/Tag';
 import { toFormFiles, type FormFile } from '../uploads/formFiles';
 import { getAnswerIcon } from './answerIcons';
@@ -39,10 +37,7 @@ export function RoommateCard({ profile, photos, onOpen }: RoommateCardProps): Re
         {shownPhotos.length > 0 ? (
           <CardPhotos key={shownPhotos.length} photos={shownPhotos} />
         ) : (
-          <InitialPortrait name={getFirstName(profile.user)} />
-        )}
-        {hasPrivateAnswers(profile) && (
-          <Tag icon={Lock} label={translate('roommateProfile.somePrivate')} style={styles.note} />
+          <InitialPortrait name={getFirstName(profile.user)} bio={profile.bio} />
         )}
       </View>
       <GestureDetector gesture={tap}>
@@ -74,7 +69,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.inputBackground,
   },
   picture: { flex: 1, overflow: 'hidden' },
-  note: { position: 'absolute', left: 14, bottom: spacing.sm, pointerEvents: 'none' },
   panel: { gap: spacing.sm, padding: spacing.md },
   compactPanel: { gap: spacing.xs, paddingTop: spacing.xs, padding: spacing.sm },
   habits: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },

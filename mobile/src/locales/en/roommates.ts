@@ -121,7 +121,7 @@ export const matches = {
   actionsFor: 'More actions for %{name}',
   sheet: {
     title: 'It’s a match',
-    message: 'You and %{name} would both like to share a place.',
+    message: 'You and %{name} could be roommates.',
     open: 'Say hello',
     close: 'Maybe later',
   },

@@ -83,7 +83,7 @@ export function CardStack({ deck }: { deck: DeckState }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  deck: { flex: 1, overflow: 'hidden', paddingTop: spacing.xxs },
+  deck: { flex: 1, paddingTop: spacing.xxs },
   cards: { flex: 1, zIndex: 1, marginHorizontal: sizes.sideInset },
   buttons: { flexDirection: 'row', alignItems: 'center', alignSelf: 'center', gap: spacing.lg },
 });

@@ -14,7 +14,7 @@ export function Deck(): ReactElement {
   return (
     <View style={{ flex: 1 }}>
       {hasCard ? <CardStack deck={deck} /> : <DeckEnd deck={deck} />}
-      <DeckSettings isOnPhoto={hasCard} />
+      <DeckSettings hasButton={deck.query.data !== undefined} isOnPhoto={hasCard} />
     </View>
   );
 }

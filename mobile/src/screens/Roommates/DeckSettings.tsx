@@ -10,12 +10,19 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
 import { Sheet } from '../../components/ui/Sheet';
 import { SwitchRow } from '../../components/ui/SwitchRow';
+import { TextButton } from '../../components/ui/TextButton';
 import { translate } from '../../locales';
 import { useDeckFilter } from '../../stores/deckFilter';
 import { sizes } from '../../theme';
 
+interface DeckSettingsProps {
+  /** False while the deck loads. An open sheet stays, because its switch starts a load. */
+  hasButton: boolean;
+  isOnPhoto: boolean;
+}
+
 /** The button in the deck's corner, and its sheet. The button is filled while a filter is on. */
-export function DeckSettings({ isOnPhoto }: { isOnPhoto: boolean }): ReactElement {
+export function DeckSettings({ hasButton, isOnPhoto }: DeckSettingsProps): ReactElement {
   const navigation = useNavigation();
   const { city, university } = useCurrentUser();
   const isNearbyOnly = useDeckFilter((filter) => filter.isNearbyOnly);
@@ -29,14 +36,23 @@ export function DeckSettings({ isOnPhoto }: { isOnPhoto: boolean }): ReactElemen
 
   return (
     <>
-      <IconButton
-        icon={SlidersHorizontal}
-        label={translate('deck.settings')}
-        fill={isNearbyOnly ? 'brand' : plainFill}
-        onPress={() => setIsOpen(true)}
-        style={isOnPhoto ? styles.onPhoto : styles.belowAvatar}
-      />
-      <Sheet isOpen={isOpen} title={translate('deck.settings')} onClose={() => setIsOpen(false)}>
+      {hasButton && (
+        <IconButton
+          icon={SlidersHorizontal}
+          label={translate('deck.settings')}
+          fill={isNearbyOnly ? 'brand' : plainFill}
+          onPress={() => setIsOpen(true)}
+          style={isOnPhoto ? styles.onPhoto : styles.belowAvatar}
+        />
+      )}
+      <Sheet
+        isOpen={isOpen}
+        title={translate('deck.settings')}
+        headerAction={
+          <TextButton label={translate('common.done')} onPress={() => setIsOpen(false)} />
+        }
+        onClose={() => setIsOpen(false)}
+      >
         <SwitchRow
           icon={MapPin}
           label={translate('deck.nearby.label')}

@@ -13,7 +13,7 @@ import type { Schema } from '../../api/types';
 import { RoommateCard } from '../../components/roommates/RoommateCard';
 import { translate } from '../../locales';
 import { useServices } from '../../services';
-import { SPRING } from '../../theme';
+import { FLOATING_SHADOW, radii, SPRING } from '../../theme';
 import { SwipeStamp } from './SwipeStamp';
 
 const SWIPE_DISTANCE = 110;
@@ -21,6 +21,7 @@ const SWIPE_DISTANCE = 110;
 const FLICK_SECONDS = 0.12;
 const EXIT_DURATION_MS = 220;
 const DEGREES_PER_POINT = 0.04;
+const FULL_SHADOW_DISTANCE = 30;
 const LOWER_CARD_SCALE = 0.95;
 
 export interface SwipeCardHandle {
@@ -90,10 +91,14 @@ export function SwipeCard(props: SwipeCardProps): ReactElement {
       { scale: scale.get() },
     ],
   }));
+  const lift = useAnimatedStyle(() => ({
+    opacity: Math.min(Math.abs(offset.get()) / FULL_SHADOW_DISTANCE, 1),
+  }));
 
   return (
     <GestureDetector gesture={pan}>
       <Animated.View aria-hidden={!isTop} style={[StyleSheet.absoluteFill, position]}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.shadow, lift]} />
         <View
           accessible
           role="article"
@@ -116,4 +121,7 @@ export function SwipeCard(props: SwipeCardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  shadow: { borderRadius: radii.sheet, boxShadow: FLOATING_SHADOW },
+});
