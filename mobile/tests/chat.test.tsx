@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
-import type { TestInstance } from 'test-renderer';
 
 import { listMessageBodies, openChatSocket, sendMessages } from '../../dev/client/chat';
 import { createUser } from '../../dev/client/users';
@@ -13,14 +11,12 @@ import { fillField, pressButton, renderApp, restartApp, stack } from './support/
 
 afterEach(() => jest.restoreAllMocks());
 
-/** The list recycles its views, so their order is that of their offsets from the bottom. */
+/** Returns them oldest first. The list is inverted. */
 function listShownTexts(pattern: RegExp) {
-  const getOffset = (element: TestInstance): number =>
-    StyleSheet.flatten(element.props.style)?.top ?? getOffset(element.parent!);
   return screen
     .getAllByText(pattern)
-    .sort((first, second) => getOffset(second) - getOffset(first))
-    .map((element) => element.props.children);
+    .map((element) => element.props.children)
+    .reverse();
 }
 
 describe('Chats', () => {

@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import { useLoadOlderMessages } from '../../api/messages';
 import type { Schema } from '../../api/types';
@@ -18,6 +17,8 @@ import type { TimelineRow } from './timeline';
 
 /** Within this distance of the latest message, the list follows new ones. */
 const FOLLOW_DISTANCE = 160;
+const INITIAL_ROW_COUNT = 16;
+const WINDOW_SCREEN_COUNT = 7;
 
 interface MessageListProps {
   conversation: Schema<'Conversation'>;
@@ -35,13 +36,13 @@ export function MessageList({
   onOpenImage,
 }: MessageListProps): ReactElement {
   const colors = useColors();
-  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const listRef = useRef<FlatList<TimelineRow>>(null);
   const [isFollowing, setIsFollowing] = useState(true);
   const olderMessages = useLoadOlderMessages(conversation.id);
   const [latestRow] = rows;
 
   function scrollToLatest(): void {
-    listRef.current?.scrollToOffset({ offset: 0 });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   function loadOlderMessages(): void {
@@ -77,20 +78,25 @@ export function MessageList({
 
   return (
     <View style={styles.frame}>
-      <FlashList
+      <FlatList
         ref={listRef}
         inverted
         data={rows}
         keyExtractor={(row) => row.key}
-        getItemType={(row) => row.kind}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SCREEN_COUNT}
         renderItem={renderRow}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: FOLLOW_DISTANCE }}
+        maintainVisibleContentPosition={{
+          minIndexForVisible: 0,
+          autoscrollToTopThreshold: FOLLOW_DISTANCE,
+        }}
         onScroll={({ nativeEvent }) =>
           setIsFollowing(nativeEvent.contentOffset.y < FOLLOW_DISTANCE)
         }
+        scrollEventThrottle={100}
         onEndReached={loadOlderMessages}
         onEndReachedThreshold={1}
         contentContainerStyle={styles.content}

@@ -40,7 +40,6 @@ export function OutgoingMessageRow({ message }: { message: OutgoingMessage }): R
             accessible
             accessibilityLabel={translate('conversation.photo')}
             source={{ uri: files.getFileUri(image) }}
-            recyclingKey={clientMessageId}
             style={BUBBLE_IMAGE_STYLE}
           />
         )
