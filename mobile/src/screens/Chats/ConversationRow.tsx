@@ -29,11 +29,11 @@ export function ConversationRow({ conversation }: ConversationRowProps): ReactEl
   const label = joinFacts([
     name,
     role,
-    usePresence(otherMember)?.isOnline && translate('conversation.online'),
-    listing?.title,
-    unreadCount > 0 && translate('tabs.unread', { count: unreadCount }),
-    preview.text,
     age,
+    listing?.title,
+    preview.text,
+    unreadCount > 0 && translate('tabs.unread', { count: unreadCount }),
+    usePresence(otherMember)?.isOnline && translate('conversation.online'),
   ]);
 
   return (

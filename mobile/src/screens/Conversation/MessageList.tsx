@@ -81,6 +81,7 @@ export function MessageList({
       <FlatList
         ref={listRef}
         inverted
+        tabIndex={0}
         data={rows}
         keyExtractor={(row) => row.key}
         initialNumToRender={INITIAL_ROW_COUNT}
