@@ -145,7 +145,7 @@ scene('history', async ({ page, text, stack, seeker, lister, createActiveListing
   const bodies = Array.from({ length: 20 }, (_, index) => `House rule ${index + 1}`);
   await sendMessages(stack, lister, conversationId, ...bodies);
   await openApp(page, seeker, buildTap(conversationId));
-  await page.getByText('House rule 20').hover();
+  await page.getByText('House rule 20', { exact: true }).hover();
   await page.mouse.wheel(0, -400);
   await expect(getButton(page, text.conversation.showLatest)).toBeVisible();
   await capture('19-history');
