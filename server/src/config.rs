@@ -3,12 +3,13 @@ use std::{collections::HashMap, fmt::Display, net::IpAddr, net::SocketAddr};
 use anyhow::{Context, anyhow, ensure};
 use axum::http::HeaderValue;
 use ipnet::IpNet;
-use lettre::message::Mailbox;
+use lettre::{Address, message::Mailbox};
 use url::Url;
 
 use crate::{database::DatabaseConfig, rate_limits::RateLimitConfig};
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
+const DEFAULT_OPERATOR_NAME: &str = "Team Semestead";
 const DEFAULT_BIND_ADDRESS: ([u8; 4], u16) = ([127, 0, 0, 1], 3000);
 
 /// The settings of `serve`. It has no `Debug` implementation because it holds secrets.
@@ -18,6 +19,9 @@ pub struct Config {
     pub jwt_secret: String,
     pub smtp_url: Url,
     pub mail_from: Mailbox,
+    /// Who runs the service, as the policy pages name them.
+    pub operator_name: String,
+    pub support_email: String,
     pub media_storage_url: Url,
     pub bind_address: SocketAddr,
     pub public_url: Url,
@@ -33,12 +37,20 @@ impl Config {
         let bind_address = environment
             .parse_optional("BIND_ADDRESS", str::parse)?
             .unwrap_or(SocketAddr::from(DEFAULT_BIND_ADDRESS));
+        let mail_from: Mailbox = environment.parse_required("MAIL_FROM", str::parse)?;
         Ok(Self {
             database: DatabaseConfig::parse(environment)?,
             jwt_secret: environment.parse_required("JWT_SECRET", parse_jwt_secret)?,
             smtp_url: environment
                 .parse_required("SMTP_URL", |value| parse_url(value, &["smtp", "smtps"]))?,
-            mail_from: environment.parse_required("MAIL_FROM", str::parse)?,
+            operator_name: environment
+                .parse_optional("OPERATOR_NAME", str::parse::<String>)?
+                .unwrap_or_else(|| DEFAULT_OPERATOR_NAME.to_owned()),
+            support_email: environment
+                .parse_optional("SUPPORT_EMAIL", str::parse::<Address>)?
+                .unwrap_or_else(|| mail_from.email.clone())
+                .to_string(),
+            mail_from,
             media_storage_url: environment.parse_required("MEDIA_STORAGE_URL", |value| {
                 parse_url(value, &["file", "s3"])
             })?,

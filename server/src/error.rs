@@ -24,6 +24,7 @@ pub enum ErrorCode {
     MethodNotAllowed,
     InvalidStatusTransition,
     VerificationOutdated,
+    ReportOutdated,
     ConversationClosed,
     AlreadyVerified,
     StudentEmailTaken,
@@ -56,6 +57,7 @@ impl ErrorCode {
             | Self::AlreadyVerified
             | Self::StudentEmailTaken
             | Self::InvalidStatusTransition
+            | Self::ReportOutdated
             | Self::VerificationOutdated => StatusCode::CONFLICT,
             Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             Self::UnsupportedMediaType => StatusCode::UNSUPPORTED_MEDIA_TYPE,

@@ -1,6 +1,8 @@
 //! The Semestead API server. Each feature module holds its routes, types and queries.
 
+pub mod account_data;
 pub mod auth;
+pub mod blocks;
 pub mod chat;
 pub mod clock;
 pub mod config;
@@ -18,8 +20,10 @@ pub mod moderation;
 pub mod money;
 pub mod notifications;
 pub mod pagination;
+pub mod policies;
 pub mod rate_limits;
 pub mod realtime;
+pub mod reports;
 pub mod roommates;
 pub mod server;
 pub mod state;

@@ -40,6 +40,8 @@ impl RateLimit {
     pub const LISTINGS: Self = Self::new("RATE_LIMIT_LISTINGS_PER_DAY", 50, DAY);
     pub const CONVERSATIONS: Self = Self::new("RATE_LIMIT_CONVERSATIONS_PER_DAY", 50, DAY);
     pub const MESSAGES: Self = Self::new("RATE_LIMIT_MESSAGES_PER_MINUTE", 120, MINUTE);
+    pub const REPORTS: Self = Self::new("RATE_LIMIT_REPORTS_PER_DAY", 30, DAY);
+    pub const EXPORTS: Self = Self::new("RATE_LIMIT_EXPORTS_PER_DAY", 20, DAY);
 
     pub const ALL: &[Self] = &[
         Self::SIGN_IN_CODES_PER_HOUR,
@@ -53,6 +55,8 @@ impl RateLimit {
         Self::LISTINGS,
         Self::CONVERSATIONS,
         Self::MESSAGES,
+        Self::REPORTS,
+        Self::EXPORTS,
     ];
 
     const fn new(variable: &'static str, default_count: u32, window: TimeDelta) -> Self {

@@ -24,6 +24,7 @@ pub enum FieldErrorCode {
     TooLarge,
     TooMany,
     NotFound,
+    AlreadyExists,
     DateInPast,
     EndBeforeStart,
     TooFarFromCity,
@@ -138,6 +139,17 @@ pub fn validate_multiline(value: &str, max_length: usize) -> Result<String, Fiel
         return Err(FieldError::new(FieldErrorCode::TooLong, message).with_limit(max_length as i64));
     }
     Ok(text)
+}
+
+/// Like `validate_multiline`, for a field in which blank text means no value.
+pub fn validate_optional_multiline(
+    value: Option<&str>,
+    max_length: usize,
+) -> Result<Option<String>, FieldError> {
+    value
+        .filter(|text| !is_blank(text))
+        .map(|text| validate_multiline(text, max_length))
+        .transpose()
 }
 
 pub fn is_blank(value: &str) -> bool {

@@ -12,6 +12,7 @@ use crate::{
     error::ApiResult,
     http::{ClientIp, Json},
     locale::Locale,
+    moderation::suspensions,
     rate_limits::{RateLimit, enforce_rate_limit},
     state::AppState,
     users::{self, User},
@@ -81,7 +82,8 @@ struct SignInResponse {
 
 /// Exchanges a code for a session, and creates the account if the address has none.
 ///
-/// Fails with `code_incorrect`, `code_expired` or `code_attempts_exceeded`.
+/// Fails with `code_incorrect`, `code_expired` or `code_attempts_exceeded`, and with
+/// `account_suspended` for the address of an account that was deleted while suspended.
 #[utoipa::path(post, path = "/auth/verify", tag = "accounts", security(()), request_body = VerifySignInRequest, responses((status = OK, body = SignInResponse)))]
 async fn verify_sign_in(
     State(state): State<AppState>,
@@ -102,6 +104,7 @@ async fn verify_sign_in(
 
     let mut transaction = state.pool.begin().await?;
     codes::consume_code(&mut transaction, &code).await?;
+    suspensions::check_address_allowed(&mut transaction, &state, &code.email).await?;
     let user_id =
         users::find_or_create_user(&mut *transaction, &code.email, code.locale, state.now())
             .await?;

@@ -150,6 +150,32 @@ pub async fn close_conversation(
     .await
 }
 
+/// Tells those who talk to `other_user_id`, or only `recipient_id` among them, that a block, a
+/// suspension or a deletion has closed their conversations. Call it after that change.
+pub async fn announce_closed_conversations(
+    connection: &mut PgConnection,
+    other_user_id: Uuid,
+    recipient_id: Option<Uuid>,
+) -> sqlx::Result<()> {
+    let rows = sqlx::query!(
+        r#"SELECT conversation_id AS "conversation_id!", user_id AS "user_id!"
+           FROM visible_conversations
+           WHERE conversation_id IN (SELECT conversation_id FROM conversation_members WHERE user_id = $1)
+             AND other_user_id = $1 AND ($2::uuid IS NULL OR user_id = $2)"#,
+        other_user_id,
+        recipient_id,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    for row in rows {
+        let event = ServerEvent::ConversationClosed {
+            conversation_id: row.conversation_id,
+        };
+        publish_event(&mut *connection, &[row.user_id], &event).await?;
+    }
+    Ok(())
+}
+
 /// False also for a conversation that is hidden from the user.
 pub async fn is_conversation_member(
     pool: &PgPool,

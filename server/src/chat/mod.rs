@@ -1,6 +1,7 @@
 //! Conversations and their messages. `realtime` carries their events.
 
 mod conversations;
+mod erasure;
 mod lifecycle;
 mod messages;
 mod receipts;
@@ -10,7 +11,11 @@ mod types;
 mod unacknowledged;
 
 pub use self::{
-    lifecycle::{close_conversation, create_match_conversation, is_conversation_member},
+    erasure::{erase_message, erase_sent_messages},
+    lifecycle::{
+        announce_closed_conversations, close_conversation, create_match_conversation,
+        is_conversation_member,
+    },
     receipts::{record_receipt, relay_typing},
     routes::create_router,
     sending::send_message,

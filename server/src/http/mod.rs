@@ -27,10 +27,10 @@ pub use self::{
     openapi::build_openapi,
 };
 use crate::{
-    auth, chat,
+    account_data, auth, blocks, chat,
     config::Config,
     error::{ApiError, ErrorCode},
-    geocoding, listings, media, moderation, notifications, realtime, roommates,
+    geocoding, listings, media, moderation, notifications, policies, realtime, reports, roommates,
     state::AppState,
     students, universities, users,
 };
@@ -40,7 +40,9 @@ const CORS_MAX_AGE: Duration = Duration::from_secs(3600);
 
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(account_data::create_router())
         .merge(auth::create_router())
+        .merge(blocks::create_router())
         .merge(chat::create_router())
         .merge(geocoding::create_router())
         .merge(health::create_router())
@@ -48,7 +50,9 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(media::create_router())
         .merge(moderation::create_router())
         .merge(notifications::create_router())
+        .merge(policies::create_router())
         .merge(realtime::create_router())
+        .merge(reports::create_router())
         .merge(roommates::create_router())
         .merge(students::create_router())
         .merge(universities::create_router())

@@ -13,6 +13,7 @@ use crate::{
     listings::search::ListingSort,
     media::ImageSize,
     notifications::Notification,
+    policies::PolicyPage,
     realtime::{ClientEvent, ServerEvent},
 };
 
@@ -22,7 +23,7 @@ use crate::{
 #[openapi(
     info(title = "Semestead API"),
     security(("bearer" = [])),
-    components(schemas(ApiError, ClientEvent, ConversationKind, Notification, ServerEvent, ImageSize, ListingSort))
+    components(schemas(ApiError, ClientEvent, ConversationKind, Notification, ServerEvent, ImageSize, ListingSort, PolicyPage))
 )]
 struct BaseDocument;
 

@@ -14,9 +14,9 @@ pub use self::{
     worker::{run_due_jobs, run_worker},
 };
 use crate::{
-    auth, geocoding, listings, media,
+    account_data, auth, geocoding, listings, media, moderation,
     notifications::{self, Notification},
-    rate_limits,
+    rate_limits, reports,
     state::AppState,
     students,
 };
@@ -39,6 +39,12 @@ pub enum Job {
         user_id: Uuid,
         notification: Notification,
     },
+    SendDecisionMail {
+        decision_id: Uuid,
+    },
+    RepeatErasure {
+        user_id: Uuid,
+    },
     DeleteFiles {
         keys: Vec<Uuid>,
     },
@@ -46,6 +52,7 @@ pub enum Job {
     DeleteExpiredGeocodingResults,
     DeleteExpiredProofs,
     DeleteExpiredStudentDocuments,
+    DeleteExpiredReports,
     DeleteExpiredCodes,
     DeleteExpiredSessions,
     DeleteExpiredRateLimitCounters,
@@ -57,6 +64,7 @@ const TIMED_JOBS: &[(Job, TimeDelta)] = &[
     (Job::DeleteExpiredGeocodingResults, TimeDelta::days(1)),
     (Job::DeleteExpiredProofs, TimeDelta::hours(1)),
     (Job::DeleteExpiredStudentDocuments, TimeDelta::hours(1)),
+    (Job::DeleteExpiredReports, TimeDelta::hours(1)),
     (Job::DeleteExpiredCodes, TimeDelta::hours(1)),
     (Job::DeleteExpiredSessions, TimeDelta::days(1)),
     (Job::DeleteExpiredRateLimitCounters, TimeDelta::hours(1)),
@@ -79,11 +87,16 @@ async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
         } => {
             notifications::send_notification_mail(state, user_id, notification).await?;
         }
-        Job::DeleteFiles { keys } => state.media_store.delete_objects(&keys).await?,
+        Job::SendDecisionMail { decision_id } => {
+            moderation::decisions::send_decision_mail(state, decision_id).await?
+        }
+        Job::RepeatErasure { user_id } => account_data::repeat_erasure(state, user_id).await?,
+        Job::DeleteFiles { keys } => media::delete_unused_files(state, &keys).await?,
         Job::DeleteUnattachedUploads => media::delete_unattached_uploads(pool, now).await?,
         Job::DeleteExpiredGeocodingResults => geocoding::delete_expired_results(pool, now).await?,
         Job::DeleteExpiredProofs => listings::delete_expired_proofs(pool, now).await?,
         Job::DeleteExpiredStudentDocuments => students::delete_expired_documents(pool, now).await?,
+        Job::DeleteExpiredReports => reports::delete_expired_cases(pool, now).await?,
         Job::DeleteExpiredCodes => auth::codes::delete_expired_codes(pool, now).await?,
         Job::DeleteExpiredSessions => auth::sessions::delete_expired_sessions(pool, now).await?,
         Job::DeleteExpiredRateLimitCounters => {

@@ -54,6 +54,8 @@ pub enum ListingEvent {
     Edit(ReviewRequirement),
     Approve,
     Reject,
+    /// A moderator upholds a report.
+    Remove,
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
@@ -66,12 +68,12 @@ impl ListingState {
     /// Returns the state after `event`, or 409 if this state does not allow it.
     pub fn apply_event(self, event: ListingEvent) -> ApiResult<Self> {
         use ListingAction::{MarkRented, Pause, Publish, Resume};
-        use ListingEvent::{Action, Approve, Edit, Reject};
+        use ListingEvent::{Action, Approve, Edit, Reject, Remove};
         use ListingStatus::{Active, Draft, Paused, Pending, Rejected, Rented};
 
         let approval = match (event, self.approval) {
             (Approve, _) => Approval::Current,
-            (Reject | Edit(ReviewRequirement::BeforeListing), _) => Approval::Missing,
+            (Reject | Remove | Edit(ReviewRequirement::BeforeListing), _) => Approval::Missing,
             (Edit(ReviewRequirement::WhileListed), Approval::Current) => Approval::Outdated,
             (_, unchanged) => unchanged,
         };
@@ -90,6 +92,7 @@ impl ListingState {
             (Edit(_), unchanged) => unchanged,
             (Approve, Paused) => Paused,
             (Reject, Pending | Active | Paused) => Rejected,
+            (Remove, Pending | Active | Paused | Rented | Rejected) => Rejected,
             (_, status) => {
                 let message =
                     format!("{event:?} is not allowed for a listing in status {status:?}");

@@ -28,7 +28,7 @@ pub use self::{
     headers::{ListingHeader, load_listing_headers},
     lifecycle::ListingStatus,
     proofs::delete_expired_proofs,
-    review::{ListingReview, decide_listing, load_listing_reviews},
+    review::{ListingReview, decide_listing, load_listing_reviews, remove_listing},
     street::remove_house_number,
 };
 use crate::state::AppState;

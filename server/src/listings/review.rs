@@ -106,3 +106,20 @@ pub async fn decide_listing(
     enqueue_push(connection, previous.owner_id, notification, now).await?;
     Ok(enqueue_mail(connection, previous.owner_id, notification, now).await?)
 }
+
+/// Rejects a reported listing, if it still exists. Its owner can edit it and ask for a new review.
+pub async fn remove_listing(
+    connection: &mut PgConnection,
+    listing_id: Uuid,
+    reason: &str,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    let Some(previous) = records::lock_record(connection, listing_id).await? else {
+        return Ok(());
+    };
+    let mut listing = previous.clone();
+    listing.reject_reason = Some(reason.to_owned());
+    listing.proof_checked = false;
+    listing.proof_decided_at = listing.content.proof_key.map(|_| now);
+    save_transition(connection, &previous, listing, ListingEvent::Remove, now).await
+}

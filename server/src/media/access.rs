@@ -4,14 +4,20 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::{MediaCategory, types::Media};
-use crate::{auth::CurrentUser, chat, listings, roommates};
+use crate::{auth::CurrentUser, chat, listings, reports, roommates};
+
+pub struct ReadableFile {
+    pub is_pdf: bool,
+    /// A proof, or an image that only a report shows. No cache may keep it.
+    pub is_confidential: bool,
+}
 
 /// Returns `None` both for an unknown key and for a file that `viewer` may not read.
-pub async fn find_readable_media(
+pub async fn find_readable_file(
     pool: &PgPool,
     viewer: &CurrentUser,
     key: Uuid,
-) -> sqlx::Result<Option<Media>> {
+) -> sqlx::Result<Option<ReadableFile>> {
     let media = sqlx::query_as!(
         Media,
         r#"SELECT owner_id, category AS "category: MediaCategory", is_pdf, attached_to
@@ -20,10 +26,19 @@ pub async fn find_readable_media(
     )
     .fetch_optional(pool)
     .await?;
-    match media {
-        Some(media) if can_read_media(pool, viewer, &media).await? => Ok(Some(media)),
-        _ => Ok(None),
+    if let Some(media) = media
+        && can_read_media(pool, viewer, &media).await?
+    {
+        return Ok(Some(ReadableFile {
+            is_pdf: media.is_pdf,
+            is_confidential: media.category == MediaCategory::Proof,
+        }));
     }
+    let is_evidence = reports::can_view_evidence_image(pool, viewer, key).await?;
+    Ok(is_evidence.then_some(ReadableFile {
+        is_pdf: false,
+        is_confidential: true,
+    }))
 }
 
 async fn can_read_media(pool: &PgPool, viewer: &CurrentUser, media: &Media) -> sqlx::Result<bool> {

@@ -8,6 +8,7 @@ use super::MediaCategory;
 use crate::{
     error::ApiResult,
     jobs::{Job, enqueue_job},
+    state::AppState,
     validation::{FieldError, FieldErrorCode},
 };
 
@@ -68,6 +69,17 @@ pub fn create_expired_error(key: Uuid) -> FieldError {
     FieldError::new(FieldErrorCode::UploadExpired, message)
 }
 
+pub async fn delete_media(
+    connection: &mut PgConnection,
+    keys: &[Uuid],
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM media WHERE key = ANY ($1)", keys)
+        .execute(&mut *connection)
+        .await?;
+    enqueue_file_removal(connection, keys, now).await
+}
+
 /// Deletes every file that the user uploaded, attached or not.
 pub async fn delete_user_media(
     connection: &mut PgConnection,
@@ -95,7 +107,7 @@ pub async fn delete_unattached_uploads(pool: &PgPool, now: DateTime<Utc>) -> sql
     transaction.commit().await
 }
 
-async fn enqueue_file_removal(
+pub async fn enqueue_file_removal(
     connection: &mut PgConnection,
     keys: &[Uuid],
     now: DateTime<Utc>,
@@ -105,4 +117,18 @@ async fn enqueue_file_removal(
         enqueue_job(&mut *connection, &Job::DeleteFiles { keys }, now).await?;
     }
     Ok(())
+}
+
+/// The removal job. A file stays while it has a media row or is part of a report's copy, and the
+/// deletion of the last of these enqueues its removal again.
+pub async fn delete_unused_files(state: &AppState, keys: &[Uuid]) -> anyhow::Result<()> {
+    let unused_keys = sqlx::query_scalar!(
+        r#"SELECT file.key AS "key!" FROM unnest($1::uuid[]) AS file (key)
+           WHERE NOT EXISTS (SELECT FROM media WHERE media.key = file.key)
+             AND NOT EXISTS (SELECT FROM reports WHERE media_keys @> ARRAY[file.key])"#,
+        keys,
+    )
+    .fetch_all(&state.pool)
+    .await?;
+    Ok(state.media_store.delete_objects(&unused_keys).await?)
 }

@@ -10,8 +10,8 @@ mod upload;
 
 pub use self::{
     attachments::{
-        Attachment, create_expired_error, delete_unattached_uploads, delete_user_media,
-        replace_attachments,
+        Attachment, create_expired_error, delete_media, delete_unattached_uploads,
+        delete_unused_files, delete_user_media, enqueue_file_removal, replace_attachments,
     },
     routes::create_router,
     storage::MediaStore,

@@ -12,10 +12,10 @@ use utoipa_axum::{
 use uuid::Uuid;
 
 use super::{
-    ImageSize, MediaCategory,
-    access::find_readable_media,
+    ImageSize,
+    access::{ReadableFile, find_readable_file},
     storage::Variant,
-    types::{Media, UploadResponse},
+    types::UploadResponse,
     upload::{MAX_BODY_BYTES, UploadForm, read_upload_form, store_upload},
 };
 use crate::{
@@ -62,28 +62,29 @@ async fn download_media(
     Path(key): Path<Uuid>,
     Query(query): Query<DownloadQuery>,
 ) -> ApiResult<impl IntoResponse> {
-    let media = find_readable_media(&state.pool, &user, key).await?;
-    let media = media.ok_or_else(|| ApiError::not_found("media"))?;
-    let variant = if media.is_pdf {
+    let file = find_readable_file(&state.pool, &user, key).await?;
+    let file = file.ok_or_else(|| ApiError::not_found("media"))?;
+    let variant = if file.is_pdf {
         Variant::Pdf
     } else {
         Variant::Image(query.size.unwrap_or_default())
     };
     let content = state.media_store.read_object(key, variant).await;
     let content = content.map_err(|error| ApiError::unavailable("media storage", error))?;
-    Ok((build_download_headers(&media), content))
+    Ok((build_download_headers(&file), content))
 }
 
-fn build_download_headers(media: &Media) -> [(HeaderName, &'static str); 6] {
-    let (content_type, disposition) = if media.is_pdf {
+fn build_download_headers(file: &ReadableFile) -> [(HeaderName, &'static str); 6] {
+    let (content_type, disposition) = if file.is_pdf {
         ("application/pdf", "attachment; filename=\"proof.pdf\"")
     } else {
         ("image/jpeg", "inline")
     };
     // The content of a key never changes, but the right to read it can end.
-    let cache_control = match media.category {
-        MediaCategory::Proof => "no-store",
-        _ => "private, max-age=86400, immutable",
+    let cache_control = if file.is_confidential {
+        "no-store"
+    } else {
+        "private, max-age=86400, immutable"
     };
     [
         (header::CONTENT_TYPE, content_type),

@@ -1,7 +1,17 @@
-//! The moderators' queue.
+//! The moderators' queue, suspensions and the decision log. Reports are in `reports`.
 
+pub mod decisions;
 mod student_routes;
+pub mod suspensions;
 mod verification_routes;
 pub mod verifications;
 
-pub use self::verification_routes::create_router;
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    verification_routes::create_router()
+        .merge(decisions::create_router())
+        .merge(suspensions::create_router())
+}

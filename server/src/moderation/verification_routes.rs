@@ -6,19 +6,21 @@ use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::verifications::{self, Decision, SubjectType, Verification};
+use super::{
+    decisions::MAX_REASON_LENGTH,
+    verifications::{self, Decision, SubjectType, Verification},
+};
 use crate::{
     auth::{CurrentUser, Moderator},
     error::ApiResult,
     http::{Json, Path, Query},
     listings::{self, ListingReview},
     pagination::{Page, PageQuery},
+    reports,
     state::AppState,
-    students,
+    students, universities,
     validation::validate_multiline,
 };
-
-const MAX_REASON_LENGTH: usize = 500;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -34,6 +36,9 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 struct ModerationCounts {
     listings: i64,
     students: i64,
+    /// Reported targets, however many reports each has.
+    reports: i64,
+    universities: i64,
 }
 
 /// Counts the items that wait for the caller.
@@ -48,6 +53,8 @@ async fn get_moderation_counts(
     Ok(Json(ModerationCounts {
         listings: count_pending(SubjectType::Listing).await?,
         students: count_pending(SubjectType::Student).await?,
+        reports: reports::count_open_cases(&state.pool, moderator.id).await?,
+        universities: universities::count_university_requests(&state.pool, moderator.id).await?,
     }))
 }
 

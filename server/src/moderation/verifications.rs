@@ -7,6 +7,7 @@ use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::decisions::{ModerationAction, NewDecision, log_decision};
 use crate::{
     error::{ApiError, ApiResult, ErrorCode},
     pagination::{Page, PageRequest},
@@ -42,6 +43,17 @@ pub struct Verification {
 pub enum Decision {
     Approve,
     Reject { reason: String },
+}
+
+impl Decision {
+    fn to_action(&self, subject_type: SubjectType) -> ModerationAction {
+        match (self, subject_type) {
+            (Self::Approve, SubjectType::Listing) => ModerationAction::ApproveListing,
+            (Self::Approve, SubjectType::Student) => ModerationAction::ApproveStudent,
+            (Self::Reject { .. }, SubjectType::Listing) => ModerationAction::RejectListing,
+            (Self::Reject { .. }, SubjectType::Student) => ModerationAction::RejectStudent,
+        }
+    }
 }
 
 /// Queues the subject's current version. It takes the position of the item that it supersedes.
@@ -97,21 +109,28 @@ pub async fn record_decision(
         Decision::Approve => (VerificationStatus::Approved, None),
         Decision::Reject { reason } => (VerificationStatus::Rejected, Some(reason)),
     };
-    let result = sqlx::query!(
-        "UPDATE verifications SET status = $2, reviewer_id = $3, decided_at = $4, reject_reason = $5
-         WHERE id = $1 AND status = 'pending'",
+    let item = sqlx::query!(
+        r#"UPDATE verifications SET status = $2, reviewer_id = $3, decided_at = $4, reject_reason = $5
+           WHERE id = $1 AND status = 'pending'
+           RETURNING subject_type AS "subject_type: SubjectType", owner_id,
+                     (SELECT title FROM listings WHERE id = subject_id) AS listing_title"#,
         verification_id,
         status as _,
         reviewer_id,
         now,
         reject_reason,
     )
-    .execute(connection)
-    .await?;
-    if result.rows_affected() == 0 {
-        return Err(create_outdated_error());
-    }
-    Ok(())
+    .fetch_optional(&mut *connection)
+    .await?
+    .ok_or_else(create_outdated_error)?;
+    let log_entry = NewDecision {
+        moderator_id: reviewer_id,
+        action: decision.to_action(item.subject_type),
+        user_id: item.owner_id,
+        subject_name: item.listing_title.as_deref(),
+        reason: reject_reason.map(String::as_str),
+    };
+    Ok(log_decision(connection, log_entry, now).await?)
 }
 
 pub fn create_outdated_error() -> ApiError {

@@ -57,6 +57,12 @@ pub enum ServerEvent {
         #[schema(required)]
         client_message_id: Option<String>,
     },
+    /// A moderator has erased the message's text and image.
+    #[serde(rename = "message.deleted", rename_all = "camelCase")]
+    MessageDeleted {
+        conversation_id: Uuid,
+        sequence: i32,
+    },
     #[serde(rename = "typing", rename_all = "camelCase")]
     Typing {
         conversation_id: Uuid,

@@ -14,7 +14,7 @@ use crate::{
 };
 
 /// How long either user can still find an ended match, to report the other.
-const ENDED_MATCH_RETENTION: TimeDelta = TimeDelta::days(30);
+pub const ENDED_MATCH_RETENTION: TimeDelta = TimeDelta::days(30);
 
 type MatchPageRequest = PageRequest<(DateTime<Utc>, Uuid)>;
 
@@ -91,6 +91,28 @@ pub async fn end_match(
     .fetch_one(&mut *connection)
     .await?;
     chat::close_conversation(connection, conversation_id, hides_conversation).await
+}
+
+/// Ends the user's match with `other_user_id`, or all their matches. The conversations stay readable.
+pub async fn end_user_matches(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    other_user_id: Option<Uuid>,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    let match_ids = sqlx::query_scalar!(
+        r#"SELECT id AS "id!" FROM user_matches
+           WHERE user_id = $1 AND ($2::uuid IS NULL OR other_user_id = $2) AND ended_at IS NULL
+           ORDER BY id"#,
+        user_id,
+        other_user_id,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    for match_id in match_ids {
+        end_match(connection, match_id, false, now).await?;
+    }
+    Ok(())
 }
 
 /// Lists the viewer's active matches, newest first.

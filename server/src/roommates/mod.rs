@@ -14,7 +14,7 @@ mod types;
 use utoipa_axum::router::OpenApiRouter;
 
 pub use self::{
-    matches::end_match,
+    matches::{ENDED_MATCH_RETENTION, end_match, end_user_matches},
     own_profile::{OwnRoommateProfile, find_own_profile},
     profiles::{RoommateProfile, can_view_photos, load_profiles},
 };

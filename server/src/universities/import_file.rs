@@ -17,7 +17,7 @@ const REQUIRED_COLUMNS: [&str; 6] = [
     "longitude",
     "email_domains",
 ];
-const MAX_SHORT_NAME_LENGTH: usize = 24;
+pub const MAX_SHORT_NAME_LENGTH: usize = 24;
 
 #[derive(Serialize)]
 pub struct UniversityRow {
@@ -206,14 +206,18 @@ fn parse_degrees(column: &str, value: &str, limit: f64) -> Result<f64> {
         .ok_or_else(|| anyhow!("{column} must be a number from -{limit} to {limit}, got {value:?}"))
 }
 
-fn parse_email_domains(value: &str) -> Result<Vec<String>> {
+pub fn is_domain_name(value: &str) -> bool {
     let is_label = |label: &str| {
         !label.is_empty() && label.chars().all(|c| c.is_ascii_alphanumeric() || c == '-')
     };
+    value.contains('.') && value.split('.').all(is_label)
+}
+
+fn parse_email_domains(value: &str) -> Result<Vec<String>> {
     let domains = split_list(&value.to_lowercase());
     for domain in &domains {
         ensure!(
-            domain.contains('.') && domain.split('.').all(is_label),
+            is_domain_name(domain),
             "email_domains must be domain names separated by \"|\", got {domain:?}"
         );
     }

@@ -1,6 +1,7 @@
 //! Integration tests. They need a PostgreSQL server at `DATABASE_URL`, on which each test creates
 //! and drops a database of its own.
 
+mod authorisation;
 mod catalogue;
 mod chat_closing;
 mod chat_conversations;
@@ -20,6 +21,7 @@ mod openapi;
 mod rate_limits;
 mod realtime;
 mod roommates;
+mod safety;
 mod sessions;
 mod sign_in;
 mod student_codes;

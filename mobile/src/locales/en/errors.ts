@@ -16,6 +16,7 @@ export const errors = {
     not_found: 'This is no longer available.',
     invalid_status_transition: 'This listing has changed in the meantime. Check it and try again.',
     verification_outdated: 'This was changed or decided in the meantime.',
+    report_outdated: 'This has a new report, or was decided in the meantime.',
     conversation_closed: 'This message can’t be sent in this chat.',
     already_verified: 'You’re already verified.',
     student_email_taken:
@@ -42,6 +43,7 @@ export const errors = {
     too_large: 'At most %{limit}.',
     too_many: 'Choose at most %{limit}.',
     not_found: 'This is no longer available. Choose again.',
+    already_exists: 'This already exists.',
     date_in_past: 'Choose today or a later date.',
     end_before_start: 'Choose a date after the start.',
     too_far_from_city: 'The pin must be within %{limit} km of the city.',

@@ -6,7 +6,9 @@ mod clock;
 mod database;
 mod listings;
 mod media;
+mod populated_account;
 mod roommates;
+mod safety;
 mod schema;
 mod smtp;
 mod socket;
@@ -19,6 +21,8 @@ pub use self::{
     chat::{TestChat, spawn_test_chat, spawn_test_chat_with},
     listings::{EXACT_ADDRESS, get_id, get_item_ids},
     media::{create_jpeg, encode_image},
+    populated_account::{PRIVATE_TEXTS, PopulatedAccount, spawn_populated_account},
+    roommates::create_profile,
     socket::{TestSocket, create_send_event},
     users::TestUser,
 };

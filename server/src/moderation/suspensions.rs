@@ -1,0 +1,151 @@
+//! Suspended accounts, and the addresses of those that were deleted while suspended.
+
+use axum::{extract::State, http::StatusCode};
+use chrono::{DateTime, Utc};
+use serde::Serialize;
+use sqlx::PgConnection;
+use utoipa::ToSchema;
+use utoipa_axum::{router::OpenApiRouter, routes};
+use uuid::Uuid;
+
+use super::decisions::{self, ModerationAction, NewDecision};
+use crate::{
+    auth::Moderator,
+    chat,
+    error::{ApiError, ApiResult, ErrorCode},
+    http::{Json, Path, Query},
+    pagination::{Page, PageQuery},
+    state::AppState,
+};
+
+const HMAC_PURPOSE: &str = "suspended_address";
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(list_suspensions))
+        .routes(routes!(lift_suspension))
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct Suspension {
+    user_id: Uuid,
+    /// The full name, by which a moderator finds the sender of an appeal.
+    #[schema(required)]
+    display_name: Option<String>,
+    #[schema(required)]
+    avatar_key: Option<Uuid>,
+    reason: String,
+    suspended_at: DateTime<Utc>,
+}
+
+/// Lists the suspended accounts, latest first.
+#[utoipa::path(get, path = "/moderation/suspensions", tag = "moderation", params(PageQuery), responses((status = OK, body = Page<Suspension>)))]
+async fn list_suspensions(
+    State(state): State<AppState>,
+    _moderator: Moderator,
+    Query(page): Query<PageQuery>,
+) -> ApiResult<Json<Page<Suspension>>> {
+    let page = page.parse::<(DateTime<Utc>, Uuid)>()?;
+    let (after_suspended_at, after_id) = page.after.unzip();
+    let rows = sqlx::query_as!(
+        Suspension,
+        r#"SELECT id AS user_id, display_name, avatar_key, suspension_reason AS "reason!",
+                  suspended_at AS "suspended_at!"
+           FROM users, LATERAL (
+               SELECT coalesce(max(decided_at), created_at) AS suspended_at FROM moderation_decisions
+               WHERE user_id = users.id AND action = 'suspend_account'
+           ) AS decision
+           WHERE suspension_reason IS NOT NULL
+             AND (suspended_at, id) < (coalesce($1::timestamptz, 'infinity'), $2)
+           ORDER BY suspended_at DESC, id DESC LIMIT $3"#,
+        after_suspended_at,
+        after_id.unwrap_or_default(),
+        page.row_limit(),
+    )
+    .fetch_all(&state.pool)
+    .await?;
+    Ok(Json(
+        page.build_page(rows, |row| (row.suspended_at, row.user_id)),
+    ))
+}
+
+/// Restores a suspended account with its listings, profile and conversations.
+#[utoipa::path(delete, path = "/moderation/suspensions/{userId}", tag = "moderation", params(("userId" = Uuid, Path)), responses((status = NO_CONTENT)))]
+async fn lift_suspension(
+    State(state): State<AppState>,
+    Moderator(moderator): Moderator,
+    Path(user_id): Path<Uuid>,
+) -> ApiResult<StatusCode> {
+    let mut transaction = state.pool.begin().await?;
+    let result = sqlx::query!(
+        "UPDATE users SET suspension_reason = NULL WHERE id = $1 AND suspension_reason IS NOT NULL",
+        user_id,
+    )
+    .execute(&mut *transaction)
+    .await?;
+    if result.rows_affected() == 0 {
+        return Err(ApiError::not_found("suspension"));
+    }
+    let decision = NewDecision {
+        moderator_id: moderator.id,
+        action: ModerationAction::LiftSuspension,
+        user_id,
+        subject_name: None,
+        reason: None,
+    };
+    decisions::log_decision(&mut transaction, decision, state.now()).await?;
+    transaction.commit().await?;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+/// A trigger closes the user's sockets. Does nothing to a deleted account.
+pub async fn suspend_user(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    reason: &str,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE users SET suspension_reason = $2 WHERE id = $1 AND NOT deleted",
+        user_id,
+        reason
+    )
+    .execute(&mut *connection)
+    .await?;
+    chat::announce_closed_conversations(connection, user_id, None).await
+}
+
+pub async fn retain_suspended_address(
+    connection: &mut PgConnection,
+    state: &AppState,
+    email: &str,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO suspended_addresses (email_hmac) VALUES ($1) ON CONFLICT DO NOTHING",
+        state.calculate_hmac(HMAC_PURPOSE, email),
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Answers 403 for the address of an account that was deleted while suspended.
+pub async fn check_address_allowed(
+    connection: &mut PgConnection,
+    state: &AppState,
+    email: &str,
+) -> ApiResult<()> {
+    let is_suspended = sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM suspended_addresses WHERE email_hmac = $1) AS "exists!""#,
+        state.calculate_hmac(HMAC_PURPOSE, email),
+    )
+    .fetch_one(connection)
+    .await?;
+    if is_suspended {
+        return Err(ApiError::new(
+            ErrorCode::AccountSuspended,
+            "email belonged to a suspended account",
+        ));
+    }
+    Ok(())
+}
