@@ -5,7 +5,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useController } from 'react-hook-form';
 
-import { ChoiceSheet } from '../../components/ui/ChoiceSheet';
+import type { Schema } from '../../api/types';
+import { OptionRow } from '../../components/ui/OptionRow';
+import { Sheet } from '../../components/ui/Sheet';
 import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -29,6 +31,13 @@ export function FieldWithVisibility(props: FieldWithVisibilityProps): ReactEleme
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = translate(`roommateProfile.fields.${field}`);
   const visibility = translate(`profileEditor.visibility.${value}.label`);
+
+  // `ChoiceSheet` reports a choice only once it has closed, and a quick save would miss it.
+  function chooseVisibility(choice: Schema<'Visibility'>): void {
+    onChange(choice);
+    setIsSheetOpen(false);
+  }
+
   return (
     <View>
       <View style={styles.header}>
@@ -48,18 +57,23 @@ export function FieldWithVisibility(props: FieldWithVisibilityProps): ReactEleme
         </Touchable>
       </View>
       {children}
-      <ChoiceSheet
+      <Sheet
         isOpen={isSheetOpen}
         title={translate('profileEditor.visibility.title')}
-        choices={VISIBILITIES.map((choice) => ({
-          value: choice,
-          label: translate(`profileEditor.visibility.${choice}.label`),
-          description: translate(`profileEditor.visibility.${choice}.description`),
-        }))}
-        value={value}
-        onChange={onChange}
         onClose={() => setIsSheetOpen(false)}
-      />
+      >
+        {VISIBILITIES.map((choice, index) => (
+          <OptionRow
+            key={choice}
+            icon={VISIBILITY_ICONS[choice]}
+            label={translate(`profileEditor.visibility.${choice}.label`)}
+            description={translate(`profileEditor.visibility.${choice}.description`)}
+            isSelected={choice === value}
+            hasSeparator={index < VISIBILITIES.length - 1}
+            onPress={() => chooseVisibility(choice)}
+          />
+        ))}
+      </Sheet>
     </View>
   );
 }
