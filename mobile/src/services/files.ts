@@ -42,9 +42,9 @@ export interface RemoteFile {
 }
 
 export interface FileService {
-  /** Returns JPEG files of at most 1600 px on the long edge, whatever format the user picked. */
+  /** Returns files of at most 1600 px on the long edge: a PNG as PNG, and any other as JPEG. */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
-  /** Returns a PDF as it is and an image as a resized JPEG, or null when the user cancels. */
+  /** Returns a PDF as it is and an image as `pickPhotos` does, or null when the user cancels. */
   pickDocument(): Promise<LocalFile | null>;
   getFileUri(file: LocalFile): string;
   /** Resolves for every HTTP status. Rejects on a network error or when `signal` aborts. */

@@ -9,7 +9,7 @@ jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 function createCacheFile(content: string) {
@@ -19,8 +19,12 @@ function createCacheFile(content: string) {
   return file;
 }
 
-function mockLibrarySelection(fileNames: string[]) {
-  const assets = fileNames.map((fileName) => ({ uri: createCacheFile('HEIC').uri, fileName }));
+function mockLibrarySelection(fileNames: string[], mimeType = 'image/heic') {
+  const assets = fileNames.map((fileName) => ({
+    uri: createCacheFile('HEIC').uri,
+    fileName,
+    mimeType,
+  }));
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
   return assets;
 }
@@ -30,15 +34,19 @@ function mockDocumentSelection(name: string, mimeType: string) {
   jest.mocked(DocumentPicker.getDocumentAsync).mockResolvedValue({ canceled: false, assets });
 }
 
-beforeEach(() => {
-  jest.clearAllMocks();
+function mockEncoder(encode: (format: string) => string) {
   const image = {
-    saveAsync: async ({ format }) => ({ uri: createCacheFile(`encoded as ${format}`).uri }),
+    saveAsync: async ({ format }) => ({ uri: createCacheFile(encode(format)).uri }),
     release: jest.fn(),
   };
   jest
     .mocked(ImageManipulator.manipulate)
     .mockReturnValue({ renderAsync: async () => image, release: jest.fn() });
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockEncoder((format) => `encoded as ${format}`);
 });
 
 describe('pickPhotos', () => {
@@ -50,6 +58,23 @@ describe('pickPhotos', () => {
     const storedFile = new File(deviceFileService.getFileUri(files[0]));
     expect(storedFile.uri).toContain(Paths.document.uri);
     expect(await storedFile.text()).toBe('encoded as jpeg');
+  });
+
+  it('stores a PNG as a PNG, which keeps its transparency', async () => {
+    mockLibrarySelection(['plan.png'], 'image/png');
+
+    const { files } = await deviceFileService.pickPhotos('library', 1);
+
+    expect(await new File(deviceFileService.getFileUri(files[0])).text()).toBe('encoded as png');
+  });
+
+  it('stores a PNG as a JPEG when it exceeds 5 MB after resizing', async () => {
+    mockLibrarySelection(['photo.png'], 'image/png');
+    mockEncoder((format) => (format === 'png' ? 'x'.repeat(5 * 1024 * 1024 + 1) : 'small'));
+
+    const { files } = await deviceFileService.pickPhotos('library', 1);
+
+    expect(files).toMatchObject([{ mimeType: 'image/jpeg', byteCount: 5 }]);
   });
 
   it('limits both edges to 1600 px', async () => {

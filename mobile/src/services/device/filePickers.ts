@@ -1,28 +1,52 @@
 import * as DocumentPicker from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { LocalFile, PhotoPickResult, PhotoSource } from '../files';
 import { moveIntoStorage } from './fileStorage';
 
 const MAX_PHOTO_EDGE = 1600;
+const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 const JPEG_QUALITY = 0.8;
 const PDF_MIME_TYPE = 'application/pdf';
 
-/** Replaces the picker's copy of an image, which still has its metadata, with a resized JPEG. */
-async function storeAsJpeg(uri: string, displayName: string): Promise<LocalFile> {
+interface PickedImage {
+  uri: string;
+  mimeType?: string;
+}
+
+/** Replaces the picker's copy of an image, which still has its metadata, with a resized one. */
+async function storeImage({ uri, mimeType }: PickedImage, displayName: string): Promise<LocalFile> {
   // The limits apply while decoding, so a 50-megapixel photo is never in memory at full size.
   const context = ImageManipulator.manipulate(uri, {
     maxWidth: MAX_PHOTO_EDGE,
     maxHeight: MAX_PHOTO_EDGE,
   });
   const image = await context.renderAsync();
-  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Android's JPEG encoder turns transparent pixels black. The server puts those of a PNG on white.
+  const png = mimeType === 'image/png' ? await storeAsPng(image, displayName) : null;
+  const file = png ?? (await storeAsJpeg(image, displayName));
   image.release();
   context.release();
   new File(uri).delete();
-  return moveIntoStorage(jpeg.uri, displayName, 'image/jpeg');
+  return file;
+}
+
+/** Returns null if the PNG is too large to upload. */
+async function storeAsPng(image: ImageRef, displayName: string): Promise<LocalFile | null> {
+  const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
+  const png = new File(uri);
+  if (png.size > MAX_PHOTO_BYTES) {
+    png.delete();
+    return null;
+  }
+  return moveIntoStorage(uri, displayName, 'image/png');
+}
+
+async function storeAsJpeg(image: ImageRef, displayName: string): Promise<LocalFile> {
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return moveIntoStorage(uri, displayName, 'image/jpeg');
 }
 
 /** The system's library picker runs outside the app, so it needs no permission. */
@@ -51,7 +75,7 @@ export async function pickPhotos(source: PhotoSource, maxCount: number): Promise
   // Older Android pickers ignore selectionLimit. One photo at a time bounds the memory in use.
   const files: LocalFile[] = [];
   for (const asset of result.assets.slice(0, maxCount)) {
-    files.push(await storeAsJpeg(asset.uri, asset.fileName ?? new File(asset.uri).name));
+    files.push(await storeImage(asset, asset.fileName ?? new File(asset.uri).name));
   }
   return { status: 'picked', files };
 }
@@ -66,6 +90,6 @@ export async function pickDocument(): Promise<LocalFile | null> {
     return null;
   }
   return asset.mimeType?.startsWith('image/')
-    ? storeAsJpeg(asset.uri, asset.name)
+    ? storeImage(asset, asset.name)
     : moveIntoStorage(asset.uri, asset.name, PDF_MIME_TYPE);
 }

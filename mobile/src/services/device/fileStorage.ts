@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 
 import type { LocalFile, RemoteFile } from '../files';
 
-const EXTENSIONS = { 'image/jpeg': 'jpg', 'application/pdf': 'pdf' };
+const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png', 'application/pdf': 'pdf' };
 
 // The system may empty the cache directory, so files that wait for an upload are kept outside it.
 function getUploadDirectory(): Directory {
