@@ -3,6 +3,7 @@ import { createRef } from 'react';
 import { Text } from 'react-native';
 
 import { DeviceMapView } from '../../src/services/device/DeviceMapView';
+import { darkColors, lightColors, ThemeContext } from '../../src/theme';
 
 const mockAnimateToRegion = jest.fn();
 
@@ -18,6 +19,8 @@ jest.mock('react-native-maps', () => {
 
 const AACHEN = { latitude: 50.78, longitude: 6.08, latitudeDelta: 0.04, longitudeDelta: 0.04 };
 const COLOGNE = { ...AACHEN, latitude: 50.94, longitude: 6.96 };
+const LIGHT_THEME = { colorScheme: 'light', colors: lightColors };
+const DARK_THEME = { colorScheme: 'dark', colors: darkColors };
 
 async function renderMap(props) {
   await render(
@@ -64,6 +67,27 @@ it('defers a movement that is requested before the map is ready', async () => {
   await fireEvent(map, 'mapReady');
 
   expect(mockAnimateToRegion.mock.calls).toEqual([[COLOGNE, 0]]);
+});
+
+it('reports a deferred region instead of the initial one', async () => {
+  const ref = createRef();
+  const onRegionChange = jest.fn();
+  const map = await renderMap({ ref, onRegionChange });
+  ref.current.moveToRegion(COLOGNE);
+
+  await fireEvent(map, 'mapReady');
+
+  expect(onRegionChange.mock.calls).toEqual([[COLOGNE]]);
+});
+
+it('stays at the latest region when the colour scheme changes', async () => {
+  const map = <DeviceMapView accessibilityLabel="Map" initialRegion={AACHEN} isInteractive />;
+  await render(<ThemeContext value={LIGHT_THEME}>{map}</ThemeContext>);
+  await fireEvent(screen.getByLabelText('Map'), 'regionChangeComplete', COLOGNE);
+
+  await screen.rerender(<ThemeContext value={DARK_THEME}>{map}</ThemeContext>);
+
+  expect(screen.getByLabelText('Map')).toHaveProp('initialRegion', COLOGNE);
 });
 
 it("calls a marker's onPress", async () => {

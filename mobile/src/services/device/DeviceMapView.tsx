@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 
@@ -15,9 +15,12 @@ export function DeviceMapView({ ref, ...props }: MapViewProps): ReactElement {
   const isMapReady = useRef(false);
   const deferredRegion = useRef<MapRegion | null>(null);
   const hasReportedRegion = useRef(false);
+  // A native map applies initialRegion once. One that is created anew must start where this ended.
+  const [latestRegion, setLatestRegion] = useState(props.initialRegion);
 
   function reportRegion(region: MapRegion): void {
     hasReportedRegion.current = true;
+    setLatestRegion(region);
     props.onRegionChange?.(region);
   }
 
@@ -34,13 +37,14 @@ export function DeviceMapView({ ref, ...props }: MapViewProps): ReactElement {
 
   function handleMapReady(): void {
     isMapReady.current = true;
-    if (deferredRegion.current) {
-      mapRef.current?.animateToRegion(deferredRegion.current, 0);
-      deferredRegion.current = null;
+    const targetRegion = deferredRegion.current;
+    deferredRegion.current = null;
+    if (targetRegion) {
+      mapRef.current?.animateToRegion(targetRegion, 0);
     }
     // The native map does not always report its first region.
     if (!hasReportedRegion.current) {
-      reportRegion(props.initialRegion);
+      reportRegion(targetRegion ?? props.initialRegion);
     }
   }
 
@@ -52,7 +56,7 @@ export function DeviceMapView({ ref, ...props }: MapViewProps): ReactElement {
         ref={mapRef}
         accessibilityLabel={props.accessibilityLabel}
         userInterfaceStyle={colorScheme}
-        initialRegion={props.initialRegion}
+        initialRegion={latestRegion}
         showsUserLocation={props.showsUserLocation}
         scrollEnabled={props.isInteractive}
         zoomEnabled={props.isInteractive}
