@@ -9,11 +9,13 @@ import type {
 import { ACCOUNT_KEY_PREFIX } from '../stores/persistedStore';
 import { useSessionStore } from '../stores/session';
 
+const STORAGE_KEY = `${ACCOUNT_KEY_PREFIX}query-cache`;
 /** Increase it when a cached response changes shape, so that an updated app drops the old cache. */
 const CACHE_VERSION = 1;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
-// Android cannot read a stored value over 2 MB.
+/** Android cannot read a stored value over 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
+const MAX_TOTAL_LENGTH = 650_000;
 const MAX_QUERY_COUNT = 60;
 const MAX_PAGE_COUNT = 2;
 
@@ -26,7 +28,7 @@ export function createPersistOptions(
   const isSignedIn = (): boolean =>
     userId !== undefined && useSessionStore.getState().session?.userId === userId;
   const persister = createAsyncStoragePersister({
-    key: `${ACCOUNT_KEY_PREFIX}query-cache`,
+    key: STORAGE_KEY,
     serialize: serializeCache,
     storage: {
       getItem: (key) => (isSignedIn() ? AsyncStorage.getItem(key) : null),
@@ -45,13 +47,30 @@ export function createPersistOptions(
   };
 }
 
+export function erasePersistedCache(): Promise<void> {
+  return AsyncStorage.removeItem(STORAGE_KEY);
+}
+
 function serializeCache(cache: PersistedClient): string {
-  const queries = [...cache.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    // The app cannot start offline without the current user.
-    .filter((query, index) => index < MAX_QUERY_COUNT || query.queryKey[0] === 'currentUser')
+  const candidates = [...cache.clientState.queries]
+    .sort((first, second) => getPriority(second) - getPriority(first))
+    .slice(0, MAX_QUERY_COUNT)
     .map(toStoredQuery);
+  const queries: StoredQuery[] = [];
+  let totalLength = 0;
+  for (const query of candidates) {
+    const { length } = JSON.stringify(query);
+    if (totalLength + length <= MAX_TOTAL_LENGTH) {
+      queries.push(query);
+      totalLength += length;
+    }
+  }
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+/** The app cannot start offline without the current user. */
+function getPriority({ queryKey, state }: StoredQuery): number {
+  return queryKey[0] === 'currentUser' ? Infinity : state.dataUpdatedAt;
 }
 
 /** Keeps the last good result of a query whose refetch failed, and marks it for a new fetch. */
