@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import type { Schema } from '../../api/types';
 import { translate } from '../../locales';
@@ -24,6 +24,7 @@ export function FilterSheet({ isOpen, onClose }: FilterSheetProps): ReactElement
   const filters = useSearchFilters();
   const [openList, setOpenList] = useState<'city' | 'university' | null>(null);
   const form = useForm({ resolver: zodResolver(filterSchema), values: toFilterValues(filters) });
+  const selectedCity = useWatch({ control: form.control, name: 'city' });
 
   function selectCity(city: Schema<'City'> | null): void {
     if (form.getValues('university')?.city.id !== city?.id) {
@@ -74,10 +75,7 @@ export function FilterSheet({ isOpen, onClose }: FilterSheetProps): ReactElement
         isFullHeight
         onClose={() => setOpenList(null)}
       >
-        <UniversitySearch
-          suggestedCityId={form.getValues('city')?.id}
-          onSelect={selectUniversity}
-        />
+        <UniversitySearch suggestedCityId={selectedCity?.id} onSelect={selectUniversity} />
       </Sheet>
     );
   }
