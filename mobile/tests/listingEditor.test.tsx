@@ -61,6 +61,16 @@ describe('a new listing', () => {
     ]);
   });
 
+  it('opens no second picker while picked photos are being resized', async () => {
+    const { services } = await startAtStep('Photos');
+    services.files.pickPhotos.mockReturnValue(new Promise(() => {}));
+    await addPhoto();
+
+    await userEvent.press(await screen.findByRole('button', { name: /^Add photos/, busy: true }));
+
+    expect(screen.queryByRole('button', { name: 'Choose from library' })).toBeNull();
+  });
+
   it('takes its type from the picker', async () => {
     const { lister } = await startAtStep('Type');
 

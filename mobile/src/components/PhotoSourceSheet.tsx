@@ -13,6 +13,8 @@ interface PhotoSourceSheetProps {
   extraActions?: SheetAction[];
   /** Called with at least one file. */
   onPick: (files: LocalFile[]) => void;
+  /** Picking lasts until the photos are resized, which can be seconds after the picker closes. */
+  onPickingChange?: (isPicking: boolean) => void;
   onClose: () => void;
 }
 
@@ -22,12 +24,15 @@ export function PhotoSourceSheet({
   maxCount,
   extraActions = [],
   onPick,
+  onPickingChange,
   onClose,
 }: PhotoSourceSheetProps): ReactElement {
   const pickPhotos = usePhotoPicker();
 
   async function pickFrom(source: PhotoSource): Promise<void> {
+    onPickingChange?.(true);
     const files = await pickPhotos(source, maxCount);
+    onPickingChange?.(false);
     if (files.length > 0) {
       onPick(files);
     }

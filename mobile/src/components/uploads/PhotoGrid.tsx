@@ -30,6 +30,8 @@ export function PhotoGrid(props: PhotoGridProps): ReactElement {
   const { photos, maxCount, uploads, orientation = 'landscape', error, onChange } = props;
   const { files } = useServices();
   const [isSourceOpen, setIsSourceOpen] = useState(false);
+  // The picked photos are appended to the list as it was, so it must not change meanwhile.
+  const [isPicking, setIsPicking] = useState(false);
   const [menu, setMenu] = useState({ isOpen: false, index: 0 });
   const failures = photos.map(uploads.getState).filter((state) => state.status === 'failed');
   const selectedPhotos = photos.slice(menu.index, menu.index + 1);
@@ -63,7 +65,7 @@ export function PhotoGrid(props: PhotoGridProps): ReactElement {
               label={translate('photos.photoLabel', { position: index + 1, total: photos.length })}
               isCover={index === 0}
               uploadState={uploads.getState(photo)}
-              onOpenMenu={() => setMenu({ isOpen: true, index })}
+              onOpenMenu={() => !isPicking && setMenu({ isOpen: true, index })}
               onRetry={uploads.retryFailed}
             />
           </View>
@@ -74,6 +76,7 @@ export function PhotoGrid(props: PhotoGridProps): ReactElement {
               icon={ImagePlus}
               label={translate('photos.addTitle', { count: maxCount - photos.length })}
               hint={isEmpty ? translate('uploads.photoLimit', { limit: maxCount }) : undefined}
+              isLoading={isPicking}
               onPress={() => setIsSourceOpen(true)}
               style={styles.addButton}
             />
@@ -84,6 +87,7 @@ export function PhotoGrid(props: PhotoGridProps): ReactElement {
         isOpen={isSourceOpen}
         maxCount={maxCount - photos.length}
         onPick={(picked) => onChange([...photos, ...picked.map((localFile) => ({ localFile }))])}
+        onPickingChange={setIsPicking}
         onClose={() => setIsSourceOpen(false)}
       />
       <PhotoMenu
