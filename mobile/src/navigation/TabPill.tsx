@@ -35,7 +35,12 @@ export function TabPill({ state, descriptors, navigation }: BottomTabBarProps): 
 
   return (
     <View style={[styles.frame, { paddingBottom: bottom }]}>
-      <BackgroundFade edge="bottom" height={bottom + sizes.tabBar + spacing.md} maxOpacity={0.96} />
+      <BackgroundFade
+        edge="bottom"
+        height={bottom + sizes.tabBar + spacing.md}
+        gradientHeight={spacing.xl}
+        maxOpacity={0.96}
+      />
       <View style={styles.bar}>
         <View role="tablist" style={styles.pill}>
           {state.routes.map((route, index) => (

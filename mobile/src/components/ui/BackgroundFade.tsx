@@ -8,11 +8,18 @@ interface BackgroundFadeProps {
   /** The edge of the parent at which the background colour is strongest. */
   edge: 'top' | 'bottom';
   height: number;
+  /** The part of `height` over which the colour fades out. */
+  gradientHeight: number;
   maxOpacity: number;
 }
 
 /** Fades the content that lies under the status bar or the tab pill. */
-export function BackgroundFade({ edge, height, maxOpacity }: BackgroundFadeProps): ReactElement {
+export function BackgroundFade({
+  edge,
+  height,
+  gradientHeight,
+  maxOpacity,
+}: BackgroundFadeProps): ReactElement {
   const gradientId = useId();
   const { background } = useColors();
   const [start, end] = edge === 'top' ? [0, 1] : [1, 0];
@@ -23,7 +30,11 @@ export function BackgroundFade({ edge, height, maxOpacity }: BackgroundFadeProps
       <Svg aria-hidden width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={start} x2={0} y2={end}>
-            <Stop offset={0.4} stopColor={background} stopOpacity={maxOpacity} />
+            <Stop
+              offset={1 - gradientHeight / height}
+              stopColor={background}
+              stopOpacity={maxOpacity}
+            />
             <Stop offset={1} stopColor={background} stopOpacity={0} />
           </LinearGradient>
         </Defs>

@@ -28,7 +28,12 @@ export function ListingToolbar({ listing, isOpaque }: ListingToolbarProps): Reac
   const isOwnListing = useCurrentUser().id === listing.ownerId;
   return (
     <View style={[styles.toolbar, isOpaque && styles.opaque, { paddingTop: top + spacing.xs }]}>
-      <BackgroundFade edge="top" height={top + spacing.xs} maxOpacity={0.55} />
+      <BackgroundFade
+        edge="top"
+        height={top + spacing.xs}
+        gradientHeight={(top + spacing.xs) * 0.6}
+        maxOpacity={0.55}
+      />
       <IconButton
         icon={ChevronLeft}
         label={translate('common.back')}
