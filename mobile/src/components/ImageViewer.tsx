@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
@@ -57,6 +58,7 @@ function ViewerContent({
 
   return (
     <View style={styles.viewer}>
+      <StatusBar style="light" />
       <ZoomableView key={index} isZoomed={isZoomed} onZoomChange={setIsZoomed} onSwipe={moveBy}>
         {mediaKey && (
           <MediaImage
