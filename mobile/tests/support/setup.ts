@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import failOnConsole from 'jest-fail-on-console';
 import { setUpTests } from 'react-native-reanimated';
@@ -23,6 +24,13 @@ jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./Fake
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 
 Object.assign(globalThis, nodeNetworkApi);
+// The cache's throttled write follows the last test by up to a second, and cannot be cancelled.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 setUpTests();
 failOnConsole();
 configure({ asyncUtilTimeout: 15_000 });
