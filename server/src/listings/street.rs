@@ -32,8 +32,23 @@ static ADDRESS_TOKEN: LazyLock<Regex> = LazyLock::new(|| {
     .expect("the pattern is valid")
 });
 
-/// Returns the street's name in a typed address: its first part that is neither a house number nor
-/// a flat number. A number that is not known to belong to the name counts as a house number.
+/// Matches a word for a street, where a street's name has it: at the start or at the end.
+static STREET_TYPE: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(
+        r"(?xi)
+        ^(?:straße|strasse|rue|avenue|boulevard|chemin|quai|calle|carrer|carrera|avenida|paseo
+           |plaza|rua|via|viale|corso|piazza|ul|ulica|aleja)\b
+        | (?:straße|strasse|str|weg|allee|gasse|platz|damm|ufer|graben|straat|laan|gracht|plein
+             |gatan|vägen|gade|vej|veien|katu
+             |\b(?:street|st|road|rd|avenue|ave|lane|drive|place|way|terrace|crescent|square
+                  |sokak|sok|sk|caddesi|cad|cd|bulvarı|utca|út))\.?$",
+    )
+    .expect("the pattern is valid")
+});
+
+/// Returns the street's name in a typed address. Numbers divide the address into parts, and a
+/// number that is not known to belong to the name counts as a house number. A part with a word for
+/// a street is preferred, because the name of a house or a resident can precede it.
 pub fn remove_house_number(address: &str) -> Option<&str> {
     let mut parts = Vec::new();
     let mut part_start = 0;
@@ -45,10 +60,12 @@ pub fn remove_house_number(address: &str) -> Option<&str> {
         }
     }
     parts.push(&address[part_start..]);
-    parts
+    let mut names = parts
         .into_iter()
         .map(trim_punctuation)
-        .find(|part| part.chars().filter(|c| c.is_alphabetic()).count() > 1)
+        .filter(|part| part.chars().filter(|c| c.is_alphabetic()).count() > 1);
+    let street_name = names.clone().find(|name| STREET_TYPE.is_match(name));
+    street_name.or_else(|| names.next())
 }
 
 /// Keeps the full stop of an abbreviation.

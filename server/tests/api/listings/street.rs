@@ -43,6 +43,18 @@ fn number_in_street_name_is_kept(#[case] typed: &str, #[case] expected: &str) {
     assert_eq!(remove_house_number(typed), Some(expected));
 }
 
+#[rstest]
+#[case("Rose Cottage, High Street", "High Street")]
+#[case("Flat B, 12 High St", "High St")]
+#[case("St Mary's Hall, 3 Park Road, Leeds", "Park Road")]
+#[case("c/o Müller, Turmstraße 12", "Turmstraße")]
+#[case("52072 Aachen, Turmstr. 12", "Turmstr.")]
+#[case("Résidence Colbert, 12 rue de Rivoli", "rue de Rivoli")]
+#[case("Cumhuriyet Mah., Atatürk Cad. No:12", "Atatürk Cad.")]
+fn text_before_street_is_removed(#[case] typed: &str, #[case] expected: &str) {
+    assert_eq!(remove_house_number(typed), Some(expected));
+}
+
 #[test]
 fn number_alone_is_no_street() {
     assert_eq!(remove_house_number("No. 12a"), None);
