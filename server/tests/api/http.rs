@@ -14,6 +14,16 @@ async fn health_answers_without_token() {
 }
 
 #[tokio::test]
+async fn json_response_forbids_caching() {
+    let app = spawn_test_app().await;
+    let user = app.create_user().await;
+
+    let response = user.get("/me").await;
+
+    response.assert_header("cache-control", "no-store");
+}
+
+#[tokio::test]
 async fn unknown_route_answers_error_shape() {
     let app = spawn_test_app().await;
 
