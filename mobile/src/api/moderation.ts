@@ -25,8 +25,8 @@ type Queue = InfiniteData<Page<VerificationItem>>;
 export const moderationCountsKey = ['moderation', 'counts'];
 const queueKey = ['moderation', 'listingQueue'];
 
-/** Items hold exact addresses, which must not be stored on the moderator's phone. */
-const meta = { isTransient: true };
+/** Items hold addresses, names and messages, which must not be stored on the moderator's phone. */
+export const confidentialQueryOptions = { gcTime: 0, meta: { isTransient: true } };
 
 const queueOptions = infiniteQueryOptions({
   ...cursorPaging,
@@ -39,8 +39,7 @@ const queueOptions = infiniteQueryOptions({
       client.GET('/moderation/verifications', { params: { query: { cursor } } }),
     );
   },
-  gcTime: 0,
-  meta,
+  ...confidentialQueryOptions,
 });
 
 export function useModerationCounts(): UseQueryResult<Schema<'ModerationCounts'>> {
@@ -70,8 +69,7 @@ export function useVerification(id: string): UseQueryResult<VerificationItem> {
         client.GET('/moderation/verifications/{id}', { params: { path: { id } } }),
       ),
     placeholderData: () => getCachedItems(queryClient).find((item) => item.id === id),
-    gcTime: 0,
-    meta,
+    ...confidentialQueryOptions,
   });
 }
 

@@ -11,18 +11,20 @@ import {
 } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { moderationCountsKey, sendDecision, type Decision } from './moderation';
+import {
+  confidentialQueryOptions,
+  moderationCountsKey,
+  sendDecision,
+  type Decision,
+} from './moderation';
 import { cursorPaging, flattenPages, type Page } from './paging';
 import type { Schema } from './types';
 
 type StudentItem = Schema<'StudentVerificationItem'>;
 
-/** Items hold full names, which must not be stored on the moderator's phone. */
-const transientOptions = { gcTime: 0, meta: { isTransient: true } };
-
 const queueOptions = infiniteQueryOptions({
   ...cursorPaging,
-  ...transientOptions,
+  ...confidentialQueryOptions,
   queryKey: ['moderation', 'studentQueue'],
   queryFn: ({ pageParam: cursor, client: queryClient }): Promise<Page<StudentItem>> => {
     void queryClient.invalidateQueries({ queryKey: moderationCountsKey });
@@ -38,7 +40,7 @@ export function useStudentQueue(): UseInfiniteQueryResult<StudentItem[]> {
 
 export function useStudentItem(id: string): UseQueryResult<StudentItem> {
   return useQuery({
-    ...transientOptions,
+    ...confidentialQueryOptions,
     queryKey: ['moderation', 'studentItem', id],
     queryFn: () =>
       callApi((client) =>

@@ -105,6 +105,10 @@ export function createChatClient(
       case 'message.state':
         receiveState(event);
         break;
+      case 'message.deleted':
+        void queryClient.resetQueries({ queryKey: messageKeys.history(event.conversationId) });
+        scheduleOverviewRefresh();
+        break;
       case 'typing':
         showTyping(event.conversationId);
         break;

@@ -1,18 +1,25 @@
 import type { ReactElement } from 'react';
 
 import { useLanguageSync } from '../hooks/useLanguageSync';
+import { AccountDeletionScreen } from '../screens/Account/AccountDeletionScreen';
 import { AccountDetailsScreen } from '../screens/Account/AccountDetailsScreen';
 import { AccountScreen } from '../screens/Account/AccountScreen';
+import { BlockedUsersScreen } from '../screens/BlockedUsers/BlockedUsersScreen';
 import { ConversationScreen } from '../screens/Conversation/ConversationScreen';
 import { ListingDetailScreen } from '../screens/ListingDetail/ListingDetailScreen';
 import { ListingEditorScreen } from '../screens/ListingEditor/ListingEditorScreen';
 import { ListingMapScreen } from '../screens/ListingMap/ListingMapScreen';
 import { EndedMatchesScreen } from '../screens/Matches/EndedMatchesScreen';
 import { MatchesScreen } from '../screens/Matches/MatchesScreen';
+import { DecisionLogScreen } from '../screens/Moderation/DecisionLogScreen';
 import { ListingReviewScreen } from '../screens/Moderation/ListingReviewScreen';
 import { ModerationQueueScreen } from '../screens/Moderation/ModerationQueueScreen';
+import { ReportReviewScreen } from '../screens/Moderation/ReportReviewScreen';
 import { StudentReviewScreen } from '../screens/Moderation/StudentReviewScreen';
+import { SuspendedAccountsScreen } from '../screens/Moderation/SuspendedAccountsScreen';
+import { UniversityReviewScreen } from '../screens/Moderation/UniversityReviewScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { ReportScreen } from '../screens/Report/ReportScreen';
 import { RoommateProfileScreen } from '../screens/RoommateProfile/RoommateProfileScreen';
 import { RoommateProfileEditorScreen } from '../screens/RoommateProfileEditor/RoommateProfileEditorScreen';
 import { SavedListingsScreen } from '../screens/SavedListings/SavedListingsScreen';
@@ -51,9 +58,17 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
       <Stack.Screen name="ListingReview" component={ListingReviewScreen} />
       <Stack.Screen name="StudentReview" component={StudentReviewScreen} />
+      <Stack.Screen name="ReportReview" component={ReportReviewScreen} />
+      <Stack.Screen name="UniversityReview" component={UniversityReviewScreen} />
+      <Stack.Screen name="SuspendedAccounts" component={SuspendedAccountsScreen} />
+      <Stack.Screen name="DecisionLog" component={DecisionLogScreen} />
+
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
 
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="AccountDetails" component={AccountDetailsScreen} />
+      <Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
     </Stack.Navigator>
   );
 }

@@ -9,8 +9,9 @@ import { PushHandler } from '../push/PushHandler';
 import { MatchSheetHost } from '../screens/Matches/MatchSheetHost';
 import { MainNavigator } from './MainNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
+import { SuspendedNavigator } from './SuspendedNavigator';
 
-/** Loads the account, then shows onboarding or the app. */
+/** Loads the account, then shows its suspension, onboarding or the app. */
 export function SignedInNavigator(): ReactElement {
   const userQuery = useCurrentUserQuery();
   const user = userQuery.data;
@@ -23,7 +24,7 @@ export function SignedInNavigator(): ReactElement {
   }
   return (
     <CurrentUserContext value={user}>
-      <AccountNavigator />
+      {user.suspensionReason === null ? <AccountNavigator /> : <SuspendedNavigator />}
     </CurrentUserContext>
   );
 }

@@ -42,11 +42,31 @@ type RoommateRoutes = {
 type AccountRoutes = {
   Account: undefined;
   AccountDetails: undefined;
+  AccountDeletion: undefined;
+  Suspended: undefined;
+};
+
+type SafetyRoutes = {
+  BlockedUsers: undefined;
+  Report: {
+    targetType: Schema<'ReportTargetType'>;
+    targetId: string;
+    /** The reported user, the listing's owner or the message's sender. */
+    author: Schema<'PublicUser'>;
+    isAuthorBlocked?: boolean;
+    /** Selected when the screen opens. */
+    reason?: Schema<'ReportReason'>;
+  };
 };
 
 type ModerationRoutes = {
   ModerationQueue: undefined;
   ListingReview: { verificationId: string };
+  ReportReview: { caseId: string };
+  /** Null after the last request, which closes the screen. */
+  UniversityReview: { request: Schema<'UniversityRequest'> | null };
+  SuspendedAccounts: undefined;
+  DecisionLog: undefined;
   StudentReview: { verificationId: string };
 };
 
@@ -55,6 +75,7 @@ export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined }
   RoommateRoutes &
   ChatRoutes &
   ModerationRoutes &
+  SafetyRoutes &
   AccountRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useCurrentUser } from '../../api/currentUser';
 import type { AccountForm } from '../../utils/accountForm';
 import { CityRow } from '../catalogue/CityRow';
 import { UniversityRow } from '../catalogue/UniversityRow';
 
 /** The university, which a lister does not need, and the city, which choosing a university fills in. */
 export function LocationRows({ control }: Pick<AccountForm, 'control'>): ReactElement {
+  const savedUniversity = useCurrentUser().university;
   const role = useWatch({ control, name: 'role' });
   const university = useController({ control, name: 'university' });
   const city = useController({ control, name: 'city' });
@@ -22,6 +24,10 @@ export function LocationRows({ control }: Pick<AccountForm, 'control'>): ReactEl
           onChange={(selectedUniversity) => {
             university.field.onChange(selectedUniversity);
             city.field.onChange(selectedUniversity.city);
+          }}
+          onRequest={(requestedCity) => {
+            university.field.onChange(savedUniversity);
+            city.field.onChange(requestedCity);
           }}
         />
       )}

@@ -6,6 +6,8 @@ import type { Schema } from '../../api/types';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { translate } from '../../locales';
 import { joinFacts } from '../../utils/text';
+import { ActionBar } from '../ui/ActionBar';
+import { Button } from '../ui/Button';
 import { EmptyView } from '../ui/EmptyView';
 import { QueryList } from '../ui/QueryList';
 import { Row } from '../ui/Row';
@@ -16,12 +18,15 @@ interface UniversitySearchProps {
   /** This city's universities are listed until the user types. */
   suggestedCityId?: string;
   onSelect: (university: Schema<'University'>) => void;
+  /** Offers to ask for a missing university, and receives the search text. */
+  onMissing?: (text: string) => void;
 }
 
 /** The content of a full-height sheet that picks a university. */
 export function UniversitySearch({
   suggestedCityId,
   onSelect,
+  onMissing,
 }: UniversitySearchProps): ReactElement {
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
@@ -54,6 +59,16 @@ export function UniversitySearch({
           />
         }
       />
+      {onMissing && (
+        <ActionBar hasSeparator>
+          <Button
+            label={translate('universityRequest.action')}
+            variant="secondary"
+            size="small"
+            onPress={() => onMissing(text.trim())}
+          />
+        </ActionBar>
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useUnmatch } from '../../api/matches';
 import type { Schema } from '../../api/types';
+import { useBlockAction, useReportAction } from '../../hooks/useSafetyActions';
 import { translate } from '../../locales';
 import { requestConfirmation } from '../../stores/confirmation';
 import { showToast } from '../../stores/toast';
@@ -17,14 +18,17 @@ interface RoommateMenuProps {
   matchId?: string;
   /** The actions of the screen, listed first. */
   actions?: SheetAction[];
-  onUnmatched?: () => void;
+  /** Called after an unmatch or a block. */
+  onRemoved?: () => void;
 }
 
-/** The "more" button for another student. Renders nothing without an action. */
-export function RoommateMenu(props: RoommateMenuProps): ReactElement | null {
-  const { user, matchId, actions = [], onUnmatched } = props;
+/** The "more" button for another student. */
+export function RoommateMenu(props: RoommateMenuProps): ReactElement {
+  const { user, matchId, actions = [], onRemoved } = props;
   const [isOpen, setIsOpen] = useState(false);
   const unmatch = useUnmatch();
+  const reportAction = useReportAction({ targetType: 'user', targetId: user.id, author: user });
+  const blockAction = useBlockAction(user, onRemoved);
   const name = getFirstName(user);
 
   async function confirmUnmatch(id: string): Promise<void> {
@@ -38,13 +42,13 @@ export function RoommateMenu(props: RoommateMenuProps): ReactElement | null {
       unmatch.mutate(id, {
         onSuccess: () => {
           showToast({ message: translate('matches.unmatch.done', { name }) });
-          onUnmatched?.();
+          onRemoved?.();
         },
       });
     }
   }
 
-  const allActions = [...actions];
+  const allActions = [...actions, reportAction];
   if (matchId) {
     allActions.push({
       label: translate('matches.unmatch.action'),
@@ -53,15 +57,13 @@ export function RoommateMenu(props: RoommateMenuProps): ReactElement | null {
       onPress: () => confirmUnmatch(matchId),
     });
   }
-  if (allActions.length === 0) {
-    return null;
-  }
+  allActions.push(blockAction);
   return (
     <>
       <IconButton
         icon={Ellipsis}
         label={translate('matches.actionsFor', { name })}
-        disabled={unmatch.isPending}
+        disabled={unmatch.isPending || blockAction.isPending}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet

@@ -15,6 +15,8 @@ const VARIANT_COLORS = {
 
 interface ButtonProps {
   label: string;
+  /** Names the button's row for screen readers, where a list repeats `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   size?: 'regular' | 'small';
@@ -27,6 +29,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   size = 'regular',
@@ -39,7 +42,7 @@ export function Button({
   const { fill, label: labelColor } = VARIANT_COLORS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled}
       onPress={isLoading ? undefined : () => onPress()}

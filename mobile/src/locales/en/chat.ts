@@ -66,7 +66,7 @@ export const conversation = {
     refused: 'Your message couldn’t be delivered in this chat.',
     invalid: 'Your message has something in it that we can’t send. Delete it and write it again.',
     closed: 'This chat is closed. You can still read it.',
-    blocked: 'You’ve blocked %{name}. Unblock them in Profile & privacy to write again.',
+    blocked: 'You’ve blocked %{name}. You can unblock them from the menu above.',
   },
   listing: {
     rent: '%{price} a month',

@@ -5,7 +5,9 @@ import * as editor from './editor';
 import * as errors from './errors';
 import * as listing from './listing';
 import * as moderation from './moderation';
+import * as moderationCases from './moderationCases';
 import * as roommates from './roommates';
+import * as safety from './safety';
 import * as search from './search';
 import * as signIn from './signIn';
 import * as students from './students';
@@ -19,7 +21,9 @@ export const en = {
   ...errors,
   ...listing,
   ...moderation,
+  ...moderationCases,
   ...roommates,
+  ...safety,
   ...search,
   ...signIn,
   ...students,

@@ -1,6 +1,12 @@
 export const moderation = {
   title: 'Moderation queue',
-  kinds: { listings: 'Listings', students: 'Students' },
+  kinds: {
+    listings: 'Listings',
+    students: 'Students',
+    reports: 'Reports',
+    universities: 'Universities',
+  },
+  pastDecisions: 'Past decisions',
   listingCount: { one: '1 listing is waiting', other: '%{count} listings, oldest first' },
   remaining: '%{count} left',
   new: 'New',

@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { translate } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { ModerationRow } from '../Moderation/ModerationRow';
 import { AboutRows } from './AboutRows';
+import { AccountDeletionRow, DataExportRow } from './AccountDataRows';
 import { AccountIdentity } from './AccountIdentity';
 import { AppearanceRow } from './AppearanceRow';
 import { LanguageRow } from './LanguageRow';
@@ -45,6 +47,11 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
 
       <Section title={translate('account.sections.privacy')}>
         <PrivacyRows />
+        <Row
+          icon={Ban}
+          label={translate('block.list.title')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
       </Section>
 
       <Section title={translate('account.sections.about')}>
@@ -52,7 +59,9 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
       </Section>
 
       <Section title={translate('account.sections.account')}>
+        <DataExportRow />
         <SignOutRows />
+        <AccountDeletionRow />
       </Section>
     </ScrollScreen>
   );

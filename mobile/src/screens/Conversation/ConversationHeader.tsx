@@ -12,6 +12,7 @@ import { Text } from '../../components/ui/Text';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
 import { formatLastSeen, getMemberName } from '../../utils/chatText';
+import { ConversationMenu } from './ConversationMenu';
 import { ListingHeaderCard } from './ListingHeaderCard';
 
 interface ConversationHeaderProps {
@@ -23,7 +24,9 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps): R
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <>
-      <NavigationBar title={<MemberTitle member={conversation.otherMember} />} />
+      <NavigationBar title={<MemberTitle member={conversation.otherMember} />}>
+        {!conversation.otherMember.isDeleted && <ConversationMenu conversation={conversation} />}
+      </NavigationBar>
       {conversation.kind === 'listing' && !isKeyboardVisible && (
         <ListingHeaderCard conversation={conversation} />
       )}

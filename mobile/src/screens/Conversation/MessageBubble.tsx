@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
+import { translate } from '../../locales';
 import { spacing, useColors, type ColorName } from '../../theme';
 import { joinFacts } from '../../utils/text';
 
@@ -18,6 +19,16 @@ const BUBBLE_COLORS = {
   failed: { fill: 'errorContainer', text: 'foreground', caption: 'error' },
 } satisfies Record<string, Record<'fill' | 'text' | 'caption', ColorName>>;
 
+/** Lets a screen reader open the menu that a long press opens. */
+export function createMenuAction(onOpenMenu: (() => void) | undefined): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  return onOpenMenu
+    ? {
+        accessibilityActions: [{ name: 'menu', label: translate('common.moreActions') }],
+        onAccessibilityAction: onOpenMenu,
+      }
+    : {};
+}
+
 interface MessageBubbleProps {
   isOwn: boolean;
   variant?: keyof typeof BUBBLE_COLORS;
@@ -28,6 +39,8 @@ interface MessageBubbleProps {
   markIcon?: LucideIcon;
   /** Says what `markIcon` means, if `caption` does not. */
   markLabel?: string;
+  /** Runs on a long press, which otherwise selects the text. */
+  onOpenMenu?: () => void;
   /** Shown under the bubble, on its side. */
   children?: ReactNode;
 }
@@ -40,17 +53,24 @@ export function MessageBubble({
   caption,
   markIcon,
   markLabel,
+  onOpenMenu,
   children,
 }: MessageBubbleProps): ReactElement {
   const colorNames = BUBBLE_COLORS[variant];
   const backgroundColor = useColors()[colorNames.fill];
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
-      <View style={[styles.bubble, isOwn ? styles.own : styles.received, { backgroundColor }]}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onLongPress={onOpenMenu}
+        style={[styles.bubble, isOwn ? styles.own : styles.received, { backgroundColor }]}
+      >
         {image}
         {text !== '' && (
           <Text
-            selectable
+            {...createMenuAction(onOpenMenu)}
+            selectable={!onOpenMenu}
             color={colorNames.text}
             style={[styles.text, variant === 'erased' && styles.erased]}
           >
@@ -68,7 +88,7 @@ export function MessageBubble({
           </Text>
           {markIcon && <Icon icon={markIcon} size={15} color={colorNames.caption} />}
         </View>
-      </View>
+      </Pressable>
       {children}
     </View>
   );

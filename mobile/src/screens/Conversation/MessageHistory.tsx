@@ -1,5 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useCurrentUser } from '../../api/currentUser';
@@ -13,6 +13,7 @@ import { RetryNotice } from '../../components/ui/QueryList';
 import { translate } from '../../locales';
 import { getErasedText, getMemberName } from '../../utils/chatText';
 import { MessageList } from './MessageList';
+import { MessageMenu } from './MessageMenu';
 import { MessagesSkeleton } from './MessagesSkeleton';
 import { buildTimeline } from './timeline';
 import { useReceipts } from './useReceipts';
@@ -37,6 +38,11 @@ export function MessageHistory({ conversation }: MessageHistoryProps): ReactElem
     [history, outgoingMessages, userId],
   );
   const [openImageKey, setOpenImageKey] = useState<string | null>(null);
+  const [menu, setMenu] = useState<{ message: Schema<'Message'>; isOpen: boolean }>();
+  const openMenu = useCallback(
+    (message: Schema<'Message'>) => setMenu({ message, isOpen: true }),
+    [],
+  );
   useReceipts(conversation, history);
 
   if (rows.length === 0) {
@@ -62,7 +68,15 @@ export function MessageHistory({ conversation }: MessageHistoryProps): ReactElem
         rows={rows}
         firstSequence={history[0]?.sequence ?? 1}
         onOpenImage={setOpenImageKey}
+        onOpenMenu={openMenu}
       />
+      {menu && (
+        <MessageMenu
+          {...menu}
+          conversation={conversation}
+          onClose={() => setMenu({ ...menu, isOpen: false })}
+        />
+      )}
       <ImageViewer
         mediaKeys={imageKeys}
         openIndex={openImageKey === null ? null : imageKeys.indexOf(openImageKey)}

@@ -26,6 +26,7 @@ interface MessageListProps {
   /** The sequence number of the oldest loaded message. */
   firstSequence: number;
   onOpenImage: (imageKey: string) => void;
+  onOpenMenu: (message: Schema<'Message'>) => void;
 }
 
 /** Inverted, so that neither older pages nor the keyboard move the messages in view. */
@@ -34,6 +35,7 @@ export function MessageList({
   rows,
   firstSequence,
   onOpenImage,
+  onOpenMenu,
 }: MessageListProps): ReactElement {
   const colors = useColors();
   const listRef = useRef<FlatList<TimelineRow>>(null);
@@ -71,6 +73,7 @@ export function MessageList({
             otherMemberId={conversation.otherMember.id}
             isOtherMemberDeleted={conversation.otherMember.isDeleted}
             onOpenImage={onOpenImage}
+            onOpenMenu={onOpenMenu}
           />
         );
     }

@@ -9,7 +9,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import { translate } from '../../locales';
 import { getErasedText } from '../../utils/chatText';
 import { formatTime } from '../../utils/dates';
-import { BUBBLE_IMAGE_STYLE, MessageBubble } from './MessageBubble';
+import { BUBBLE_IMAGE_STYLE, createMenuAction, MessageBubble } from './MessageBubble';
 
 /** The other member is passed as plain values, so that a change of presence renders no row. */
 interface StoredMessageRowProps {
@@ -17,6 +17,7 @@ interface StoredMessageRowProps {
   otherMemberId: string;
   isOtherMemberDeleted: boolean;
   onOpenImage: (imageKey: string) => void;
+  onOpenMenu: (message: Schema<'Message'>) => void;
 }
 
 export const StoredMessageRow = memo(function StoredMessageRow({
@@ -24,6 +25,7 @@ export const StoredMessageRow = memo(function StoredMessageRow({
   otherMemberId,
   isOtherMemberDeleted,
   onOpenImage,
+  onOpenMenu,
 }: StoredMessageRowProps): ReactElement {
   const state = useMessageState(message);
   const { body, imageKey, senderId, sentAt } = message;
@@ -34,16 +36,21 @@ export const StoredMessageRow = memo(function StoredMessageRow({
     return <MessageBubble isOwn={isOwn} variant="erased" text={erasedText} caption={time} />;
   }
 
+  const openMenu = isOwn ? undefined : (): void => onOpenMenu(message);
   const image = imageKey && (
     <Touchable
       aria-label={translate('conversation.openPhoto')}
       onPress={() => onOpenImage(imageKey)}
+      onLongPress={openMenu}
+      {...createMenuAction(openMenu)}
     >
       <MediaImage mediaKey={imageKey} size="card" style={BUBBLE_IMAGE_STYLE} />
     </Touchable>
   );
   if (!isOwn) {
-    return <MessageBubble isOwn={false} text={body} image={image} caption={time} />;
+    return (
+      <MessageBubble isOwn={false} text={body} image={image} caption={time} onOpenMenu={openMenu} />
+    );
   }
   // Delivered and read share an icon, so read is also written out.
   const isRead = state === 'read';

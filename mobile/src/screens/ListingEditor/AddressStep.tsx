@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../api/types';
 import { CityRow } from '../../components/catalogue/CityRow';
+import { PinMap } from '../../components/PinMap';
 import { ControlledSwitchRow } from '../../components/ui/ControlledSwitchRow';
 import { TextField } from '../../components/ui/TextField';
 import { translate } from '../../locales';
@@ -10,7 +11,6 @@ import { spacing } from '../../theme';
 import { toCoordinate } from '../../utils/mapRegions';
 import { AddressMatches, LookupStatus } from './AddressLookupViews';
 import type { EditorStepProps } from './listingForm';
-import { PinMap } from './PinMap';
 import { UniversityChoice } from './UniversityChoice';
 import { useAddressLookup } from './useAddressLookup';
 import { useListingField } from './useListingField';
@@ -66,7 +66,7 @@ export function AddressStep({ form }: EditorStepProps): ReactElement {
               hasPin={pin.value !== null}
               error={address.error ? undefined : pin.error}
             />
-            <PinMap
+            <PinMap label={translate('editor.address.map')}
               key={city.value.id}
               pin={pin.value}
               cityCenter={toCoordinate(city.value)}

@@ -1,5 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Decision } from '../../api/moderation';
@@ -8,9 +8,7 @@ import { SubmitError } from '../../components/ui/SubmitError';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
 import { RejectSheet } from './RejectSheet';
-
-/** The next item appears under the finger, and a double tap must not approve it unseen. */
-const APPROVAL_DELAY_MS = 500;
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface DecisionBarProps {
   commonReasons: string[];
@@ -20,14 +18,9 @@ interface DecisionBarProps {
 
 /** Mount it anew for each item. */
 export function DecisionBar({ commonReasons, decision, onDecide }: DecisionBarProps): ReactElement {
-  const [canApprove, setCanApprove] = useState(false);
+  const isGuarding = useDoubleTapGuard();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { isPending, error, variables } = decision;
-
-  useEffect(() => {
-    const timer = setTimeout(() => setCanApprove(true), APPROVAL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const isRejecting = isPending && variables.verdict === 'reject';
   return (
@@ -44,7 +37,7 @@ export function DecisionBar({ commonReasons, decision, onDecide }: DecisionBarPr
         <Button
           label={translate('moderation.approve')}
           isLoading={isPending && !isRejecting}
-          isDisabled={!canApprove || isRejecting}
+          isDisabled={isGuarding || isRejecting}
           onPress={() => onDecide({ verdict: 'approve' })}
           style={styles.approve}
         />

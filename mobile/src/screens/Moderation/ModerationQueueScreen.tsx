@@ -1,27 +1,38 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useModerationCounts } from '../../api/moderation';
-import { Chip, ChipGroup } from '../../components/ui/Chip';
+import { Chip } from '../../components/ui/Chip';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { Screen } from '../../components/ui/Screen';
 import { translate } from '../../locales';
 import { sizes, spacing } from '../../theme';
 import { ListingQueue } from './ListingQueue';
+import { ModerationMenu } from './ModerationMenu';
+import { ReportQueue } from './ReportQueue';
 import { StudentQueue } from './StudentQueue';
+import { UniversityQueue } from './UniversityQueue';
 
 const QUEUES = [
   { kind: 'listings', List: ListingQueue },
   { kind: 'students', List: StudentQueue },
+  { kind: 'reports', List: ReportQueue },
+  { kind: 'universities', List: UniversityQueue },
 ] as const;
 
 export function ModerationQueueScreen(): ReactElement {
   const [shownQueue, setShownQueue] = useState<(typeof QUEUES)[number]>(QUEUES[0]);
   const counts = useModerationCounts().data;
   return (
-    <Screen header={<NavigationBar title={translate('moderation.title')} />}>
-      <View role="radiogroup" style={styles.kinds}>
-        <ChipGroup>
+    <Screen
+      header={
+        <NavigationBar title={translate('moderation.title')}>
+          <ModerationMenu />
+        </NavigationBar>
+      }
+    >
+      <View role="radiogroup">
+<ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.kinds}>
           {QUEUES.map((queue) => (
             <Chip
               key={queue.kind}
@@ -33,7 +44,7 @@ export function ModerationQueueScreen(): ReactElement {
               onPress={() => setShownQueue(queue)}
             />
           ))}
-        </ChipGroup>
+        </ScrollView>
       </View>
       <shownQueue.List />
     </Screen>
@@ -41,5 +52,5 @@ export function ModerationQueueScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  kinds: { paddingHorizontal: sizes.sideInset, paddingBottom: spacing.xs },
+  kinds: { gap: spacing.xs, paddingHorizontal: sizes.sideInset, paddingBottom: spacing.xs },
 });

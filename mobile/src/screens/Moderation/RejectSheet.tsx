@@ -18,6 +18,9 @@ const rejectionSchema = z.object({ reason: createRequiredTextSchema(MAX_REASON_L
 
 interface RejectSheetProps {
   isOpen: boolean;
+  title?: string;
+  /** The label of the button that sends a typed reason. */
+  confirmLabel?: string;
   commonReasons: string[];
   /** Called once the sheet has gone. A typed reason is kept, in case the request fails. */
   onReject: (reason: string) => void;
@@ -25,7 +28,7 @@ interface RejectSheetProps {
 }
 
 export function RejectSheet(props: RejectSheetProps): ReactElement {
-  const { isOpen, commonReasons, onReject, onClose } = props;
+  const { isOpen, title, confirmLabel, commonReasons, onReject, onClose } = props;
   const [isWriting, setIsWriting] = useState(false);
   const [chosenReason, setChosenReason] = useState<string | null>(null);
   const form = useForm({ resolver: zodResolver(rejectionSchema), defaultValues: { reason: '' } });
@@ -45,7 +48,7 @@ export function RejectSheet(props: RejectSheetProps): ReactElement {
   return (
     <Sheet
       isOpen={isOpen}
-      title={translate('moderation.rejectTitle')}
+      title={title ?? translate('moderation.rejectTitle')}
       headerAction={
         isWriting && (
           <TextButton label={translate('common.back')} onPress={() => setIsWriting(false)} />
@@ -54,7 +57,7 @@ export function RejectSheet(props: RejectSheetProps): ReactElement {
       footer={
         isWriting && (
           <Button
-            label={translate('moderation.sendRejection')}
+            label={confirmLabel ?? translate('moderation.sendRejection')}
             onPress={form.handleSubmit(({ reason }) => chooseReason(reason))}
           />
         )

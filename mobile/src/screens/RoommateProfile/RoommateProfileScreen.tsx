@@ -58,7 +58,7 @@ export function RoommateProfileScreen({
     <ScrollScreen
       header={
         <NavigationBar>
-          <RoommateMenu user={user} matchId={matchId} onUnmatched={navigation.goBack} />
+          <RoommateMenu user={user} matchId={matchId} onRemoved={navigation.goBack} />
         </NavigationBar>
       }
       footer={

@@ -7,12 +7,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AddressPin } from '../../components/AddressPin';
-import { IconButton } from '../../components/ui/IconButton';
-import { translate } from '../../locales';
-import { useServices } from '../../services';
-import type { Coordinate, MapHandle, MapRegion } from '../../services/map';
-import { radii, spacing } from '../../theme';
+import { translate } from '../locales';
+import { useServices } from '../services';
+import type { Coordinate, MapHandle, MapRegion } from '../services/map';
+import { radii, spacing } from '../theme';
+import { AddressPin } from './AddressPin';
+import { IconButton } from './ui/IconButton';
 
 /** The visible height of the map, in degrees. */
 const STREET_SPAN = 0.003;
@@ -42,14 +42,16 @@ function isCenteredOn(region: MapRegion, { latitude, longitude }: Coordinate): b
 }
 
 interface PinMapProps {
-  /** Null until the geocoder or the lister has set it. */
+  /** The map's name for screen readers. */
+  label: string;
+  /** Null until the geocoder or the user has set it. */
   pin: Coordinate | null;
   cityCenter: Coordinate;
   onMove: (pin: Coordinate) => void;
 }
 
-/** The pin stays in the middle, and the lister moves the map under it by dragging or with buttons. */
-export function PinMap({ pin, cityCenter, onMove }: PinMapProps): ReactElement {
+/** The pin stays in the middle, and the user moves the map under it by dragging or with buttons. */
+export function PinMap({ label, pin, cityCenter, onMove }: PinMapProps): ReactElement {
   const { MapView } = useServices();
   const mapRef = useRef<MapHandle>(null);
   const [initialRegion] = useState(toRegion(pin ?? cityCenter, pin ? STREET_SPAN : CITY_SPAN));
@@ -95,7 +97,7 @@ export function PinMap({ pin, cityCenter, onMove }: PinMapProps): ReactElement {
       <View>
         <MapView
           ref={mapRef}
-          accessibilityLabel={translate('editor.address.map')}
+          accessibilityLabel={label}
           initialRegion={initialRegion}
           isInteractive
           onRegionChange={handleRegionChange}

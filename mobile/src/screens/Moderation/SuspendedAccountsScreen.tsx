@@ -1,0 +1,76 @@
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import type { ReactElement } from 'react';
+
+import { useLiftSuspension, useSuspensions } from '../../api/reportModeration';
+import type { Schema } from '../../api/types';
+import { Button } from '../../components/ui/Button';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { NavigationBar } from '../../components/ui/NavigationBar';
+import { QueryList } from '../../components/ui/QueryList';
+import { Row } from '../../components/ui/Row';
+import { Screen } from '../../components/ui/Screen';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { UserAvatar } from '../../components/UserAvatar';
+import { translate } from '../../locales';
+import { requestConfirmation } from '../../stores/confirmation';
+import { showToast } from '../../stores/toast';
+import { formatDate } from '../../utils/dates';
+
+export function SuspendedAccountsScreen(): ReactElement {
+  const suspensions = useSuspensions();
+  const lifting = useLiftSuspension();
+
+  async function confirmLifting(userId: string, name: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: translate('suspendedAccounts.lift.title'),
+      message: translate('suspendedAccounts.lift.message', { name }),
+      confirmLabel: translate('suspendedAccounts.lift.confirm'),
+    });
+    if (isConfirmed) {
+      lifting.mutate(userId, {
+        onSuccess: () => showToast({ message: translate('suspendedAccounts.lift.done') }),
+      });
+    }
+  }
+
+  function renderRow({ item }: { item: Schema<'Suspension'> }): ReactElement {
+    const name = item.displayName ?? translate('roommateProfile.unnamed');
+    const date = formatDate(new Date(item.suspendedAt), 'short');
+    return (
+      <Row
+        leading={<UserAvatar name={item.displayName} avatarKey={item.avatarKey} />}
+        label={name}
+        description={translate('suspendedAccounts.since', { date, reason: item.reason })}
+        trailing={
+          <Button
+            label={translate('suspendedAccounts.lift.action')}
+            accessibilityLabel={translate('suspendedAccounts.lift.actionFor', { name })}
+            variant="secondary"
+            size="small"
+            isLoading={lifting.isPending && lifting.variables === item.userId}
+            onPress={() => confirmLifting(item.userId, name)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen header={<NavigationBar title={translate('suspendedAccounts.title')} />}>
+      <QueryList
+        query={suspensions}
+        items={suspensions.data}
+        keyExtractor={(suspension) => suspension.userId}
+        renderItem={renderRow}
+        skeleton={<RowsSkeleton leading="avatar" />}
+        emptyView={
+          <EmptyView
+            icon={UserRoundCheck}
+            title={translate('suspendedAccounts.emptyTitle')}
+            message={translate('suspendedAccounts.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

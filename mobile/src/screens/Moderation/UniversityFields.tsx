@@ -1,0 +1,57 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { CityRow } from '../../components/catalogue/CityRow';
+import { PinMap } from '../../components/PinMap';
+import { ControlledTextField } from '../../components/ui/ControlledTextField';
+import { FieldError } from '../../components/ui/FieldError';
+import { FieldLabel } from '../../components/ui/FieldLabel';
+import { translate } from '../../locales';
+import { spacing } from '../../theme';
+import type { UniversityForm } from './universityForm';
+
+export function UniversityFields({ control }: Pick<UniversityForm, 'control'>): ReactElement {
+  const { field: city } = useController({ control, name: 'city' });
+  const campus = useController({ control, name: 'campus' });
+  return (
+    <View style={styles.fields}>
+      <ControlledTextField
+        control={control}
+        name="name"
+        label={translate('universityReview.name')}
+        autoCapitalize="words"
+      />
+      <CityRow icon={MapPin} city={city.value} onChange={city.onChange} />
+      <View style={styles.campus}>
+        <FieldLabel text={translate('universityReview.campus')} />
+        <FieldError message={campus.fieldState.error?.message} />
+        <PinMap
+          key={city.value.id} label={translate('universityReview.map')}
+          pin={campus.field.value ?? null}
+          cityCenter={{ latitude: city.value.lat, longitude: city.value.lng }}
+          onMove={campus.field.onChange}
+        />
+      </View>
+      <ControlledTextField
+        control={control}
+        name="emailDomains"
+        label={translate('universityReview.domains')}
+        hint={translate('universityReview.domainsHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ControlledTextField
+        control={control}
+        name="shortName"
+        label={translate('universityReview.shortName')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  campus: { gap: spacing.xs },
+});
