@@ -11,7 +11,9 @@ export async function reportTarget(
   targetId: string,
   fields: Partial<Schemas['ReportRequest']> = {},
 ): Promise<void> {
-  await reporter.api.POST('/reports', { body: { targetType, targetId, reason: 'scam', ...fields } });
+  await reporter.api.POST('/reports', {
+    body: { targetType, targetId, reason: 'scam', ...fields },
+  });
 }
 
 export async function reportLatestMessage(
@@ -25,16 +27,24 @@ export async function reportLatestMessage(
 }
 
 /** Returns the open cases about one user. All tests of a run share the queue. */
-export async function listCasesOfAuthor(moderator: SignedInUser, author: SignedInUser): Promise<Schemas['ReportCase'][]> {
+export async function listCasesOfAuthor(
+  moderator: SignedInUser,
+  author: SignedInUser,
+): Promise<Schemas['ReportCase'][]> {
   const params = { query: { limit: 100 } };
   const { items } = await readData(moderator.api.GET('/moderation/reports', { params }));
   return items.filter(({ authorId }) => authorId === author.id);
 }
 
 /** Returns the university requests for one city. All tests of a run share the queue. */
-export async function listRequestsOfCity(moderator: SignedInUser, cityId: string): Promise<Schemas['UniversityRequest'][]> {
+export async function listRequestsOfCity(
+  moderator: SignedInUser,
+  cityId: string,
+): Promise<Schemas['UniversityRequest'][]> {
   const params = { query: { limit: 100 } };
-  const { items } = await readData(moderator.api.GET('/moderation/university-requests', { params }));
+  const { items } = await readData(
+    moderator.api.GET('/moderation/university-requests', { params }),
+  );
   return items.filter(({ city }) => city.id === cityId);
 }
 
@@ -47,5 +57,8 @@ export async function resolveCase(
 ): Promise<void> {
   const [reportCase] = await listCasesOfAuthor(moderator, author);
   const params = { path: { id: reportCase!.id } };
-  await moderator.api.POST('/moderation/reports/{id}/resolve', { params, body: { action, reason } });
+  await moderator.api.POST('/moderation/reports/{id}/resolve', {
+    params,
+    body: { action, reason },
+  });
 }

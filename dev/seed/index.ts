@@ -7,6 +7,7 @@ import type { SeedContext, SeededLogins } from './context.ts';
 import { seedListings } from './listings.ts';
 import { OTHER_LISTERS } from './listingSamples.ts';
 import { loadPictures } from './pictures/index.ts';
+import { seedReports } from './reports.ts';
 import { seedStudents } from './students.ts';
 import { seedTestLogins } from './users.ts';
 
@@ -32,5 +33,6 @@ export async function seedSampleCity(
   const listings = await seedListings(context);
   await seedConversations(context, listings);
   await seedStudents(context);
+  await seedReports(context);
   return logins;
 }

@@ -10,10 +10,26 @@ import { seedPerson } from './users.ts';
 /** Leaves three open cases, a suspended account and a request for a university. */
 export async function seedReports(context: SeedContext): Promise<void> {
   const [scammer, spammer, firstReporter, secondReporter] = await Promise.all([
-    seedPerson(context, { email: 'victor@mail.example', displayName: 'Victor Hale', roles: ['lister'] }),
-    seedPerson(context, { email: 'rick@mail.example', displayName: 'Rick Stone', roles: ['seeker'] }),
-    seedPerson(context, { email: 'ines@mail.example', displayName: 'Inês Costa', roles: ['seeker'] }),
-    seedPerson(context, { email: 'tariq@mail.example', displayName: 'Tariq Noor', roles: ['seeker'] }),
+    seedPerson(context, {
+      email: 'victor@mail.example',
+      displayName: 'Victor Hale',
+      roles: ['lister'],
+    }),
+    seedPerson(context, {
+      email: 'rick@mail.example',
+      displayName: 'Rick Stone',
+      roles: ['seeker'],
+    }),
+    seedPerson(context, {
+      email: 'ines@mail.example',
+      displayName: 'Inês Costa',
+      roles: ['seeker'],
+    }),
+    seedPerson(context, {
+      email: 'tariq@mail.example',
+      displayName: 'Tariq Noor',
+      roles: ['seeker'],
+    }),
   ]);
   const { stack, university, logins } = context;
   const { id } = await createPendingListing(stack, scammer, university, {
@@ -21,11 +37,14 @@ export async function seedReports(context: SeedContext): Promise<void> {
     type: 'studio',
     priceMonthly: 19_000,
     deposit: 90_000,
-    description: 'Fully furnished and right in the centre. Many people are interested, so be quick.',
+    description:
+      'Fully furnished and right in the centre. Many people are interested, so be quick.',
   });
   await approveListing(logins.moderator, id);
 
-  await reportTarget(firstReporter, 'listing', id, { details: 'He wants the deposit before I can see it.' });
+  await reportTarget(firstReporter, 'listing', id, {
+    details: 'He wants the deposit before I can see it.',
+  });
   await reportTarget(secondReporter, 'listing', id, {
     reason: 'inaccurate',
     details: 'The same photo is on a hotel’s website.',
@@ -49,11 +68,27 @@ async function seedChatReports(
   [firstReporter, secondReporter]: [SignedInUser, SignedInUser],
   listingId: string,
 ): Promise<void> {
-  const firstId = await startConversation(stack, firstReporter, listingId, 'Could I see it on Friday?');
-  await sendMessages(stack, scammer, firstId, 'I’m working abroad at the moment.', 'Wire me €900 today and I’ll send you the keys by post.');
+  const firstId = await startConversation(
+    stack,
+    firstReporter,
+    listingId,
+    'Could I see it on Friday?',
+  );
+  await sendMessages(
+    stack,
+    scammer,
+    firstId,
+    'I’m working abroad at the moment.',
+    'Wire me €900 today and I’ll send you the keys by post.',
+  );
   await reportLatestMessage(firstReporter, firstId);
 
-  const secondId = await startConversation(stack, secondReporter, listingId, 'Are these your own photos?');
+  const secondId = await startConversation(
+    stack,
+    secondReporter,
+    listingId,
+    'Are these your own photos?',
+  );
   await sendMessages(stack, scammer, secondId, 'Stop asking questions or you’ll regret it.');
   await reportTarget(secondReporter, 'user', scammer.id, { reason: 'harassment' });
 }

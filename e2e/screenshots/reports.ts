@@ -12,7 +12,9 @@ scene('report queue', async ({ page, text, logins, capture }) => {
   await expect(listingRow).toBeVisible();
   await capture('1a-queue');
 
-  await page.getByRole('button', { name: text.reportReview.messageFrom.replace('%{name}', 'Victor') }).click();
+  await page
+    .getByRole('button', { name: text.reportReview.messageFrom.replace('%{name}', 'Victor') })
+    .click();
   await expect(dismissButton).toBeEnabled();
   await capture('1b-message');
   await getButton(page, text.common.back).click();
@@ -27,25 +29,28 @@ scene('report queue', async ({ page, text, logins, capture }) => {
   await capture('1e-reasons');
 });
 
-scene('decided case', async ({ page, text, seeker, lister, moderator, createActiveListing, capture }) => {
-  await createActiveListing();
-  await reportTarget(seeker, 'user', lister.id, { reason: 'impersonation' });
-  await lister.api.DELETE('/me');
-  await limitList(page, '/moderation/reports', () => listCasesOfAuthor(moderator, lister));
-  await openApp(page, moderator);
-  await openQueueOfKind(page, 'reports', text);
-  await page.getByRole('button', { name: 'Lena' }).click();
-  await expect(getButton(page, text.reportReview.dismiss)).toBeEnabled();
-  await capture('2a-deleted-author');
+scene(
+  'decided case',
+  async ({ page, text, seeker, lister, moderator, createActiveListing, capture }) => {
+    await createActiveListing();
+    await reportTarget(seeker, 'user', lister.id, { reason: 'impersonation' });
+    await lister.api.DELETE('/me');
+    await limitList(page, '/moderation/reports', () => listCasesOfAuthor(moderator, lister));
+    await openApp(page, moderator);
+    await openQueueOfKind(page, 'reports', text);
+    await page.getByRole('button', { name: 'Lena' }).click();
+    await expect(getButton(page, text.reportReview.dismiss)).toBeEnabled();
+    await capture('2a-deleted-author');
 
-  await resolveCase(moderator, lister, 'dismiss');
-  await getButton(page, text.reportReview.dismiss).click();
-  await expect(page.getByText(text.reportReview.decided.title)).toBeVisible();
-  await capture('2b-decided');
-  await getButton(page, text.common.continue).click();
-  await expect(page.getByText(text.moderation.emptyTitle)).toBeVisible();
-  await capture('2c-empty');
-});
+    await resolveCase(moderator, lister, 'dismiss');
+    await getButton(page, text.reportReview.dismiss).click();
+    await expect(page.getByText(text.reportReview.decided.title)).toBeVisible();
+    await capture('2b-decided');
+    await getButton(page, text.common.continue).click();
+    await expect(page.getByText(text.moderation.emptyTitle)).toBeVisible();
+    await capture('2c-empty');
+  },
+);
 
 scene('university request', async ({ page, text, logins, capture }) => {
   await openApp(page, logins.moderator);
@@ -56,7 +61,9 @@ scene('university request', async ({ page, text, logins, capture }) => {
   await row.click();
   await capture('3b-university');
   await getButton(page, text.universityReview.add).click();
-  await page.getByRole('textbox', { name: text.universityReview.shortName }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('textbox', { name: text.universityReview.shortName })
+    .scrollIntoViewIfNeeded();
   await capture('3c-campus-missing');
 });
 

@@ -4,14 +4,22 @@ import { en } from '../../mobile/src/locales/en/index.ts';
 import { getButton } from './listingEditor.ts';
 
 /** Answers the list at `apiPath` with `loadItems`, which leaves out the items of other tests. */
-export async function limitList(page: Page, apiPath: string, loadItems: () => Promise<unknown[]>): Promise<void> {
+export async function limitList(
+  page: Page,
+  apiPath: string,
+  loadItems: () => Promise<unknown[]>,
+): Promise<void> {
   await page.route(
     ({ pathname }) => pathname === apiPath,
     async (route) => route.fulfill({ json: { items: await loadItems(), nextCursor: null } }),
   );
 }
 
-export async function openQueueOfKind(page: Page, kind: keyof typeof en.moderation.kinds, text = en): Promise<void> {
+export async function openQueueOfKind(
+  page: Page,
+  kind: keyof typeof en.moderation.kinds,
+  text = en,
+): Promise<void> {
   await getButton(page, text.account.title).click();
   await page.getByRole('button', { name: text.moderation.title }).click();
   await page.getByRole('radio', { name: text.moderation.kinds[kind] }).click();

@@ -4,7 +4,13 @@ import type { Page } from '@playwright/test';
 
 import { listMessageBodies, sendMessages, startConversation } from '../../dev/client/chat.ts';
 import { createRoommate } from '../../dev/client/roommates.ts';
-import { blockUser, listCasesOfAuthor, listRequestsOfCity, reportLatestMessage, resolveCase } from '../../dev/client/safety.ts';
+import {
+  blockUser,
+  listCasesOfAuthor,
+  listRequestsOfCity,
+  reportLatestMessage,
+  resolveCase,
+} from '../../dev/client/safety.ts';
 import { signIn } from '../../dev/client/users.ts';
 import { openApp } from '../support/app.ts';
 import { getMessage, openConversation, sendText, showConversation, test } from '../support/chat.ts';
@@ -22,11 +28,20 @@ async function deleteAccount(page: Page) {
 }
 
 test('acceptance 11: a blocked user’s message is refused and the blocker leaves their deck', async ({
-  page, otherPage, stack, university, createActiveListing,
+  page,
+  otherPage,
+  stack,
+  university,
+  createActiveListing,
 }) => {
   const ana = await createRoommate(stack, { university });
   const ben = await createRoommate(stack, { university, displayName: 'Ben Adler' });
-  const conversationId = await startConversation(stack, ben, (await createActiveListing({}, ana)).id, 'Hi');
+  const conversationId = await startConversation(
+    stack,
+    ben,
+    (await createActiveListing({}, ana)).id,
+    'Hi',
+  );
   await openNearbyDeck(otherPage, ben);
   await expect(getTopCard(otherPage)).toContainText('Ana');
   await openConversation(page, ana, 'Ben');
@@ -37,7 +52,9 @@ test('acceptance 11: a blocked user’s message is refused and the blocker leave
   await showConversation(otherPage, 'Ana');
   await sendText(otherPage, 'Hello?');
 
-  await expect(otherPage.getByText('Your message couldn’t be delivered in this chat.')).toBeVisible();
+  await expect(
+    otherPage.getByText('Your message couldn’t be delivered in this chat.'),
+  ).toBeVisible();
   expect(await listMessageBodies(ana, conversationId)).toEqual(['Hi']);
   await otherPage.reload();
   await otherPage.getByRole('tab', { name: 'Roommates' }).click();
@@ -45,7 +62,12 @@ test('acceptance 11: a blocked user’s message is refused and the blocker leave
 });
 
 test('acceptance 12: deleting an account removes its listing and photos, and chats show a deleted user', async ({
-  page, otherPage, stack, seeker, lister, createActiveListing,
+  page,
+  otherPage,
+  stack,
+  seeker,
+  lister,
+  createActiveListing,
 }) => {
   const { id, photoKeys } = await createActiveListing();
   await sendMessages(stack, lister, await startConversation(stack, seeker, id), 'Yes, it is');
@@ -66,7 +88,13 @@ test('acceptance 12: deleting an account removes its listing and photos, and cha
 });
 
 for (const cause of ['deletes their account', 'is blocked']) {
-  test(`the badge clears when the sender of an unread message ${cause}`, async ({ page, stack, seeker, lister, conversationId }) => {
+  test(`the badge clears when the sender of an unread message ${cause}`, async ({
+    page,
+    stack,
+    seeker,
+    lister,
+    conversationId,
+  }) => {
     await openApp(page, lister);
     await sendMessages(stack, seeker, conversationId, 'Hello?');
     await expect(page.getByRole('tab', { name: 'Chats, 2 unread' })).toBeVisible();
@@ -77,7 +105,11 @@ for (const cause of ['deletes their account', 'is blocked']) {
   });
 }
 
-test('blocking from a card’s profile takes the card out of the deck', async ({ page, stack, university }) => {
+test('blocking from a card’s profile takes the card out of the deck', async ({
+  page,
+  stack,
+  university,
+}) => {
   await createRoommate(stack, { university, displayName: 'Ben Adler' });
   await openNearbyDeck(page, await createRoommate(stack, { university }));
 
@@ -89,7 +121,15 @@ test('blocking from a card’s profile takes the card out of the deck', async ({
   await expect(page.getByText('No more students for now')).toBeVisible();
 });
 
-test('a message reported by a long press is removed by a moderator', async ({ page, otherPage, stack, seeker, lister, moderator, conversationId }) => {
+test('a message reported by a long press is removed by a moderator', async ({
+  page,
+  otherPage,
+  stack,
+  seeker,
+  lister,
+  moderator,
+  conversationId,
+}) => {
   await sendMessages(stack, lister, conversationId, 'Wire me the deposit');
   await openConversation(page, seeker, 'Lena');
   await getMessage(page, 'Wire me the deposit').click({ delay: 800 });
@@ -109,7 +149,13 @@ test('a message reported by a long press is removed by a moderator', async ({ pa
   await expect(getMessage(page, 'This message was removed')).toBeVisible();
 });
 
-test('a suspension replaces the open app with its reason', async ({ page, seeker, lister, moderator, conversationId }) => {
+test('a suspension replaces the open app with its reason', async ({
+  page,
+  seeker,
+  lister,
+  moderator,
+  conversationId,
+}) => {
   await openConversation(page, seeker, 'Lena');
   await reportLatestMessage(lister, conversationId);
 
@@ -129,7 +175,13 @@ test('Download my data saves the account as a JSON file', async ({ page, seeker 
   expect(JSON.parse(content).account.email).toBe(seeker.email);
 });
 
-test('a student goes on with a city and gets the university that a moderator adds', async ({ page, otherPage, stack, university: { city }, moderator }) => {
+test('a student goes on with a city and gets the university that a moderator adds', async ({
+  page,
+  otherPage,
+  stack,
+  university: { city },
+  moderator,
+}) => {
   const student = await signIn(stack);
   await openApp(page, student);
   await page.getByRole('textbox', { name: 'Name' }).fill('Ana Silva');
@@ -144,7 +196,9 @@ test('a student goes on with a city and gets the university that a moderator add
   await getButton(page, 'Ask us to add it').click();
   await getButton(page, 'Get started').click();
   await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
-  await limitList(otherPage, '/moderation/university-requests', () => listRequestsOfCity(moderator, city.id));
+  await limitList(otherPage, '/moderation/university-requests', () =>
+    listRequestsOfCity(moderator, city.id),
+  );
   await openApp(otherPage, moderator);
 
   await openQueueOfKind(otherPage, 'universities');
@@ -154,5 +208,8 @@ test('a student goes on with a city and gets the university that a moderator add
   await getButton(otherPage, 'Add').click();
 
   await expect(otherPage.getByText('All caught up')).toBeVisible();
-  expect((await student.api.GET('/me')).data?.university).toMatchObject({ name: 'Academy of Bees', emailDomains: ['bees.example'] });
+  expect((await student.api.GET('/me')).data?.university).toMatchObject({
+    name: 'Academy of Bees',
+    emailDomains: ['bees.example'],
+  });
 });

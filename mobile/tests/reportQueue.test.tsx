@@ -1,6 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { listCasesOfAuthor, listRequestsOfCity, reportTarget, resolveCase } from '../../dev/client/safety';
+import {
+  listCasesOfAuthor,
+  listRequestsOfCity,
+  reportTarget,
+  resolveCase,
+} from '../../dev/client/safety';
 import { createUser, type SignedInUser } from '../../dev/client/users';
 import { createCityWithListings } from './support/listings';
 import { fillField, pressButton, renderApp, stack } from './support/renderApp';
@@ -64,7 +69,9 @@ describe('a reported case', () => {
 
   it('shows a report that arrived meanwhile instead of dismissing it', async () => {
     const { university, listings } = await openListingCase();
-    await reportTarget(await createUser(stack, { university }), 'listing', listings[0]!.id, { details: 'Me too' });
+    await reportTarget(await createUser(stack, { university }), 'listing', listings[0]!.id, {
+      details: 'Me too',
+    });
 
     await dismissCase();
 

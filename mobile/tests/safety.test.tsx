@@ -1,7 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createMatch, createRoommate } from '../../dev/client/roommates';
-import { blockUser, listCasesOfAuthor, reportLatestMessage, resolveCase } from '../../dev/client/safety';
+import {
+  blockUser,
+  listCasesOfAuthor,
+  reportLatestMessage,
+  resolveCase,
+} from '../../dev/client/safety';
 import { createConversation, showConversation } from './support/chat';
 import { createCityWithListings } from './support/listings';
 import { fillField, pressButton, renderApp, stack } from './support/renderApp';
@@ -29,7 +34,9 @@ function refuseWithRateLimit(path: string) {
   jest
     .spyOn(globalThis, 'fetch')
     .mockImplementation(async (request, options) =>
-      (request as Request).url?.endsWith(path) ? Response.json(body, { status: 429 }) : sendRequest(request, options),
+      (request as Request).url?.endsWith(path)
+        ? Response.json(body, { status: 429 })
+        : sendRequest(request, options),
     );
 }
 
@@ -48,7 +55,9 @@ describe('reporting', () => {
     await sendScamReport();
 
     await screen.findByText('Thanks for telling us');
-    expect(await listCasesOfAuthor(moderator, lister)).toMatchObject([{ targetType: 'listing', reasons: ['scam'] }]);
+    expect(await listCasesOfAuthor(moderator, lister)).toMatchObject([
+      { targetType: 'listing', reasons: ['scam'] },
+    ]);
   });
 
   it('offers to block the author afterwards', async () => {
@@ -76,7 +85,9 @@ describe('reporting', () => {
     await renderApp((await createConversation()).lister);
     await showConversation('Ana');
 
-    await fireEvent(screen.getByText('Is the room still free?'), 'accessibilityAction', { nativeEvent: { actionName: 'menu' } });
+    await fireEvent(screen.getByText('Is the room still free?'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'menu' },
+    });
     await pressButton('Report this message');
 
     expect(await screen.findByText('What’s wrong with this message?')).toBeOnTheScreen();
@@ -86,7 +97,9 @@ describe('reporting', () => {
     const { university } = await createCityWithListings();
     const ana = await createRoommate(stack, { university });
     const ben = await createRoommate(stack, { university, displayName: 'Ben Adler' });
-    await ben.api.DELETE('/matches/{id}', { params: { path: { id: (await createMatch(ana, ben)).id } } });
+    await ben.api.DELETE('/matches/{id}', {
+      params: { path: { id: (await createMatch(ana, ben)).id } },
+    });
     await renderApp(ana);
     await userEvent.press(await screen.findByRole('tab', { name: 'Roommates' }));
     await pressButton(/^Matches/);
@@ -133,7 +146,9 @@ describe('account data', () => {
 
     await pressButton(/^Download my data/);
 
-    expect(files.shareRemoteFile).toHaveBeenCalledWith(expect.objectContaining({ url: `${stack.apiUrl}/me/export` }));
+    expect(files.shareRemoteFile).toHaveBeenCalledWith(
+      expect.objectContaining({ url: `${stack.apiUrl}/me/export` }),
+    );
   });
 
   it('explains the rate limit of a failed download', async () => {

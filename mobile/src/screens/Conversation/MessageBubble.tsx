@@ -20,7 +20,9 @@ const BUBBLE_COLORS = {
 } satisfies Record<string, Record<'fill' | 'text' | 'caption', ColorName>>;
 
 /** Lets a screen reader open the menu that a long press opens. */
-export function createMenuAction(onOpenMenu: (() => void) | undefined): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+export function createMenuAction(
+  onOpenMenu: (() => void) | undefined,
+): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   return onOpenMenu
     ? {
         accessibilityActions: [{ name: 'menu', label: translate('common.moreActions') }],

@@ -44,7 +44,7 @@ export function ListingToolbar({ listing, isOpaque }: ListingToolbarProps): Reac
         {isOpaque && listing.title}
       </Text>
       {!isOwnListing && <SaveButton listingId={listing.id} isSaved={listing.saved} />}
-      {listing.status === 'active' && <ListingMenu listing={listing} />}
+      <ListingMenu listing={listing} />
     </View>
   );
 }

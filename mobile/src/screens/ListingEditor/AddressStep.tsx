@@ -66,7 +66,8 @@ export function AddressStep({ form }: EditorStepProps): ReactElement {
               hasPin={pin.value !== null}
               error={address.error ? undefined : pin.error}
             />
-            <PinMap label={translate('editor.address.map')}
+            <PinMap
+              label={translate('editor.address.map')}
               key={city.value.id}
               pin={pin.value}
               cityCenter={toCoordinate(city.value)}

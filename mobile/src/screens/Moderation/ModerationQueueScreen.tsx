@@ -32,7 +32,11 @@ export function ModerationQueueScreen(): ReactElement {
       }
     >
       <View role="radiogroup">
-<ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.kinds}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.kinds}
+        >
           {QUEUES.map((queue) => (
             <Chip
               key={queue.kind}

@@ -28,7 +28,8 @@ export function UniversityFields({ control }: Pick<UniversityForm, 'control'>): 
         <FieldLabel text={translate('universityReview.campus')} />
         <FieldError message={campus.fieldState.error?.message} />
         <PinMap
-          key={city.value.id} label={translate('universityReview.map')}
+          key={city.value.id}
+          label={translate('universityReview.map')}
           pin={campus.field.value ?? null}
           cityCenter={{ latitude: city.value.lat, longitude: city.value.lng }}
           onMove={campus.field.onChange}
