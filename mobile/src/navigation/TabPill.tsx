@@ -95,13 +95,12 @@ const useStyles = createStylesHook((colors) => ({
   bar: {
     ...contentColumn,
     flexDirection: 'row',
-    justifyContent: 'space-between',
     gap: spacing.sm,
     paddingHorizontal: sizes.sideInset,
     pointerEvents: 'box-none',
   },
   pill: {
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     height: sizes.tabBar,
     padding: 5,
@@ -111,8 +110,7 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: 'auto',
   },
   tab: {
-    width: 63,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
