@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
-import { createUniversity, createUser } from '../../dev/client/users';
+import { readData } from '../../dev/client/api';
+import { createUniversity, createUser, type SignedInUser } from '../../dev/client/users';
 import { createPersistOptions } from '../src/api/cachePersistence';
 import { createQueryClient } from '../src/api/queryClient';
 import { hydrateStores } from '../src/stores/persistedStore';
@@ -12,9 +13,12 @@ import { pressButton, renderApp, stack } from './support/renderApp';
 
 const STORAGE_KEY = 'account/query-cache';
 
-/** Signs a new user in, and stores a cache with one query for each entry, the oldest first. */
-async function persistCache(dataByKey: Record<string, unknown>) {
-  const user = await createUser(stack, { university: await createUniversity(stack) });
+async function createSeeker() {
+  return createUser(stack, { university: await createUniversity(stack) });
+}
+
+/** Signs `user` in, and stores a cache with one query for each entry, the oldest first. */
+async function persistCache(user: SignedInUser, dataByKey: Record<string, unknown>) {
   await hydrateStores();
   await startSession(createFakeServices(), { token: user.token, userId: user.id });
   const client = createQueryClient();
@@ -23,7 +27,6 @@ async function persistCache(dataByKey: Record<string, unknown>) {
   );
   const { persister, buster } = createPersistOptions(user.id);
   await persister.persistClient({ buster, timestamp: Date.now(), clientState: dehydrate(client) });
-  return user;
 }
 
 function createLargeEntries(count: number) {
@@ -33,13 +36,16 @@ function createLargeEntries(count: number) {
 
 describe('the offline cache', () => {
   it('stays under 2 MB', async () => {
-    await persistCache(createLargeEntries(20));
+    await persistCache(await createSeeker(), createLargeEntries(20));
 
     expect(Buffer.byteLength(await AsyncStorage.getItem(STORAGE_KEY))).toBeLessThan(2_000_000);
   });
 
   it('keeps the current user when newer results fill it', async () => {
-    await persistCache({ currentUser: { displayName: 'Ana' }, ...createLargeEntries(70) });
+    await persistCache(await createSeeker(), {
+      currentUser: { displayName: 'Ana' },
+      ...createLargeEntries(70),
+    });
 
     expect(await AsyncStorage.getItem(STORAGE_KEY)).toContain('"displayName":"Ana"');
   });
@@ -47,7 +53,9 @@ describe('the offline cache', () => {
   it('is dropped by the restart after one of its values crashed the app', async () => {
     // React logs the error that the boundary catches.
     jest.spyOn(console, 'error').mockImplementation(() => {});
-    const user = await persistCache({ currentUser: { displayName: 'Ana', locale: 'en' } });
+    const user = await createSeeker();
+    const account = await readData(user.api.GET('/me'));
+    await persistCache(user, { currentUser: { ...account, roles: null } });
     await renderApp(user);
 
     await pressButton('Restart Semestead');
