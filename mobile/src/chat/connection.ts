@@ -51,10 +51,13 @@ export function createConnection({
 
   function closeSocket(): void {
     clearTimeout(timer);
-    if (socket) {
-      socket.onmessage = null;
-      socket.onclose = null;
-      socket.close();
+    const closingSocket = socket;
+    if (closingSocket) {
+      closingSocket.onmessage = null;
+      closingSocket.onclose = null;
+      // Android ignores `close` during the handshake, and the socket would keep the user online.
+      closingSocket.onopen = () => closingSocket.close();
+      closingSocket.close();
     }
     socket = null;
     isReady = false;

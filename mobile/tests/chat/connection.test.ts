@@ -38,6 +38,16 @@ describe('the connection', () => {
     expect(server.sockets).toMatchObject([{ isOpen: false }]);
   });
 
+  it('closes a socket that opens after it was disabled', () => {
+    const { client, server } = createClientWithServer();
+    client.setEnabled(true);
+    client.setEnabled(false);
+
+    server.completeHandshake(server.sockets[0]);
+
+    expect(server.sockets).toMatchObject([{ isOpen: false }]);
+  });
+
   it.each([
     { failureCount: 1, random: 0, expectedMs: 500 },
     { failureCount: 1, random: 1, expectedMs: 1_000 },

@@ -6,6 +6,7 @@ export const OWN_USER_ID = 'own-user';
 
 /** The client's side of one connection to `FakeChatServer`. */
 export interface FakeSocket {
+  onopen: (() => void) | null;
   onmessage: ((event: { data: string }) => void) | null;
   onclose: ((event: { code: number }) => void) | null;
   isOpen: boolean;
@@ -28,6 +29,7 @@ export class FakeChatServer {
   constructor() {
     const server = this;
     const WebSocket = class implements FakeSocket {
+      onopen = null;
       onmessage = null;
       onclose = null;
       isOpen = true;
@@ -49,6 +51,12 @@ export class FakeChatServer {
       socket.isOpen = false;
       socket.onclose?.({ code });
     }
+  }
+
+  /** Ends the handshake as Android does, also for a socket that was closed during it. */
+  completeHandshake(socket: FakeSocket) {
+    socket.isOpen = true;
+    socket.onopen?.();
   }
 
   /** Each frame has its own latency, so one can overtake another. */
