@@ -50,7 +50,7 @@ export function ProfileSummary({ profile, isCompact = false }: ProfileSummaryPro
         ))}
         {hasPrivateAnswers(profile) && (
           <View style={styles.line}>
-            <Icon icon={Lock} size={14} color="foregroundMuted" />
+            <Icon icon={Lock} size={12} color="foregroundMuted" />
             <Text variant="caption" color="foregroundMuted" style={styles.lineText}>
               {translate('roommateProfile.somePrivate')}
             </Text>
@@ -58,7 +58,7 @@ export function ProfileSummary({ profile, isCompact = false }: ProfileSummaryPro
         )}
       </View>
       {profile.compatibility && (
-        <ScoreRing score={profile.compatibility.score} diameter={isCompact ? 52 : 68} />
+        <ScoreRing score={profile.compatibility.score} diameter={isCompact ? 48 : 68} />
       )}
     </View>
   );
@@ -67,6 +67,6 @@ export function ProfileSummary({ profile, isCompact = false }: ProfileSummaryPro
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   lineText: { flexShrink: 1 },
 });

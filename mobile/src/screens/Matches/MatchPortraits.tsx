@@ -39,7 +39,7 @@ function Door({ name, photoKey }: { name: string; photoKey: string | null }): Re
       {photoKey ? (
         <MediaImage mediaKey={photoKey} size="card" style={StyleSheet.absoluteFill} />
       ) : (
-        <Text variant="hero" color="brand">
+        <Text variant="hero" color="onBrand">
           {[...name][0]?.toLocaleUpperCase()}
         </Text>
       )}
@@ -60,7 +60,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: 64,
     borderBottomLeftRadius: radii.photo,
     borderBottomRightRadius: radii.photo,
-    backgroundColor: colors.brandContainer,
+    backgroundColor: colors.brand,
   },
   score: {
     marginTop: -40,

@@ -17,7 +17,7 @@ import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { translate } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatDate } from '../../utils/dates';
-import { formatStudyPlan, getFirstName } from '../../utils/roommateText';
+import { getFirstName } from '../../utils/roommateText';
 import { getMatchPhotoKey } from './matchPhoto';
 import { StudentRow } from './StudentRow';
 
@@ -69,8 +69,8 @@ function MatchRow({ match }: { match: Schema<'Match'> }): ReactElement {
       name={getFirstName(user)}
       photoKey={getMatchPhotoKey(match)}
       facts={[
-        profile ? formatStudyPlan(profile) : undefined,
-        translate('matches.matchedOn', { date: formatDate(new Date(match.createdAt)) }),
+        profile?.universityName,
+        translate('matches.matchedOn', { date: formatDate(new Date(match.createdAt), 'short') }),
       ]}
       onPress={() => navigation.navigate('Conversation', { conversationId })}
     >

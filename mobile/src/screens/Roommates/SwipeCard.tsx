@@ -13,7 +13,7 @@ import type { Schema } from '../../api/types';
 import { RoommateCard } from '../../components/roommates/RoommateCard';
 import { translate } from '../../locales';
 import { useServices } from '../../services';
-import { FLOATING_SHADOW, radii, SPRING } from '../../theme';
+import { createStylesHook, FLOATING_SHADOW, radii, SPRING } from '../../theme';
 import { SwipeStamp } from './SwipeStamp';
 
 const SWIPE_DISTANCE = 110;
@@ -41,6 +41,7 @@ interface SwipeCardProps {
 
 export function SwipeCard(props: SwipeCardProps): ReactElement {
   const { ref, profile, isTop, entrySide, onSwipe, onOpen } = props;
+  const styles = useStyles();
   const { system } = useServices();
   const exitDistance = useWindowDimensions().width * 1.3;
   const offset = useSharedValue(entrySide * exitDistance);
@@ -98,7 +99,7 @@ export function SwipeCard(props: SwipeCardProps): ReactElement {
   return (
     <GestureDetector gesture={pan}>
       <Animated.View aria-hidden={!isTop} style={[StyleSheet.absoluteFill, position]}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.shadow, lift]} />
+        <Animated.View style={[StyleSheet.absoluteFill, styles.edge, lift]} />
         <View
           accessible
           role="article"
@@ -121,7 +122,13 @@ export function SwipeCard(props: SwipeCardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   content: { flex: 1 },
-  shadow: { borderRadius: radii.sheet, boxShadow: FLOATING_SHADOW },
-});
+  // Sets a moving card off from the next one. A shadow alone does not show in the dark.
+  edge: {
+    margin: -2,
+    borderRadius: radii.sheet + 2,
+    backgroundColor: colors.background,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

@@ -7,16 +7,21 @@ import { NavigationBar } from '../../components/ui/NavigationBar';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { translate } from '../../locales';
-import { showToast } from '../../stores/toast';
 
-export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
+interface CodeStepProps {
+  email: string;
+  onBack: () => void;
+  onVerified?: () => void;
+}
+
+export function CodeStep({ email, onBack, onVerified }: CodeStepProps): ReactElement {
   const confirmation = useConfirmStudentCode();
   const codeRequest = useRequestStudentCode();
   useHardwareBack(onBack);
 
   async function confirmCode(code: string): Promise<void> {
     await confirmation.mutateAsync(code);
-    showToast({ message: translate('student.verified.toast') });
+    onVerified?.();
   }
 
   return (

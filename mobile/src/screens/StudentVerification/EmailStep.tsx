@@ -25,9 +25,11 @@ interface EmailStepProps {
   header: ReactElement;
   university: Schema<'University'>;
   onChooseLetter: () => void;
+  onVerified?: () => void;
 }
 
-export function EmailStep({ header, university, onChooseLetter }: EmailStepProps): ReactElement {
+export function EmailStep(props: EmailStepProps): ReactElement {
+  const { header, university, onChooseLetter, onVerified } = props;
   const codeRequest = useRequestStudentCode();
   const [sentEmail, setSentEmail] = useState<string | null>(null);
   const { control, handleSubmit, setError } = useForm({
@@ -51,20 +53,17 @@ export function EmailStep({ header, university, onChooseLetter }: EmailStepProps
   });
 
   if (sentEmail) {
-    return <CodeStep email={sentEmail} onBack={() => setSentEmail(null)} />;
+    return <CodeStep email={sentEmail} onBack={() => setSentEmail(null)} onVerified={onVerified} />;
   }
   return (
     <ScrollScreen
       header={header}
       footer={
-        <>
-          <Button
-            label={translate('student.email.submit')}
-            isLoading={codeRequest.isPending}
-            onPress={submitForm}
-          />
-          <TextButton label={translate('student.email.useLetter')} onPress={onChooseLetter} />
-        </>
+        <Button
+          label={translate('student.email.submit')}
+          isLoading={codeRequest.isPending}
+          onPress={submitForm}
+        />
       }
     >
       <Introduction
@@ -84,6 +83,7 @@ export function EmailStep({ header, university, onChooseLetter }: EmailStepProps
         onSubmitEditing={() => submitForm()}
       />
       <SubmitError error={codeRequest.error} onRetry={submitForm} />
+      <TextButton label={translate('student.email.useLetter')} onPress={onChooseLetter} />
     </ScrollScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useSubmitStudentDocument } from '../../api/students';
 import type { Schema } from '../../api/types';
 import { Button } from '../../components/ui/Button';
+import { FieldError } from '../../components/ui/FieldError';
 import { Introduction } from '../../components/ui/Introduction';
 import { Notice } from '../../components/ui/Notice';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
@@ -55,15 +56,15 @@ export function LetterStep(props: LetterStepProps): ReactElement {
       header={header}
       footer={
         <>
+          <FieldError
+            message={wasSubmitted && isMissing ? translate('student.letter.missing') : undefined}
+          />
           <SubmitError error={submission.error} onRetry={submitLetter} />
           <Button
             label={translate('student.letter.submit')}
             isLoading={submission.isPending}
             onPress={submitLetter}
           />
-          {onChooseEmail && (
-            <TextButton label={translate('student.letter.useEmail')} onPress={onChooseEmail} />
-          )}
         </>
       }
     >
@@ -79,12 +80,10 @@ export function LetterStep(props: LetterStepProps): ReactElement {
           message={rejectReason}
         />
       )}
-      <DocumentField
-        documents={documents}
-        uploads={uploads}
-        error={wasSubmitted && isMissing ? translate('student.letter.missing') : undefined}
-        onChange={setDocuments}
-      />
+      <DocumentField documents={documents} uploads={uploads} onChange={setDocuments} />
+      {onChooseEmail && (
+        <TextButton label={translate('student.letter.useEmail')} onPress={onChooseEmail} />
+      )}
     </ScrollScreen>
   );
 }

@@ -21,11 +21,12 @@ interface VerificationStepsProps {
   isSkippable?: boolean;
   /** Called when the user skips, or has sent a letter. */
   onClose: () => void;
+  onVerified?: () => void;
 }
 
 /** Verification by code or by letter. It ends when the account becomes verified. */
 export function VerificationSteps(props: VerificationStepsProps): ReactElement {
-  const { university, isSkippable = false, onClose } = props;
+  const { university, isSkippable = false, onClose, onVerified } = props;
   const query = useStudentVerification();
   const [chosenMethod, setChosenMethod] = useState<'email' | 'letter' | null>(null);
   const chooseLetter = (): void => setChosenMethod('letter');
@@ -64,7 +65,12 @@ export function VerificationSteps(props: VerificationStepsProps): ReactElement {
   }
   const method = chosenMethod ?? (status === 'rejected' || !chooseEmail ? 'letter' : 'email');
   return method === 'email' ? (
-    <EmailStep header={header} university={university} onChooseLetter={chooseLetter} />
+    <EmailStep
+      header={header}
+      university={university}
+      onChooseLetter={chooseLetter}
+      onVerified={onVerified}
+    />
   ) : (
     <LetterStep
       header={header}
