@@ -108,6 +108,8 @@ export async function startDevService(options: DevServiceOptions): Promise<Async
     port: options.port,
     overrideGlobalObjects: false,
   }) as Server;
+  // Jest blocks its event loop while it loads a file, and would reuse a socket closed meanwhile.
+  server.keepAliveTimeout = 0;
   await once(server, 'listening');
 
   return {
