@@ -1,6 +1,9 @@
 import { ApiError } from '../api/errors';
 import type { Schema } from '../api/types';
+import { translate } from '../locales';
 import type { LocalFile } from '../services/files';
+import { showToast } from '../stores/toast';
+import { formatDuration } from '../utils/dates';
 import { calculateBackoffMs } from './backoff';
 import type { DisconnectReason } from './connection';
 import { failMessage, listNextMessages, useOutbox, type OutgoingMessage } from './outbox';
@@ -111,7 +114,13 @@ export function createOutboxSender({ sendEvent, uploadImage }: SenderOptions): O
       return;
     }
     if (code === 'rate_limited') {
-      retryAfter(delivery, (retryAfterSeconds ?? 60) * 1000);
+      const seconds = retryAfterSeconds ?? 60;
+      showToast({
+        message: translate('conversation.notice.rateLimited', {
+          duration: formatDuration(seconds),
+        }),
+      });
+      retryAfter(delivery, seconds * 1000);
     } else if (fields?.imageKey?.code === 'upload_expired') {
       delivery.imageKey = undefined;
       countError(delivery);

@@ -65,6 +65,7 @@ export const conversation = {
   notice: {
     refused: 'Your message couldn’t be delivered in this chat.',
     invalid: 'Your message has something in it that we can’t send. Delete it and write it again.',
+    rateLimited: 'You’ve sent a lot just now. Your message will go out in %{duration}.',
     closed: 'This chat is closed. You can still read it.',
     blocked: 'You’ve blocked %{name}. You can unblock them from the menu above.',
   },

@@ -36,6 +36,8 @@ export const editor = {
       found: 'Found it. Move the map if the pin is off.',
       placed: 'Move the map if the pin is off.',
       notFound: 'We couldn’t find this address. Move the map until the pin is on your place.',
+      rateLimited:
+        'You’ve looked up a lot of addresses this hour. Move the map until the pin is on your place.',
       unavailable:
         'We can’t look up addresses right now. Move the map until the pin is on your place.',
     },

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 
 import type { Schema } from '../../api/types';
@@ -15,6 +17,7 @@ export function ConversationMenu({
 }): ReactElement {
   const { otherMember: author, status } = conversation;
   const isAuthorBlocked = status === 'blocked';
+  const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const reportAction = useReportAction({
     targetType: 'user',
@@ -24,6 +27,12 @@ export function ConversationMenu({
   });
   const blockAction = useBlockAction(author);
   const unblockAction = useUnblockAction(author);
+  const profileAction = {
+    label: translate('deck.openProfile'),
+    icon: UserRound,
+    onPress: () => navigation.navigate('RoommateProfile', { userId: author.id }),
+  };
+  const hasProfile = conversation.kind === 'roommate' && status === 'open';
   return (
     <>
       <IconButton
@@ -35,7 +44,11 @@ export function ConversationMenu({
       <ActionSheet
         isOpen={isOpen}
         title={getMemberName(author)}
-        actions={[reportAction, isAuthorBlocked ? unblockAction : blockAction]}
+        actions={[
+          ...(hasProfile ? [profileAction] : []),
+          reportAction,
+          isAuthorBlocked ? unblockAction : blockAction,
+        ]}
         onClose={() => setIsOpen(false)}
       />
     </>

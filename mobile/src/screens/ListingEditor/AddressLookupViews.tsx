@@ -25,7 +25,7 @@ interface LookupStatusProps {
 /** The line above the map, which says what to do with the pin. */
 export function LookupStatus({ status, hasPin, error }: LookupStatusProps): ReactElement {
   const colors = useColors();
-  const hasFailed = status === 'notFound' || status === 'unavailable';
+  const hasFailed = status === 'notFound' || status === 'unavailable' || status === 'rateLimited';
   const color = hasFailed ? 'warning' : 'foregroundMuted';
   const message = translate(
     `editor.address.status.${status === 'idle' && hasPin ? 'placed' : status}`,

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { hasErrorCode } from '../../api/errors';
 import { useGeocoding } from '../../api/geocoding';
 import type { Schema } from '../../api/types';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -10,7 +11,7 @@ const TYPING_PAUSE_MS = 700;
 const MIN_QUERY_LENGTH = 3;
 
 export interface AddressLookup {
-  status: 'idle' | 'searching' | 'found' | 'notFound' | 'unavailable';
+  status: 'idle' | 'searching' | 'found' | 'notFound' | 'unavailable' | 'rateLimited';
   results: Schema<'GeocodedAddress'>[];
   /** Call it when the address or the city changes. */
   start: () => void;
@@ -40,7 +41,7 @@ export function useAddressLookup({
   const query = address.trim();
   const isTyping = useDebouncedValue(query, TYPING_PAUSE_MS) !== query;
   const canSearch = isActive && cityId !== undefined && query.length >= MIN_QUERY_LENGTH;
-  const { data, isError } = useGeocoding(canSearch && !isTyping ? { cityId, query } : null);
+  const { data, error } = useGeocoding(canSearch && !isTyping ? { cityId, query } : null);
   const results = data?.items ?? [];
   const [bestResult] = results;
 
@@ -55,7 +56,10 @@ export function useAddressLookup({
     if (!canSearch) {
       return 'idle';
     }
-    if (isError || data?.isAvailable === false) {
+    if (hasErrorCode(error, 'rate_limited')) {
+      return 'rateLimited';
+    }
+    if (error || data?.isAvailable === false) {
       return 'unavailable';
     }
     if (!data) {

@@ -23,6 +23,14 @@ export function UniversityFields({ control }: Pick<UniversityForm, 'control'>): 
         label={translate('universityReview.name')}
         autoCapitalize="words"
       />
+      <ControlledTextField
+        control={control}
+        name="emailDomains"
+        label={translate('universityReview.domains')}
+        hint={translate('universityReview.domainsHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <CityRow icon={MapPin} city={city.value} onChange={city.onChange} />
       <View style={styles.campus}>
         <FieldLabel text={translate('universityReview.campus')} />
@@ -35,14 +43,6 @@ export function UniversityFields({ control }: Pick<UniversityForm, 'control'>): 
           onMove={campus.field.onChange}
         />
       </View>
-      <ControlledTextField
-        control={control}
-        name="emailDomains"
-        label={translate('universityReview.domains')}
-        hint={translate('universityReview.domainsHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
       <ControlledTextField
         control={control}
         name="shortName"
