@@ -116,6 +116,7 @@ export function createOutboxSender({ sendEvent, uploadImage }: SenderOptions): O
     if (code === 'rate_limited') {
       const seconds = retryAfterSeconds ?? 60;
       showToast({
+        tone: 'error',
         message: translate('conversation.notice.rateLimited', {
           duration: formatDuration(seconds),
         }),
