@@ -3,6 +3,40 @@ import type { ExpoConfig } from 'expo/config';
 const APP_IDENTIFIER = 'app.semestead';
 const BRAND_COLOR = '#0A6352';
 
+/** The explanations in iOS's permission dialogs, for each language of `src/locales`. */
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: 'Take photos for your places, your profile and your chats.',
+    NSPhotoLibraryUsageDescription: 'Choose photos for your places, your profile and your chats.',
+    NSLocationWhenInUseUsageDescription:
+      'See where you are on the map, next to the places on offer.',
+  },
+  de: {
+    NSCameraUsageDescription: 'Nimm Fotos für deine Inserate, dein Profil und deine Chats auf.',
+    NSPhotoLibraryUsageDescription: 'Wähle Fotos für deine Inserate, dein Profil und deine Chats.',
+    NSLocationWhenInUseUsageDescription:
+      'Sieh auf der Karte, wo du bist und welche Unterkünfte in der Nähe liegen.',
+  },
+  fr: {
+    NSCameraUsageDescription: 'Prends des photos pour tes annonces, ton profil et tes discussions.',
+    NSPhotoLibraryUsageDescription:
+      'Choisis des photos pour tes annonces, ton profil et tes discussions.',
+    NSLocationWhenInUseUsageDescription:
+      'Vois ta position sur la carte, à côté des logements proposés.',
+  },
+  es: {
+    NSCameraUsageDescription: 'Haz fotos para tus anuncios, tu perfil y tus chats.',
+    NSPhotoLibraryUsageDescription: 'Elige fotos para tus anuncios, tu perfil y tus chats.',
+    NSLocationWhenInUseUsageDescription:
+      'Mira dónde estás en el mapa, junto a los alojamientos disponibles.',
+  },
+  tr: {
+    NSCameraUsageDescription: 'İlanların, profilin ve sohbetlerin için fotoğraf çek.',
+    NSPhotoLibraryUsageDescription: 'İlanların, profilin ve sohbetlerin için fotoğraf seç.',
+    NSLocationWhenInUseUsageDescription: 'Haritada kiralık evlerle birlikte kendi konumunu gör.',
+  },
+};
+
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 if (!/^https:\/\/[^/]+\/?$/.test(apiUrl)) {
   throw new Error(
@@ -20,9 +54,15 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(PERMISSION_TEXTS).map(([language, ios]) => [language, { ios }]),
+  ),
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
-    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -55,15 +95,15 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Take photos for your places, your profile and your chats.',
-        photosPermission: 'Choose photos for your places, your profile and your chats.',
+        cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription,
+        photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'See where you are on the map, next to the places on offer.',
+        locationWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,
@@ -76,7 +116,7 @@ const config: ExpoConfig = {
       { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
   ],
   experiments: { reactCompiler: true },
 };

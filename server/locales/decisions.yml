@@ -67,10 +67,10 @@ decisions.add_university.subject:
   tr: "Üniversiten artık Semestead'de"
 decisions.add_university.body:
   en: "We added %{name}. Open Semestead to verify that you study there and see places near campus."
-  de: "Wir haben %{name} hinzugefügt. Öffne Semestead, um deinen Studierendenstatus zu bestätigen und Zimmer in Campusnähe zu sehen."
+  de: "Wir haben %{name} hinzugefügt. Öffne Semestead, um dein Studium zu verifizieren und Unterkünfte in Campusnähe zu sehen."
   fr: "Nous avons ajouté %{name}. Ouvre Semestead pour confirmer ton statut étudiant et voir les logements près du campus."
   es: "Hemos añadido %{name}. Abre Semestead para verificar que estudias allí y ver alojamientos cerca del campus."
-  tr: "%{name} eklendi. Öğrenci olduğunu doğrulamak ve kampüse yakın yerleri görmek için Semestead'i aç."
+  tr: "%{name} eklendi. Öğrenci olduğunu doğrulamak ve kampüse yakın evleri görmek için Semestead'i aç."
 decisions.decline_university.subject:
   en: "About the university you asked for"
   de: "Zu deiner vorgeschlagenen Hochschule"
@@ -88,4 +88,4 @@ decisions.footer:
   de: "Wenn du Fragen hast oder nicht einverstanden bist, schreib an %{email}."
   fr: "Pour toute question ou contestation, écris à %{email}."
   es: "Si tienes dudas o no estás de acuerdo, escribe a %{email}."
-  tr: "Bir sorun ya da itirazın varsa %{email} adresine yaz."
+  tr: "Sormak istediğin bir şey ya da itirazın varsa %{email} adresine yaz."

@@ -33,7 +33,7 @@ notifications.match.body:
   en: "%{name} would like to live with you too. Say hello."
   de: "%{name} möchte auch mit dir wohnen. Sag Hallo."
   fr: "%{name} aimerait aussi vivre en colocation avec toi. Dis-lui bonjour."
-  es: "A %{name} también le gustaría compartir piso contigo. Salúdale."
+  es: "A %{name} también le gustaría compartir piso contigo. Dile hola."
   tr: "%{name} seninle ev arkadaşı olmak istiyor. Bir merhaba de."
 notifications.approved.title:
   en: "Your place is verified"

@@ -1,7 +1,7 @@
 _version: 2
 student_code.subject:
   en: "%{code} is your Semestead student code"
-  de: "%{code} ist dein Studi-Code für Semestead"
+  de: "%{code} ist dein Semestead-Code zur Verifizierung"
   fr: "%{code} est ton code étudiant Semestead"
   es: "%{code} es tu código de estudiante de Semestead"
   tr: "Semestead öğrenci kodun: %{code}"
@@ -48,14 +48,14 @@ student_code.body:
     Kod istemediysen bu e-postayı yok sayabilirsin.
 notifications.student_approved.title:
   en: "You're a verified student"
-  de: "Dein Studierendenstatus ist bestätigt"
+  de: "Dein Studium ist verifiziert"
   fr: "Ton statut étudiant est vérifié"
   es: "Hemos verificado que eres estudiante"
   tr: "Öğrenciliğin doğrulandı"
 notifications.student_approved.body:
   en: "We checked your admission letter. You can now look for roommates."
   de: "Wir haben deinen Zulassungsbescheid geprüft. Du kannst jetzt nach Leuten für eine WG suchen."
-  fr: "Nous avons vérifié ta lettre d'admission. Tu peux maintenant chercher des colocataires."
+  fr: "Nous avons vérifié ta lettre d'admission. Tu peux maintenant chercher des colocs."
   es: "Hemos revisado tu carta de admisión. Ya puedes buscar con quién compartir piso."
   tr: "Kabul mektubunu inceledik. Artık ev arkadaşı arayabilirsin."
 notifications.student_rejected.title:

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from '../theme';
+import { getInitial } from '../utils/text';
 import { MediaImage } from './MediaImage';
 import { Icon } from './ui/Icon';
 import { Text } from './ui/Text';
@@ -20,14 +21,14 @@ export function UserAvatar({ name, avatarKey, diameter = 44 }: UserAvatarProps):
   if (avatarKey) {
     return <MediaImage mediaKey={avatarKey} size="thumbnail" style={circle} />;
   }
-  const [initial] = [...(name ?? '')];
+  const initial = getInitial(name ?? '');
   const centered = { alignItems: 'center', justifyContent: 'center' } as const;
   const initialSize = { fontSize: diameter * 0.44, lineHeight: diameter * 0.56 };
   return (
     <View aria-hidden style={[circle, centered, { backgroundColor: colors.brandContainer }]}>
       {initial ? (
         <Text variant="price" color="brand" allowFontScaling={false} style={initialSize}>
-          {initial.toLocaleUpperCase()}
+          {initial}
         </Text>
       ) : (
         <Icon icon={UserRound} size={diameter / 2} color="brand" />

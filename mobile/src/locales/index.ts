@@ -14,6 +14,8 @@ export const useAppLocale = create<AppLocale>(() => resolveLocale('system', []))
 const i18n = new I18n(
   Object.fromEntries(Object.entries(LANGUAGES).map(([code, { messages }]) => [code, messages])),
 );
+// French uses the singular for 0 too. The other languages share the default rule.
+i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other']);
 
 /** Returns the text for `key` in the current language. Call it while rendering, not at import. */
 export function translate<Key extends TranslationKey>(

@@ -1,18 +1,30 @@
 import type { Locale } from 'date-fns';
-import { enGB } from 'date-fns/locale/en-GB';
+import { de as deDates } from 'date-fns/locale/de';
+import { enGB as enDates } from 'date-fns/locale/en-GB';
+import { es as esDates } from 'date-fns/locale/es';
+import { fr as frDates } from 'date-fns/locale/fr';
+import { tr as trDates } from 'date-fns/locale/tr';
 
+import { de } from './de';
 import { en } from './en';
-import type { Translation } from './types';
+import { es } from './es';
+import { fr } from './fr';
+import { tr } from './tr';
+import type { Messages } from './types';
 
 interface LanguageDefinition {
   /** The language's own name for itself. */
   name: string;
-  messages: Translation<typeof en>;
+  messages: Messages;
   dateLocale: Locale;
 }
 
 export const LANGUAGES = {
-  en: { name: 'English', messages: en, dateLocale: enGB },
+  en: { name: 'English', messages: en, dateLocale: enDates },
+  de: { name: 'Deutsch', messages: de, dateLocale: deDates },
+  fr: { name: 'Français', messages: fr, dateLocale: frDates },
+  es: { name: 'Español', messages: es, dateLocale: esDates },
+  tr: { name: 'Türkçe', messages: tr, dateLocale: trDates },
 } satisfies Record<string, LanguageDefinition>;
 
 export type Language = keyof typeof LANGUAGES;

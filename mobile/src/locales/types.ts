@@ -1,3 +1,5 @@
+import type { en } from './en';
+
 interface PluralMessage {
   one: string;
   other: string;
@@ -28,7 +30,9 @@ export type MessageArguments<Value> = [ParameterName<Value>] extends [never]
   ? []
   : [parameters: Record<ParameterName<Value>, string | number>];
 
-/** The shape of `Tree` with any text, so that a translation with a missing key does not compile. */
-export type Translation<Tree> = {
+type Translation<Tree> = {
   [Key in keyof Tree]: Tree[Key] extends string ? string : Translation<Tree[Key]>;
 };
+
+/** The English keys with any text. A translation with a missing or extra key does not compile. */
+export type Messages = Translation<typeof en>;

@@ -3,9 +3,9 @@ import { getFormattingLocale } from '../locales';
 const CENTS_PER_UNIT = 100;
 const MAX_UNIT_DIGITS = 12;
 
-/** A currency symbol or code before or after the digits, and the `,-` of "450,-". */
+/** A currency symbol (also "US$", "£GB") or code around the digits, and the `,-` of "450,-". */
 const CURRENCY_AFFIX =
-  /^(?:[A-Za-z]{0,3}[€$£¥₺₹₩]|[A-Za-z]{2,3}\.?)\s*|\s*(?:[.,]-)?\s*(?:[€$£¥₺₹₩]|euros?|zł|kč|[A-Za-z]{2,3}\.?)?$/gi;
+  /^(?:[A-Za-z]{0,3}[€$£¥₺₹₩]|[A-Za-z]{2,3}\.?)\s*|\s*(?:[.,]-)?\s*(?:(?:[A-Za-z]{2})?[€$£¥₺₹₩](?:[A-Za-z]{2})?|euros?|zł|kč|[A-Za-z]{2,3}\.?)?$/gi;
 /** Plain digits, or groups of three with one separator; then one or two decimals. */
 const AMOUNT = /^(\d+|[1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)(?:([.,])(\d{0,2}))?$/;
 

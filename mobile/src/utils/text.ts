@@ -1,6 +1,14 @@
+import { getFormattingLocale } from '../locales';
+
 /** Counts as the server does, so that an emoji is one character and not two. */
 export function countCodePoints(text: string): number {
   return [...text].length;
+}
+
+/** Upper-cases by the app's locale, in which a Turkish "i" becomes "İ". */
+export function getInitial(name: string): string {
+  const [firstCharacter = ''] = name;
+  return firstCharacter.toLocaleUpperCase(getFormattingLocale());
 }
 
 /** Joins the facts that are present with commas. */

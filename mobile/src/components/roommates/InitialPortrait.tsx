@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createStylesHook, radii, spacing, typography } from '../../theme';
+import { getInitial } from '../../utils/text';
 import { Text } from '../ui/Text';
 
 const MAX_ARCH_HEIGHT = 150;
@@ -44,7 +45,7 @@ export function InitialPortrait({ name, bio }: InitialPortraitProps): ReactEleme
             allowFontScaling={false}
             style={{ fontSize: width * 0.55, lineHeight: width * 0.7 }}
           >
-            {[...name][0]?.toLocaleUpperCase()}
+            {getInitial(name)}
           </Text>
         </View>
       )}

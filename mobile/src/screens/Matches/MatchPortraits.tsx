@@ -8,6 +8,7 @@ import { MediaImage } from '../../components/MediaImage';
 import { ScoreRing } from '../../components/roommates/ScoreRing';
 import { Text } from '../../components/ui/Text';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { getInitial } from '../../utils/text';
 import { getFirstName } from '../../utils/roommateText';
 import { getMatchPhotoKey } from './matchPhoto';
 
@@ -40,7 +41,7 @@ function Door({ name, photoKey }: { name: string; photoKey: string | null }): Re
         <MediaImage mediaKey={photoKey} size="card" style={StyleSheet.absoluteFill} />
       ) : (
         <Text variant="hero" color="onBrand">
-          {[...name][0]?.toLocaleUpperCase()}
+          {getInitial(name)}
         </Text>
       )}
     </View>

@@ -1,0 +1,31 @@
+import * as account from './account';
+import * as chat from './chat';
+import * as common from './common';
+import * as editor from './editor';
+import * as errors from './errors';
+import * as listing from './listing';
+import * as moderation from './moderation';
+import * as moderationCases from './moderationCases';
+import * as roommates from './roommates';
+import * as safety from './safety';
+import * as search from './search';
+import * as signIn from './signIn';
+import * as students from './students';
+import * as uploads from './uploads';
+
+export const es = {
+  ...account,
+  ...chat,
+  ...common,
+  ...editor,
+  ...errors,
+  ...listing,
+  ...moderation,
+  ...moderationCases,
+  ...roommates,
+  ...safety,
+  ...search,
+  ...signIn,
+  ...students,
+  ...uploads,
+};
