@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { CityRow } from '../../components/catalogue/CityRow';
 import { PinMap } from '../../components/PinMap';
 import { ControlledTextField } from '../../components/ui/ControlledTextField';
-import { FieldError } from '../../components/ui/FieldError';
 import { FieldLabel } from '../../components/ui/FieldLabel';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
@@ -34,7 +33,6 @@ export function UniversityFields({ control }: Pick<UniversityForm, 'control'>): 
       <CityRow icon={MapPin} city={city.value} onChange={city.onChange} />
       <View style={styles.campus}>
         <FieldLabel text={translate('universityReview.campus')} />
-        <FieldError message={campus.fieldState.error?.message} />
         <PinMap
           key={city.value.id}
           label={translate('universityReview.map')}

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../api/types';
 import { useUniversityDecision, type UniversityDecision } from '../../api/universityRequests';
 import { Button } from '../../components/ui/Button';
+import { FieldError } from '../../components/ui/FieldError';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { Notice } from '../../components/ui/Notice';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
@@ -58,7 +59,7 @@ function UniversityReview({ request, onDone }: UniversityReviewProps): ReactElem
     resolver: zodResolver(universitySchema),
     defaultValues: { name: request.name, shortName: '', emailDomains: '', city: request.city },
   });
-  const { dirtyFields } = useFormState({ control });
+  const { dirtyFields, errors } = useFormState({ control });
   useDiscardGuard(Object.keys(dirtyFields).length > 0);
   const { isPending, error, variables } = decision;
   const isDeclining = isPending && variables.verdict === 'decline';
@@ -78,6 +79,8 @@ function UniversityReview({ request, onDone }: UniversityReviewProps): ReactElem
       header={<NavigationBar title={translate('universityReview.title')} />}
       footer={
         <>
+          {/* On a small phone the map is out of view when the button is pressed. */}
+          <FieldError message={errors.campus?.message} />
           {variables && <SubmitError error={error} onRetry={() => decide(variables)} />}
           <View style={styles.buttons}>
             <Button
