@@ -91,3 +91,20 @@ export async function rejectListing(
     body: { reason },
   });
 }
+
+/** Approves ten rooms of €310 to €490, whose usual range is €340 to €460. */
+export async function createPriceRange(
+  stack: StackAddress,
+  owner: SignedInUser,
+  moderator: SignedInUser,
+  university: University,
+): Promise<void> {
+  const rents = Array.from({ length: 10 }, (_, index) => 31_000 + index * 2_000);
+  await Promise.all(
+    rents.map(async (priceMonthly) => {
+      const fields = { title: `Room for ${priceMonthly / 100}`, priceMonthly };
+      const { id } = await createPendingListing(stack, owner, university, fields);
+      await approveListing(moderator, id);
+    }),
+  );
+}

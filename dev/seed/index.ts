@@ -8,6 +8,7 @@ import { seedListings } from './listings.ts';
 import { OTHER_LISTERS } from './listingSamples.ts';
 import { loadPictures } from './pictures/index.ts';
 import { seedReports } from './reports.ts';
+import { seedScam } from './scam.ts';
 import { seedStudents } from './students.ts';
 import { seedTestLogins } from './users.ts';
 
@@ -31,6 +32,7 @@ export async function seedSampleCity(
   const context: SeedContext = { stack, pictures, logins, university };
 
   const listings = await seedListings(context);
+  await seedScam(context);
   await seedConversations(context, listings);
   await seedStudents(context);
   await seedReports(context);

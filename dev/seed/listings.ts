@@ -22,6 +22,7 @@ import {
   STUDENT_LISTER_SAMPLES,
   type ListingSample,
 } from './listingSamples.ts';
+import { cropPhoto } from './pictures/copies.ts';
 import { drawLease } from './pictures/lease.ts';
 import type { RoomKind } from './pictures/rooms.ts';
 import { pickCyclic } from './pictures/shapes.ts';
@@ -35,6 +36,11 @@ const GALLERIES: Record<Schemas['ListingType'], RoomKind[]> = {
   studio: ['study', 'kitchen', 'bedroom', 'bathroom'],
   flat: ['living', 'kitchen', 'bedroom', 'study', 'bathroom'],
 };
+
+/** The pictures repeat, so these get a crop of their own and show moderators no reused photo. */
+const QUEUED_SAMPLES = [...STUDENT_LISTER_SAMPLES, ...LANDLORD_SAMPLES, ...OTHER_SAMPLES].filter(
+  ([, , , , state]) => state === 'pending' || state === 'unverified',
+);
 
 interface PlannedListing {
   owner: SignedInUser;
@@ -77,9 +83,15 @@ async function createDraft(
 ): Promise<Schemas['Listing']> {
   // Most listings get two photos, because photos take most of the seed's time.
   const roomKinds = GALLERIES[sample[0]].slice(0, index < FULL_GALLERY_COUNT ? undefined : 2);
-  const photoKeys = await pMap(roomKinds, async (kind) =>
-    uploadMedia(owner, 'listing', await pictures.getRoom(kind, index)),
-  );
+  const photoKeys = await pMap(roomKinds, async (kind) => {
+    const photo = await pictures.getRoom(kind, index);
+    const queueIndex = QUEUED_SAMPLES.indexOf(sample);
+    return uploadMedia(
+      owner,
+      'listing',
+      queueIndex < 0 ? photo : await cropPhoto(photo, queueIndex),
+    );
+  });
   const proofKey = index % 5 === 0 ? await uploadMedia(owner, 'proof', await drawLease()) : null;
   const fields = { ...buildFields(sample, index), photoKeys, proofKey };
   return createDraftListing(stack, owner, university, fields);

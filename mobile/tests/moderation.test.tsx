@@ -59,6 +59,17 @@ describe('the moderation queue', () => {
     expect(screen.getByText('Now: €450')).toBeOnTheScreen();
   });
 
+  it('quotes scam wording as a risk signal', async () => {
+    const { lister, moderator, params } = await createQueueItem();
+    const body = { description: 'A quiet room. Pay with gift cards' };
+    await lister.api.PATCH('/listings/{id}', { params, body });
+
+    await openQueueItem(moderator, lister);
+
+    expect(await screen.findByText('Gift cards')).toBeOnTheScreen();
+    expect(screen.getByText('“Pay with gift cards”')).toBeOnTheScreen();
+  });
+
   it('opens a PDF proof in the system viewer', async () => {
     const { lister, moderator, params } = await createQueueItem();
     const proofKey = await uploadMedia(lister, 'proof', new Blob(['%PDF-1.4\n%%EOF\n']));

@@ -30,6 +30,7 @@ policies.privacy.body:
       <dd>Whom you block, your reports and university requests, and moderators' decisions about you.</dd>
     </dl>
     <p>We remove location tags and other metadata from every photo. Your phone's location stays on your phone.</p>
+    <p>To spot scams, we keep a fingerprint of each photo of a place for as long as the photo, and check listings and messages automatically for typical wording. Only the recipient sees a warning about a message.</p>
     <h2>Who sees it</h2>
     <dl>
       <dt>Other users</dt>
@@ -81,6 +82,7 @@ policies.privacy.body:
       <dd>Wen du blockierst, deine Meldungen und Hochschulvorschläge sowie Moderationsentscheidungen über dich.</dd>
     </dl>
     <p>Wir entfernen Standortangaben und andere Metadaten aus jedem Foto. Der Standort deines Handys bleibt auf deinem Handy.</p>
+    <p>Um Betrug zu erkennen, speichern wir zu jedem Foto einer Unterkunft einen Fingerabdruck, solange es das Foto gibt, und prüfen Inserate und Nachrichten automatisch auf typische Formulierungen. Eine Warnung zu einer Nachricht sieht nur, wer sie erhält.</p>
     <h2>Wer es sieht</h2>
     <dl>
       <dt>Andere Nutzende</dt>
@@ -132,6 +134,7 @@ policies.privacy.body:
       <dd>Les personnes que tu bloques, tes signalements et demandes d'université, et les décisions de modération te concernant.</dd>
     </dl>
     <p>Nous retirons la position et les autres métadonnées de chaque photo. La position de ton téléphone reste sur ton téléphone.</p>
+    <p>Pour repérer les arnaques, nous gardons une empreinte de chaque photo de logement aussi longtemps que la photo, et nous cherchons automatiquement des formulations typiques dans les annonces et les messages. Seule la personne qui reçoit un message voit l'avertissement.</p>
     <h2>Qui les voit</h2>
     <dl>
       <dt>Les autres membres</dt>
@@ -183,6 +186,7 @@ policies.privacy.body:
       <dd>A quién bloqueas, tus denuncias y solicitudes de universidad, y las decisiones de moderación sobre ti.</dd>
     </dl>
     <p>Eliminamos la ubicación y los demás metadatos de cada foto. La ubicación de tu teléfono se queda en tu teléfono.</p>
+    <p>Para detectar estafas, guardamos una huella de cada foto de un alojamiento mientras exista la foto y buscamos automáticamente frases típicas en los anuncios y los mensajes. Solo quien recibe el mensaje ve el aviso.</p>
     <h2>Quién lo ve</h2>
     <dl>
       <dt>Otros usuarios</dt>
@@ -234,6 +238,7 @@ policies.privacy.body:
       <dd>Engellediklerin, şikâyetlerin, üniversite taleplerin ve hakkındaki moderatör kararları.</dd>
     </dl>
     <p>Her fotoğraftan konum etiketlerini ve diğer üst verileri sileriz. Telefonunun konumu telefonunda kalır.</p>
+    <p>Dolandırıcılığı fark etmek için her ilan fotoğrafının parmak izini fotoğraf durduğu sürece saklar, ilanları ve mesajları tipik ifadeler için otomatik olarak tararız. Bir mesajla ilgili uyarıyı yalnızca alıcısı görür.</p>
     <h2>Kimler görüyor</h2>
     <dl>
       <dt>Diğer kullanıcılar</dt>

@@ -25,6 +25,7 @@ pub mod rate_limits;
 pub mod realtime;
 pub mod reports;
 pub mod roommates;
+pub mod scams;
 pub mod server;
 pub mod state;
 pub mod students;

@@ -38,6 +38,8 @@ impl RateLimit {
     pub const UPLOADS: Self = Self::new("RATE_LIMIT_UPLOADS_PER_DAY", 600, DAY);
     pub const GEOCODING: Self = Self::new("RATE_LIMIT_GEOCODING_PER_HOUR", 120, HOUR);
     pub const LISTINGS: Self = Self::new("RATE_LIMIT_LISTINGS_PER_DAY", 50, DAY);
+    /// Keeps an edit check from being used to try out wording.
+    pub const EDIT_CHECKS: Self = Self::new("RATE_LIMIT_EDIT_CHECKS_PER_HOUR", 60, HOUR);
     pub const CONVERSATIONS: Self = Self::new("RATE_LIMIT_CONVERSATIONS_PER_DAY", 50, DAY);
     pub const MESSAGES: Self = Self::new("RATE_LIMIT_MESSAGES_PER_MINUTE", 120, MINUTE);
     pub const REPORTS: Self = Self::new("RATE_LIMIT_REPORTS_PER_DAY", 30, DAY);
@@ -53,6 +55,7 @@ impl RateLimit {
         Self::UPLOADS,
         Self::GEOCODING,
         Self::LISTINGS,
+        Self::EDIT_CHECKS,
         Self::CONVERSATIONS,
         Self::MESSAGES,
         Self::REPORTS,

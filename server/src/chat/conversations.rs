@@ -118,7 +118,11 @@ async fn load_conversations(
     let rows = load_rows(pool, viewer.id, ids).await?;
     let positions: Vec<_> = rows.iter().map(|row| (row.id, row.last_sequence)).collect();
     let listing_ids: Vec<_> = rows.iter().filter_map(|row| row.listing_id).collect();
-    let last_messages = load_messages(pool, &positions).await?;
+    let last_messages: Vec<_> = load_messages(pool, &positions)
+        .await?
+        .into_iter()
+        .map(|message| message.present_to(viewer.id))
+        .collect();
     let headers = load_listing_headers(pool, viewer, &listing_ids).await?;
     let conversations = rows
         .into_iter()

@@ -3,7 +3,7 @@
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::Message;
+use super::{Message, MessageState};
 use crate::pagination::{Page, PageRequest};
 
 /// Sequence numbers have no gaps, so a page is a range of them.
@@ -36,15 +36,14 @@ pub async fn list_messages(
 /// Returns the messages in the order of `positions`, which are conversation ids with sequences.
 pub async fn load_messages(pool: &PgPool, positions: &[(Uuid, i32)]) -> sqlx::Result<Vec<Message>> {
     let (conversation_ids, sequences): (Vec<Uuid>, Vec<i32>) = positions.iter().copied().unzip();
-    sqlx::query_as!(
-        Message,
+    sqlx::query!(
         r#"SELECT id, m.conversation_id, m.sequence, sender_id, client_message_id, body, image_key,
                   is_deleted, sent_at,
                   CASE
                       WHEN m.sequence <= read_sequence THEN 'read'
                       WHEN m.sequence <= delivered_sequence THEN 'delivered'
                       ELSE 'sent'
-                  END::message_state AS "state!: _"
+                  END::message_state AS "state!: MessageState"
            FROM unnest($1::uuid[], $2::integer[])
                WITH ORDINALITY AS requested (conversation_id, sequence, position)
            JOIN messages m USING (conversation_id, sequence)
@@ -54,6 +53,19 @@ pub async fn load_messages(pool: &PgPool, positions: &[(Uuid, i32)]) -> sqlx::Re
         &conversation_ids,
         &sequences,
     )
+    .map(|row| Message {
+        id: row.id,
+        conversation_id: row.conversation_id,
+        sequence: row.sequence,
+        sender_id: row.sender_id,
+        client_message_id: row.client_message_id,
+        body: row.body,
+        image_key: row.image_key,
+        is_deleted: row.is_deleted,
+        sent_at: row.sent_at,
+        state: row.state,
+        scam_warning: None,
+    })
     .fetch_all(pool)
     .await
 }

@@ -114,7 +114,7 @@ async fn list_messages(
     let last_sequence = conversations::find_last_sequence(&state.pool, user.id, id)
         .await?
         .ok_or_else(|| ApiError::not_found("conversation"))?;
-    Ok(Json(
-        messages::list_messages(&state.pool, id, last_sequence, query.after, &page).await?,
-    ))
+    let messages =
+        messages::list_messages(&state.pool, id, last_sequence, query.after, &page).await?;
+    Ok(Json(messages.map(|message| message.present_to(user.id))))
 }

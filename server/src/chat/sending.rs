@@ -46,28 +46,44 @@ pub async fn send_message(
     let draft = build_message(request, sender_id, state.now())?;
     let counter = Counter::new(state, RateLimit::MESSAGES, sender_id);
     let result = store_message(state, &draft, &counter).await?;
-    let (message, user_ids) = match result {
+    match result {
         SendResult {
             outcome: SendOutcome::Stored,
             recipient_id: Some(recipient_id),
             sequence: Some(sequence),
             ..
-        } => (Message { sequence, ..draft }, vec![recipient_id, sender_id]),
+        } => {
+            let message = Message { sequence, ..draft };
+            relay_to_members(state, &message, recipient_id).await;
+            Ok(message)
+        }
         SendResult {
             outcome: SendOutcome::Duplicate,
             ..
         } => {
             let original =
-                load_message_by_client_id(&state.pool, sender_id, &draft.client_message_id);
-            (original.await?, vec![sender_id])
+                load_message_by_client_id(&state.pool, sender_id, &draft.client_message_id).await?;
+            relay_message(state, &[sender_id], original.clone()).await;
+            Ok(original)
         }
-        refusal => return Err(convert_refusal(refusal, &draft, &counter)),
-    };
-    let event = ServerEvent::MessageNew {
-        message: message.clone(),
-    };
-    state.event_bus.relay_event(&user_ids, &event).await;
-    Ok(message)
+        refusal => Err(convert_refusal(refusal, &draft, &counter)),
+    }
+}
+
+/// Both members share one event, unless the recipient's copy has a scam warning.
+async fn relay_to_members(state: &AppState, message: &Message, recipient_id: Uuid) {
+    let received = message.clone().present_to(recipient_id);
+    if received.scam_warning.is_none() {
+        relay_message(state, &[recipient_id, message.sender_id], received).await;
+    } else {
+        relay_message(state, &[recipient_id], received).await;
+        relay_message(state, &[message.sender_id], message.clone()).await;
+    }
+}
+
+async fn relay_message(state: &AppState, user_ids: &[Uuid], message: Message) {
+    let event = ServerEvent::MessageNew { message };
+    state.event_bus.relay_event(user_ids, &event).await;
 }
 
 /// The database assigns the sequence number.
@@ -94,6 +110,7 @@ fn build_message(request: &NewMessage, sender_id: Uuid, now: DateTime<Utc>) -> A
         is_deleted: false,
         sent_at: now,
         state: MessageState::Sent,
+        scam_warning: None,
     })
 }
 

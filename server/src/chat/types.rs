@@ -3,7 +3,11 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{listings::ListingHeader, users::PublicUser};
+use crate::{
+    listings::ListingHeader,
+    scams::{WordingCategory, find_message_warning},
+    users::PublicUser,
+};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
@@ -31,6 +35,20 @@ pub struct Message {
     pub is_deleted: bool,
     pub sent_at: DateTime<Utc>,
     pub state: MessageState,
+    /// Omitted unless the text reads like a scam. The sender never receives it.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub scam_warning: Option<WordingCategory>,
+}
+
+impl Message {
+    /// Adds the scam warning, if the text calls for one and `viewer_id` is the recipient.
+    pub fn present_to(mut self, viewer_id: Uuid) -> Self {
+        if viewer_id != self.sender_id {
+            self.scam_warning = find_message_warning(&self.body);
+        }
+        self
+    }
 }
 
 #[derive(Deserialize, ToSchema)]

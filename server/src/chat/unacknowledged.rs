@@ -73,6 +73,7 @@ pub async fn enqueue_due_notifications(state: &AppState) -> sqlx::Result<()> {
         for message in
             load_messages(&state.pool, &[(row.conversation_id, row.incoming_sequence)]).await?
         {
+            let message = message.present_to(row.user_id);
             state
                 .event_bus
                 .relay_event(&[row.user_id], &ServerEvent::MessageNew { message })

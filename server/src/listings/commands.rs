@@ -10,6 +10,7 @@ use super::{
     lifecycle::{ListingAction, ListingEvent},
     patch::ListingPatch,
     records::{self, ListingRecord},
+    risk::determine_review_requirement,
     validation::{validate_edit, validate_publication},
 };
 use crate::{
@@ -43,7 +44,8 @@ pub async fn edit_listing(
     if changed_fields.contains(&ReviewedField::Address) {
         listing.proof_checked = false;
     }
-    let event = ListingEvent::Edit(listing.content.get_review_requirement(&previous.content));
+    let requirement = determine_review_requirement(connection, &previous, &listing.content).await?;
+    let event = ListingEvent::Edit(requirement);
     save_transition(connection, &previous, listing, event, now).await
 }
 

@@ -8,9 +8,11 @@ mod detail;
 mod headers;
 mod lifecycle;
 mod patch;
+mod price_range;
 mod proofs;
 mod records;
 mod review;
+mod risk;
 mod routes;
 mod saved;
 pub mod search;
@@ -35,6 +37,7 @@ use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     routes::create_router()
+        .merge(price_range::create_router())
         .merge(saved::create_router())
         .merge(search::create_router())
 }

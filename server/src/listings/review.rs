@@ -13,6 +13,7 @@ use super::{
     detail::present_listings,
     lifecycle::ListingEvent,
     records,
+    risk::{RiskSignal, load_risk_signals},
 };
 use crate::{
     auth::CurrentUser,
@@ -34,6 +35,7 @@ pub struct ListingReview {
     approved_content: Option<ListingContent>,
     /// What differs from `approvedContent`.
     changed_fields: Vec<ReviewedField>,
+    risk_signals: Vec<RiskSignal>,
 }
 
 pub async fn load_listing_reviews(
@@ -43,6 +45,7 @@ pub async fn load_listing_reviews(
 ) -> sqlx::Result<Vec<ListingReview>> {
     let records = records::load_records(connection, listing_ids).await?;
     let listings = present_listings(connection, moderator, &records, None).await?;
+    let mut risk_signals = load_risk_signals(connection, &records).await?;
     let pdf_keys = sqlx::query_scalar!(
         "SELECT key FROM media WHERE attached_to = ANY ($1) AND is_pdf",
         listing_ids,
@@ -65,6 +68,7 @@ pub async fn load_listing_reviews(
             is_proof_pdf,
             approved_content,
             changed_fields,
+            risk_signals: risk_signals.remove(&record.id).unwrap_or_default(),
         })
     });
     Ok(reviews.collect())

@@ -8,9 +8,10 @@ use uuid::Uuid;
 use super::{
     Listing, ListingStatus, commands,
     detail::{load_listing, present_listings},
-    lifecycle::{Approval, ListingAction, ReviewRequirement},
+    lifecycle::{ListingAction, ReviewRequirement},
     patch::{ListingPatch, validate_address},
     records,
+    risk::determine_review_requirement,
     street::remove_house_number,
     validation::validate_edit,
 };
@@ -98,7 +99,7 @@ struct ListingEditCheck {
     review: ReviewRequirement,
 }
 
-/// Validates an edit without saving it, and tells which review saving it would cause.
+/// Validates an edit without saving it, and tells which review saving it would cause, but not why.
 #[utoipa::path(post, path = "/listings/{id}/check-edit", tag = "listings", params(("id" = Uuid, Path)), request_body = ListingPatch, responses((status = OK, body = ListingEditCheck)))]
 async fn check_listing_edit(
     State(state): State<AppState>,
@@ -107,12 +108,10 @@ async fn check_listing_edit(
     Json(patch): Json<ListingPatch>,
 ) -> ApiResult<Json<ListingEditCheck>> {
     let mut connection = state.pool.acquire().await?;
+    enforce_rate_limit(&mut *connection, &state, RateLimit::EDIT_CHECKS, user.id).await?;
     let listing = records::lock_owned_record(&mut connection, user.id, id).await?;
     let content = validate_edit(&mut connection, &listing, patch, state.now()).await?;
-    let review = match listing.state.approval {
-        Approval::Missing => ReviewRequirement::None,
-        Approval::Outdated | Approval::Current => content.get_review_requirement(&listing.content),
-    };
+    let review = determine_review_requirement(&mut connection, &listing, &content).await?;
     Ok(Json(ListingEditCheck { review }))
 }
 

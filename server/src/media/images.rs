@@ -8,6 +8,7 @@ use jpeg_encoder::{ColorType, Encoder, QuantizationTableType};
 use moxcms::{CmsError, ColorProfile, Layout, TransformOptions};
 
 use super::ImageSize;
+use crate::scams::calculate_perceptual_hash;
 
 const MAX_PIXEL_COUNT: u64 = 50_000_000;
 const FULL_LONG_EDGE: u32 = 1600;
@@ -24,16 +25,25 @@ pub enum ImageProcessingError {
     Internal(#[from] anyhow::Error),
 }
 
+pub struct ProcessedImage {
+    pub sizes: Vec<(ImageSize, Vec<u8>)>,
+    pub perceptual_hash: Option<i64>,
+}
+
 /// Encodes every size. This is CPU-bound, so call it on a blocking thread.
-pub fn encode_sizes(file: &[u8]) -> Result<Vec<(ImageSize, Vec<u8>)>, ImageProcessingError> {
+pub fn process_image(file: &[u8]) -> Result<ProcessedImage, ImageProcessingError> {
     let full = decode_full_size(file)?;
     let card = scale_down(&full, full.width(), CARD_WIDTH)?;
     let thumbnail = scale_down(&card, card.width().min(card.height()), THUMBNAIL_SHORT_EDGE)?;
-    Ok(vec![
+    let sizes = vec![
         (ImageSize::Full, encode_jpeg(&full, 82)?),
         (ImageSize::Card, encode_jpeg(&card, 76)?),
         (ImageSize::Thumbnail, encode_jpeg(&thumbnail, 78)?),
-    ])
+    ];
+    Ok(ProcessedImage {
+        sizes,
+        perceptual_hash: calculate_perceptual_hash(&thumbnail),
+    })
 }
 
 fn decode_full_size(file: &[u8]) -> Result<RgbImage, ImageProcessingError> {

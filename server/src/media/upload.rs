@@ -14,7 +14,7 @@ use uuid::Uuid;
 
 use super::{
     MediaCategory,
-    images::{ImageProcessingError, encode_sizes},
+    images::{ImageProcessingError, process_image},
     storage::Variant,
 };
 use crate::{
@@ -92,21 +92,27 @@ fn convert_multipart_error(error: MultipartError) -> ApiError {
 pub async fn store_upload(state: &AppState, owner_id: Uuid, form: UploadForm) -> ApiResult<Uuid> {
     let UploadForm { category, file } = form;
     let is_pdf = category == MediaCategory::Proof && file.starts_with(PDF_SIGNATURE);
-    let objects = if is_pdf {
-        vec![(Variant::Pdf, file)]
+    let (objects, perceptual_hash) = if is_pdf {
+        (vec![(Variant::Pdf, file)], None)
     } else {
-        encode_image_objects(state, file).await?
+        let image = state.run_cpu_task(move || process_image(&file)).await??;
+        let objects = image
+            .sizes
+            .into_iter()
+            .map(|(size, jpeg)| (Variant::Image(size), jpeg));
+        (objects.collect(), image.perceptual_hash)
     };
 
     // The row comes first, so that the removal of unattached uploads also finds partial writes.
     let key = Uuid::new_v4();
     sqlx::query!(
-        "INSERT INTO media (key, owner_id, category, is_pdf, created_at)
-         VALUES ($1, $2, $3, $4, $5)",
+        "INSERT INTO media (key, owner_id, category, is_pdf, perceptual_hash, created_at)
+         VALUES ($1, $2, $3, $4, $5, $6)",
         key,
         owner_id,
         category as _,
         is_pdf,
+        perceptual_hash.filter(|_| category == MediaCategory::Listing),
         state.now(),
     )
     .execute(&state.pool)
@@ -118,17 +124,6 @@ pub async fn store_upload(state: &AppState, owner_id: Uuid, form: UploadForm) ->
         .await
         .map_err(|error| ApiError::unavailable("media storage", error))?;
     Ok(key)
-}
-
-async fn encode_image_objects(
-    state: &AppState,
-    file: Vec<u8>,
-) -> ApiResult<Vec<(Variant, Vec<u8>)>> {
-    let sizes = state.run_cpu_task(move || encode_sizes(&file)).await??;
-    let objects = sizes
-        .into_iter()
-        .map(|(size, jpeg)| (Variant::Image(size), jpeg));
-    Ok(objects.collect())
 }
 
 impl From<ImageProcessingError> for ApiError {

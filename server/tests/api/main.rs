@@ -22,6 +22,7 @@ mod rate_limits;
 mod realtime;
 mod roommates;
 mod safety;
+mod scams;
 mod sessions;
 mod sign_in;
 mod student_codes;

@@ -105,7 +105,7 @@ export const editor: Messages['editor'] = {
     while_listed:
       'Dein Inserat verliert das Abzeichen „Verifiziert“, bis wir die Änderungen geprüft haben. Es bleibt in der Suche.',
     before_listing:
-      'Studierende sehen dein Inserat erst wieder, wenn wir die neue Art, Adresse oder die Fotos geprüft haben.',
+      'Studierende sehen dein Inserat erst wieder, wenn wir die Änderungen geprüft haben.',
     confirm: 'Trotzdem speichern',
   },
   saved: {

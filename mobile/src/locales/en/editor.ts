@@ -100,8 +100,7 @@ export const editor = {
     title: 'This needs a new review',
     while_listed:
       'Your listing loses its Verified badge until a moderator has checked the changes. It isn’t taken out of search.',
-    before_listing:
-      'Students won’t see your listing until a moderator has checked the new type, address or photos.',
+    before_listing: 'Students won’t see your listing until a moderator has checked the changes.',
     confirm: 'Save anyway',
   },
   saved: {

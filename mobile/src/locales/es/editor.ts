@@ -104,8 +104,7 @@ export const editor: Messages['editor'] = {
     title: 'Hace falta otra revisión',
     while_listed:
       'Tu anuncio pierde la insignia «Verificado» hasta que revisemos los cambios. Sigue apareciendo en la búsqueda.',
-    before_listing:
-      'Los estudiantes no verán tu anuncio hasta que revisemos el nuevo tipo, la dirección o las fotos.',
+    before_listing: 'Los estudiantes no verán tu anuncio hasta que revisemos los cambios.',
     confirm: 'Guardar de todos modos',
   },
   saved: {

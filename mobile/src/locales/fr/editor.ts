@@ -103,8 +103,7 @@ export const editor: Messages['editor'] = {
     title: 'Un nouvel examen est nécessaire',
     while_listed:
       'Ton annonce perd son badge « Vérifiée » le temps que la modération examine les changements. Elle reste dans la recherche.',
-    before_listing:
-      'Les étudiants ne verront pas ton annonce avant l’examen du nouveau type, de l’adresse ou des photos.',
+    before_listing: 'Les étudiants ne verront pas ton annonce avant l’examen des changements.',
     confirm: 'Enregistrer quand même',
   },
   saved: {

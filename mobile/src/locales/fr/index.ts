@@ -8,6 +8,7 @@ import * as moderation from './moderation';
 import * as moderationCases from './moderationCases';
 import * as roommates from './roommates';
 import * as safety from './safety';
+import * as scams from './scams';
 import * as search from './search';
 import * as signIn from './signIn';
 import * as students from './students';
@@ -24,6 +25,7 @@ export const fr = {
   ...moderationCases,
   ...roommates,
   ...safety,
+  ...scams,
   ...search,
   ...signIn,
   ...students,

@@ -102,8 +102,7 @@ export const editor: Messages['editor'] = {
     title: 'Yeniden inceleme gerekiyor',
     while_listed:
       'Bir moderatör değişiklikleri inceleyene kadar ilanın “Doğrulandı” rozetini kaybeder. Aramada görünmeye devam eder.',
-    before_listing:
-      'Bir moderatör yeni türü, adresi ya da fotoğrafları inceleyene kadar öğrenciler ilanını göremez.',
+    before_listing: 'Bir moderatör değişiklikleri inceleyene kadar öğrenciler ilanını göremez.',
     confirm: 'Yine de kaydet',
   },
   saved: {

@@ -10,6 +10,7 @@ import { translate } from '../../locales';
 import { getErasedText } from '../../utils/chatText';
 import { formatTime } from '../../utils/dates';
 import { BUBBLE_IMAGE_STYLE, createMenuAction, MessageBubble } from './MessageBubble';
+import { ScamWarning } from './ScamWarning';
 
 /** The other member is passed as plain values, so that a change of presence renders no row. */
 interface StoredMessageRowProps {
@@ -49,7 +50,9 @@ export const StoredMessageRow = memo(function StoredMessageRow({
   );
   if (!isOwn) {
     return (
-      <MessageBubble isOwn={false} text={body} image={image} caption={time} onOpenMenu={openMenu} />
+      <MessageBubble isOwn={false} text={body} image={image} caption={time} onOpenMenu={openMenu}>
+        {message.scamWarning && <ScamWarning message={message} category={message.scamWarning} />}
+      </MessageBubble>
     );
   }
   // Delivered and read share an icon, so read is also written out.

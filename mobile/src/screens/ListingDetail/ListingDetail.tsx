@@ -9,6 +9,7 @@ import { contentColumn, createStylesHook, sizes, spacing } from '../../theme';
 import { ListingActionBar } from './ListingActionBar';
 import { ListingStatusNotice } from './ListingStatusNotice';
 import { ListingToolbar } from './ListingToolbar';
+import { PriceRangeNote } from './PriceRangeNote';
 
 /** The scroll offset past which the photo no longer lies behind the toolbar. */
 const PHOTO_SCROLL_DISTANCE = 170;
@@ -33,6 +34,7 @@ export function ListingDetail({ listing }: { listing: Schema<'Listing'> }): Reac
           <View style={styles.facts}>
             <ListingFacts listing={listing}>
               <ListingStatusNotice listing={listing} />
+              <PriceRangeNote listing={listing} />
             </ListingFacts>
           </View>
         </ScrollView>

@@ -7,6 +7,7 @@ import { FieldError } from '../../components/ui/FieldError';
 import { FieldLabel } from '../../components/ui/FieldLabel';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
+import { usePriceRangeText } from '../../hooks/usePriceRangeText';
 import { translate } from '../../locales';
 import { createStylesHook, radii, sizes, spacing, typography, useColors } from '../../theme';
 import { getCurrencySymbol } from '../../utils/money';
@@ -15,12 +16,14 @@ import { useListingField } from './useListingField';
 
 export function PriceStep({ form }: EditorStepProps): ReactElement {
   const city = useWatch({ control: form.control, name: 'city' });
+  const type = useWatch({ control: form.control, name: 'type' });
+  const hint = usePriceRangeText(city, type) ?? translate('editor.price.rentHint');
   const price = useListingField(form, 'price', 'deposit');
   const deposit = useListingField(form, 'deposit');
   const symbol = city ? getCurrencySymbol(city.currency) : '';
   return (
     <>
-      <RentInput symbol={symbol} {...price} />
+      <RentInput symbol={symbol} hint={hint} {...price} />
       <View>
         <DepositRow symbol={symbol} {...deposit} />
         <ControlledSwitchRow
@@ -44,7 +47,13 @@ interface AmountProps {
 /** A longer amount is set smaller, so that it fits a narrow phone. */
 const MAX_LARGE_AMOUNT_LENGTH = 7;
 
-function RentInput({ symbol, value, error, onChange }: AmountProps): ReactElement {
+function RentInput({
+  symbol,
+  hint,
+  value,
+  error,
+  onChange,
+}: AmountProps & { hint: string }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const [startsEmpty] = useState(value === '');
@@ -73,7 +82,7 @@ function RentInput({ symbol, value, error, onChange }: AmountProps): ReactElemen
       <FieldError message={error} />
       {!error && (
         <Text variant="secondary" color="foregroundMuted">
-          {translate('editor.price.rentHint')}
+          {hint}
         </Text>
       )}
     </View>

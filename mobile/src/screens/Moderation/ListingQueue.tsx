@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { useListingQueue, useModerationCounts } from '../../api/moderation';
 import type { Schema } from '../../api/types';
 import { ListingSummary } from '../../components/ListingSummary';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
 import { translate } from '../../locales';
 import { createStylesHook, spacing } from '../../theme';
@@ -42,6 +44,13 @@ function QueueRow({ item }: { item: Schema<'VerificationItem'> }): ReactElement 
             formatWaitingTime(item.submittedAt),
           ])}
         </Text>
+        {item.riskSignals.length > 0 && (
+          <Tag
+            tone="warning"
+            icon={ShieldAlert}
+            label={translate('riskSignals.count', { count: item.riskSignals.length })}
+          />
+        )}
       </ListingSummary>
     </View>
   );

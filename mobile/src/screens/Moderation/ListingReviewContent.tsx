@@ -13,12 +13,14 @@ import { radii, spacing } from '../../theme';
 import { joinFacts } from '../../utils/text';
 import { ListingChanges } from './ListingChanges';
 import { ProofRow } from './ProofRow';
+import { RiskSignals } from './RiskSignals';
 
 /** The listing as seekers will see it, with the exact address and the proof under its title. */
 export function ListingReviewContent({ item }: { item: Schema<'VerificationItem'> }): ReactElement {
   const { listing } = item;
   return (
     <View style={styles.content}>
+      <RiskSignals item={item} />
       <ListingChanges item={item} />
       <ListingGallery photoKeys={listing.photoKeys} style={styles.gallery} />
       <ListingFacts listing={listing}>

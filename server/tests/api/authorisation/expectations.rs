@@ -42,6 +42,7 @@ pub fn list_expectations() -> Vec<Expectation> {
         expect("search_listings", 200, 200),
         expect("count_listings", 200, 200),
         expect("get_listing_map", 200, 200).with_query("south=50&west=6&north=51&east=7"),
+        expect("get_price_range", 200, 200).with_query("cityId=<city>&type=room"),
         expect("get_public_street", 200, 200).with_body(r#"{"exactAddress": "Markt 1"}"#),
         expect("list_own_listings", 200, 200),
         expect("create_listing", 201, 201),
