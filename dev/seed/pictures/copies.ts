@@ -15,11 +15,10 @@ const CROP_OFFSETS = [
 /** Returns a part of `photo` that the server takes for another photo. */
 export async function cropPhoto(photo: Blob, variant: number): Promise<Blob> {
   const region = { ...CROP, ...pickCyclic(CROP_OFFSETS, variant) };
-  return convertToJpegBlob(
-    sharp(await photo.bytes())
-      .resize(FRAME)
-      .extract(region),
-  );
+  const framedPhoto = await sharp(await photo.bytes())
+    .resize(FRAME)
+    .toBuffer();
+  return convertToJpegBlob(sharp(framedPhoto).extract(region));
 }
 
 /** Returns a smaller, recompressed copy, which the server takes for the same photo. */
