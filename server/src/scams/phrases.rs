@@ -48,7 +48,8 @@ pub const RULES: &[Rule] = &[
 ];
 
 pub const NEGATIONS: &str = "
-    no, not, never, nothing, nobody, don't, dont, won't, doesn't, shouldn't, beware, scam*,
+    no, not, never, nothing, nobody, don't, dont, won't, doesn't, shouldn't, isn't, needn't,
+        beware, scam*,
     nicht, nichts, nie, niemals, kein*, vorsicht, betrug*, betrüger*,
     pas, jamais, aucun*, rien, arnaque*,
     nunca, jamás, nada, ningún*, estafa*,
@@ -61,11 +62,11 @@ pub const CONJUNCTIONS: &str = "
 const PAYING: &str = "
     pay, paying, payment, paid, transfer*, wire, send ... money, send ... deposit, send ... rent,
         need ... deposit, deposit ... required, deposit ... due, fee,
-    zahl*, bezahl*, gezahlt, anzahl*, vorkasse, überweis*, überwiesen, ueberweis*, geld, gebühr,
-        brauche ... kaution,
-    paye*, paie*, verse*, virement, régle*, acompte, envoy* ... argent, envoy* ... caution,
-    paga*, pague*, pago, transfi*, ingres*, abona*, envi* ... dinero, envi* ... fianza,
-    öde*, kapora*, yatır*, havale, para* ... gönder*, depozito* ... gönder*";
+    zahle*, zahlst, zahlt, zahlung*, bezahl*, gezahlt, anzahlung, vorkasse, überweis*, überwiesen,
+        ueberweis*, geld, gebühr, brauche ... kaution,
+    paye*, paie*, verse*, virement, régler, réglez, acompte, envoy* ... argent, envoy* ... caution,
+    paga*, pague*, pago, transfi*, ingresa*, abona*, envi* ... dinero, envi* ... fianza,
+    öde, ödeme*, ödey*, öden*, kapora*, yatır*, havale, para* ... gönder*, depozito* ... gönder*";
 
 const BEFORE_VIEWING: &str = "
     before ... viewing, prior to ... viewing, without ... viewing, before you ... view,
@@ -73,7 +74,7 @@ const BEFORE_VIEWING: &str = "
         to book a viewing, to reserve a viewing, to secure a viewing,
     vor ... besichtigung*, bevor ... besichtig*, ohne besichtigung, dann ... besichtig*,
     avant ... visite, avant de visiter, avant de voir, sans visite,
-    antes de ... visita*, antes de ver*, sin visita*,
+    antes de ... visita*, antes de ver, antes de verl*, sin visita*,
     görmeden, göstermeden, gezmeden";
 
 const PAYING_LATER: &str = "
@@ -94,7 +95,7 @@ const GIFT_CARDS: &str = "
     tarjeta* regalo, tarjeta* de regalo,
     hediye kart*, hediye çek*";
 
-const SENDING: &str = "send*, schick*, envoy*, envoie*, envi*, mand*, gönder*";
+const SENDING: &str = "send*, schick*, envoy*, envoie*, envía*, manda, mándame, gönder*";
 
 const ACCEPTING: &str = "accept*, use, akzeptier*, acept*, kabul";
 

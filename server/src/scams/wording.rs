@@ -82,11 +82,15 @@ impl From<&Rule> for CompiledRule {
 
 impl CompiledRule {
     fn is_match(&self, sentence: &str) -> bool {
-        self.subject.find_iter(sentence).any(|subject| {
-            self.context
-                .find_iter(sentence)
-                .filter(|&context| measure_distance(subject, context) <= MAX_PHRASE_DISTANCE)
-                .map(|context| get_enclosing_clauses(sentence, subject, context))
+        let subjects: Vec<Match> = self.subject.find_iter(sentence).collect();
+        if subjects.is_empty() {
+            return false;
+        }
+        self.context.find_iter(sentence).any(|context| {
+            subjects
+                .iter()
+                .filter(|&&subject| measure_distance(subject, context) <= MAX_PHRASE_DISTANCE)
+                .map(|&subject| get_enclosing_clauses(sentence, subject, context))
                 .any(|clauses| !self.exception.is_match(clauses))
         })
     }
