@@ -1,3 +1,6 @@
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+CREATE EXTENSION IF NOT EXISTS cube;
+
 CREATE TYPE listing_type AS ENUM ('room', 'studio', 'flat');
 CREATE TYPE listing_status AS ENUM ('draft', 'pending', 'active', 'paused', 'rented', 'rejected');
 CREATE TYPE listing_approval AS ENUM ('missing', 'outdated', 'current');
@@ -9,6 +12,14 @@ RETURN 2 * 6371.0088 * asin(sqrt(least(1,
     (1 - cos(radians(lat_b - lat_a))) / 2
     + cos(radians(lat_a)) * cos(radians(lat_b)) * (1 - cos(radians(lng_b - lng_a))) / 2
 )));
+
+-- A point on the unit sphere. The straight distance between two of them, <->, has the order of the
+-- haversine distance, and an index can return rows in that order.
+CREATE FUNCTION convert_to_unit_vector(lat float8, lng float8)
+RETURNS cube LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN cube(ARRAY[
+    cos(radians(lat)) * cos(radians(lng)), cos(radians(lat)) * sin(radians(lng)), sin(radians(lat))
+]);
 
 -- The privacy grid has cells of about 150 m by 150 m. Both functions return the centre of the
 -- cell. A cell's width comes from the snapped latitude, so the exact one has no influence on it.
@@ -83,8 +94,8 @@ CREATE TABLE listings (
 CREATE INDEX listings_owner_idx ON listings (owner_id, created_at, id);
 CREATE INDEX listings_proof_decided_idx ON listings (proof_decided_at) WHERE proof_key IS NOT NULL;
 
--- Search within a city. Both indexes hold every column that a search reads: counts, the map and
--- the nearest sort then need not read the table, and a cached plan has no reason to prefer the
+-- Search within a city, one index for each sort. Each holds every column that a search reads:
+-- counts and the map then need not read the table, and a cached plan has no reason to prefer an
 -- index whose order is the wrong one.
 CREATE INDEX listings_city_price_idx ON listings (city_id, price_monthly) INCLUDE (
     recency_rank, id, owner_id, verified, verified_changed_at, type, currency, lat, lng,
@@ -92,6 +103,13 @@ CREATE INDEX listings_city_price_idx ON listings (city_id, price_monthly) INCLUD
     bills_included
 ) WHERE status = 'active';
 CREATE INDEX listings_city_recency_idx ON listings (city_id, recency_rank) INCLUDE (
+    price_monthly, id, owner_id, verified, verified_changed_at, type, currency, lat, lng,
+    approximate_lat, approximate_lng, university_ids, available_from, available_until, furnished,
+    bills_included
+) WHERE status = 'active';
+CREATE INDEX listings_city_position_idx ON listings USING gist (
+    city_id, convert_to_unit_vector(approximate_lat, approximate_lng)
+) INCLUDE (
     price_monthly, id, owner_id, verified, verified_changed_at, type, currency, lat, lng,
     approximate_lat, approximate_lng, university_ids, available_from, available_until, furnished,
     bills_included
@@ -134,5 +152,5 @@ CREATE TABLE verifications (
 CREATE UNIQUE INDEX verifications_pending_subject_idx ON verifications (subject_type, subject_id)
 WHERE status = 'pending';
 CREATE INDEX verifications_queue_idx ON verifications (subject_type, submitted_at, id)
-WHERE status = 'pending';
+INCLUDE (owner_id) WHERE status = 'pending';
 CREATE INDEX verifications_owner_id_idx ON verifications (owner_id);

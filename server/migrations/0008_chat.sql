@@ -68,19 +68,22 @@ SELECT member.conversation_id, member.user_id, member.other_user_id, member.inco
            ELSE 'open'
        END::conversation_status AS status,
        CASE WHEN member.incoming_sequence > member.read_sequence AND is_open THEN (
-           SELECT count(*) FROM messages
+           -- As a condition, the sender would let a plan read all the sender's messages.
+           SELECT count(*) FILTER (WHERE sender_id = member.other_user_id) FROM messages
            WHERE messages.conversation_id = c.id AND sequence > member.read_sequence
-             AND sender_id = member.other_user_id
        ) ELSE 0 END AS unread_count
 FROM conversation_members member
 JOIN conversations c ON c.id = member.conversation_id
-JOIN users other ON other.id = member.other_user_id
+-- The planner drops a left join from a query that does not need it.
+LEFT JOIN users other ON other.id = member.other_user_id
 CROSS JOIN LATERAL (
     SELECT EXISTS (
-               SELECT FROM blocks WHERE blocker_id = member.user_id AND blocked_id = other.id
+               SELECT FROM blocks
+               WHERE blocker_id = member.user_id AND blocked_id = member.other_user_id
            ) AS has_blocked,
            EXISTS (
-               SELECT FROM blocks WHERE blocker_id = other.id AND blocked_id = member.user_id
+               SELECT FROM blocks
+               WHERE blocker_id = member.other_user_id AND blocked_id = member.user_id
            ) AS is_blocked,
            other.deleted OR other.suspension_reason IS NOT NULL AS is_other_inactive
 ) AS relation
@@ -88,7 +91,8 @@ CROSS JOIN LATERAL (
     SELECT NOT (c.is_closed OR has_blocked OR is_blocked OR is_other_inactive) AS is_open
 ) AS state
 -- The lister sees a conversation from its first message.
-WHERE NOT c.is_hidden AND (c.last_sequence > 0 OR c.enquirer_id IS DISTINCT FROM other.id);
+WHERE NOT c.is_hidden
+  AND (c.last_sequence > 0 OR c.enquirer_id IS DISTINCT FROM member.other_user_id);
 
 -- Counts one use in a fixed window. The server and store_message both call it.
 CREATE FUNCTION increment_rate_limit_counter(

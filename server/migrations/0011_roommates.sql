@@ -113,16 +113,20 @@ BEGIN ATOMIC
 END;
 
 -- Returns the viewer's audience for the owner's profile, or null if the viewer may not read it.
+-- Unlike an SQL function that cannot be inlined, PL/pgSQL keeps its plan between queries.
 CREATE FUNCTION find_profile_audience(viewer_id uuid, owner_id uuid) RETURNS visibility
-LANGUAGE sql STABLE PARALLEL SAFE
-RETURN CASE
-    WHEN viewer_id = owner_id THEN 'hidden'::visibility
-    WHEN NOT (SELECT student_verified FROM users WHERE id = viewer_id) THEN NULL
-    WHEN owner_id IN (SELECT user_id FROM list_hidden_users(viewer_id)) THEN NULL
-    WHEN EXISTS (SELECT FROM list_active_matches(viewer_id) WHERE other_user_id = owner_id)
-        THEN 'matches'
-    WHEN (SELECT is_in_deck FROM roommate_profiles WHERE user_id = owner_id) THEN 'everyone'
-END;
+LANGUAGE plpgsql STABLE PARALLEL SAFE AS $$
+BEGIN
+    RETURN CASE
+        WHEN viewer_id = owner_id THEN 'hidden'::visibility
+        WHEN NOT (SELECT student_verified FROM users WHERE id = viewer_id) THEN NULL
+        WHEN EXISTS (SELECT FROM list_hidden_users(viewer_id) WHERE user_id = owner_id) THEN NULL
+        WHEN EXISTS (SELECT FROM list_active_matches(viewer_id) WHERE other_user_id = owner_id)
+            THEN 'matches'
+        WHEN (SELECT is_in_deck FROM roommate_profiles WHERE user_id = owner_id) THEN 'everyone'
+    END;
+END
+$$;
 
 -- The profiles, with null for each field that the audience may not see. The planner inlines it.
 CREATE FUNCTION list_visible_profiles(audience visibility) RETURNS TABLE (
@@ -189,19 +193,19 @@ BEGIN ATOMIC
             CASE
                 WHEN other.schedule_visibility > audience THEN 10
                 WHEN own.schedule = other.schedule THEN 20
-                WHEN 'night' IN (own.schedule, other.schedule) THEN 0
+                WHEN own.schedule = 'night' OR other.schedule = 'night' THEN 0
                 ELSE 10
             END AS schedule,
             CASE
                 WHEN other.smoking_visibility > audience THEN 10
                 WHEN own.smoking = other.smoking THEN 20
-                WHEN 'yes' IN (own.smoking, other.smoking) THEN 0
+                WHEN own.smoking = 'yes' OR other.smoking = 'yes' THEN 0
                 ELSE 10
             END AS smoking,
             CASE
                 WHEN other.pets_visibility > audience THEN 10
                 WHEN own.pets = other.pets THEN 20
-                WHEN 'have' IN (own.pets, other.pets) THEN 0
+                WHEN own.pets = 'have' OR other.pets = 'have' THEN 0
                 ELSE 10
             END AS pets,
             CASE

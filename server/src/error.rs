@@ -122,11 +122,21 @@ impl ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        match error {
+        match &error {
             sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut => Self::unavailable("database", error),
+            sqlx::Error::Database(cause) if cause.code().is_some_and(|code| is_outage(&code)) => {
+                Self::unavailable("database", error)
+            }
             _ => Self::internal(error),
         }
     }
+}
+
+/// The SQLSTATE classes for a failed connection, exhausted resources, and a shutdown or start-up.
+fn is_outage(sql_state: &str) -> bool {
+    ["08", "53", "57"]
+        .iter()
+        .any(|class| sql_state.starts_with(class))
 }
 
 impl From<anyhow::Error> for ApiError {

@@ -5,12 +5,17 @@ use std::{
 };
 
 use clap::{Parser, Subcommand};
+use mimalloc::MiMalloc;
 use semestead_server::{
     config::{Config, Environment},
     database, http, server, universities, users,
 };
 use sqlx::PgPool;
 use tracing_subscriber::EnvFilter;
+
+/// A search spends a tenth of its time in the system's allocator.
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
 
 /// The Semestead API server. Settings are environment variables: see docs/operations.md.
 #[derive(Parser)]

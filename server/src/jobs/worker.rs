@@ -8,7 +8,7 @@ use tokio::{task::JoinSet, time};
 use super::{NOTIFICATION_CHANNEL, execute_job};
 use crate::state::AppState;
 
-const MAX_CONCURRENT_JOBS: usize = 8;
+const MAX_JOBS_PER_QUEUE: usize = 8;
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
 const JOB_TIMEOUT: Duration = Duration::from_secs(60);
 /// The job of a worker that died is due again after this time. It exceeds `JOB_TIMEOUT`.
@@ -21,46 +21,68 @@ struct ClaimedJob {
     attempt_count: i32,
 }
 
+/// Pushes have a queue of their own, so that a gateway that does not answer cannot delay sign-in
+/// codes, and an SMTP server cannot delay pushes.
+#[derive(Clone, Copy, PartialEq, Eq)]
+enum Queue {
+    Push,
+    General,
+}
+
 /// Runs jobs as they fall due. At shutdown it finishes the jobs that it has started.
 pub async fn run_worker(state: &AppState) -> anyhow::Result<()> {
     let mut listener = PgListener::connect_with(&state.pool).await?;
     listener.listen(NOTIFICATION_CHANNEL).await?;
-    let mut running_jobs = JoinSet::new();
+    let (mut push_jobs, mut general_jobs) = (JoinSet::new(), JoinSet::new());
     while !state.shutdown.is_cancelled() {
-        match claim_jobs(state, MAX_CONCURRENT_JOBS - running_jobs.len()).await {
-            Ok(jobs) => {
-                for job in jobs {
-                    running_jobs.spawn(run_claimed_job(state.clone(), job));
-                }
-            }
-            Err(error) => tracing::error!("cannot claim jobs: {error}"),
-        }
+        start_due_jobs(state, Queue::General, &mut general_jobs).await;
+        start_due_jobs(state, Queue::Push, &mut push_jobs).await;
         // The poll finds delayed jobs, and those whose notification was lost in a reconnection.
         tokio::select! {
             Ok(_) = listener.recv() => {}
-            Some(_) = running_jobs.join_next() => {}
+            Some(_) = general_jobs.join_next() => {}
+            Some(_) = push_jobs.join_next() => {}
             () = time::sleep(POLL_INTERVAL) => {}
             () = state.shutdown.cancelled() => {}
         }
     }
-    while running_jobs.join_next().await.is_some() {}
+    while general_jobs.join_next().await.is_some() {}
+    while push_jobs.join_next().await.is_some() {}
     Ok(())
+}
+
+async fn start_due_jobs(state: &AppState, queue: Queue, running_jobs: &mut JoinSet<()>) {
+    match claim_jobs(state, queue, MAX_JOBS_PER_QUEUE - running_jobs.len()).await {
+        Ok(jobs) => {
+            for job in jobs {
+                running_jobs.spawn(run_claimed_job(state.clone(), job));
+            }
+        }
+        Err(error) => tracing::error!("cannot claim jobs: {error}"),
+    }
 }
 
 /// Runs the jobs that are due, one after another, and returns when none is left.
 pub async fn run_due_jobs(state: &AppState) -> sqlx::Result<()> {
-    while let Some(job) = claim_jobs(state, 1).await?.pop() {
-        run_claimed_job(state.clone(), job).await;
+    // A general job can enqueue a push, and a push enqueues nothing.
+    for queue in [Queue::General, Queue::Push] {
+        while let Some(job) = claim_jobs(state, queue, 1).await?.pop() {
+            run_claimed_job(state.clone(), job).await;
+        }
     }
     Ok(())
 }
 
-async fn claim_jobs(state: &AppState, max_count: usize) -> sqlx::Result<Vec<ClaimedJob>> {
+async fn claim_jobs(
+    state: &AppState,
+    queue: Queue,
+    max_count: usize,
+) -> sqlx::Result<Vec<ClaimedJob>> {
     let now = state.now();
     sqlx::query_as!(
         ClaimedJob,
         "WITH due AS MATERIALIZED (
-             SELECT id FROM jobs WHERE run_at <= $1
+             SELECT id FROM jobs WHERE is_push = $4 AND run_at <= $1
              ORDER BY run_at, id LIMIT $3 FOR UPDATE SKIP LOCKED
          )
          UPDATE jobs SET run_at = $2, attempt_count = attempt_count + 1
@@ -69,6 +91,7 @@ async fn claim_jobs(state: &AppState, max_count: usize) -> sqlx::Result<Vec<Clai
         now,
         now + LEASE_DURATION,
         max_count as i64,
+        queue == Queue::Push,
     )
     .fetch_all(&state.pool)
     .await

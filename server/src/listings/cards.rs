@@ -2,7 +2,7 @@
 
 use chrono::NaiveDate;
 use serde::Serialize;
-use sqlx::PgPool;
+use sqlx::PgExecutor;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -86,7 +86,7 @@ impl ReferenceUniversity {
 /// Returns the cards in the order of `listing_ids`, without listings that lack an approval. The
 /// caller chooses ids that the viewer may see.
 pub async fn load_cards(
-    pool: &PgPool,
+    executor: impl PgExecutor<'_>,
     viewer_id: Uuid,
     listing_ids: &[Uuid],
     university: Option<&ReferenceUniversity>,
@@ -94,8 +94,8 @@ pub async fn load_cards(
     sqlx::query!(
         r#"SELECT l.id, owner_id, status AS "status: ListingStatus", verified,
                   type AS "listing_type!: ListingType", title AS "title!",
-                  price_monthly AS "price_monthly!", currency AS "currency!", city_id AS "city_id!",
-                  (SELECT name FROM cities WHERE id = l.city_id) AS "city_name!",
+                  price_monthly AS "price_monthly!", l.currency AS "currency!",
+                  city_id AS "city_id!", cities.name AS "city_name!",
                   street AS "street!", approximate_lat AS "lat!", approximate_lng AS "lng!",
                   available_from AS "available_from!", available_until, furnished, bills_included,
                   photo_keys,
@@ -104,6 +104,7 @@ pub async fn load_cards(
                   ) AS "saved!"
            FROM unnest($2::uuid[]) WITH ORDINALITY AS requested (id, position)
            JOIN listings l ON l.id = requested.id
+           JOIN cities ON cities.id = l.city_id
            WHERE approval <> 'missing'
            ORDER BY position"#,
         viewer_id,
@@ -132,6 +133,6 @@ pub async fn load_cards(
         distance: university
             .and_then(|university| university.measure_distance(Point::new(row.lat, row.lng))),
     })
-    .fetch_all(pool)
+    .fetch_all(executor)
     .await
 }

@@ -1,13 +1,22 @@
+use std::time::Duration;
+
 use anyhow::{Context, anyhow};
 use bytes::Bytes;
 use object_store::{
-    ObjectStore, ObjectStoreExt, aws::AmazonS3Builder, local::LocalFileSystem, path::Path,
+    ClientConfigKey, ObjectStore, ObjectStoreExt, RetryConfig,
+    aws::{AmazonS3Builder, AmazonS3ConfigKey},
+    local::LocalFileSystem,
+    path::Path,
     prefix::PrefixStore,
 };
 use url::Url;
 use uuid::Uuid;
 
 use super::ImageSize;
+
+// Together they stay under the 15 s that the app waits, so that it gets the error.
+const BUCKET_REQUEST_TIMEOUT: &str = "10s";
+const BUCKET_RETRY_TIMEOUT: Duration = Duration::from_secs(2);
 
 /// One of the objects that an upload is stored as.
 #[derive(Clone, Copy)]
@@ -85,12 +94,22 @@ fn open_directory(url: &Url) -> anyhow::Result<Box<dyn ObjectStore>> {
         .to_file_path()
         .map_err(|()| anyhow!("expected an absolute path, as in file:///var/lib/semestead"))?;
     std::fs::create_dir_all(&directory)?;
-    Ok(Box::new(LocalFileSystem::new_with_prefix(directory)?))
+    // An upload that has been acknowledged must survive a power failure, as its row does.
+    let store = LocalFileSystem::new_with_prefix(directory)?.with_fsync(true);
+    Ok(Box::new(store))
 }
 
 /// Credentials and the endpoint come from the `AWS_*` variables.
 fn open_bucket(url: &Url) -> anyhow::Result<Box<dyn ObjectStore>> {
-    let bucket = AmazonS3Builder::from_env().with_url(url.as_str()).build()?;
+    let timeout_key = AmazonS3ConfigKey::Client(ClientConfigKey::Timeout);
+    let bucket = AmazonS3Builder::from_env()
+        .with_url(url.as_str())
+        .with_config(timeout_key, BUCKET_REQUEST_TIMEOUT)
+        .with_retry(RetryConfig {
+            retry_timeout: BUCKET_RETRY_TIMEOUT,
+            ..RetryConfig::default()
+        })
+        .build()?;
     Ok(Box::new(PrefixStore::new(
         bucket,
         Path::from_url_path(url.path())?,

@@ -8,6 +8,7 @@ use std::{mem, time::Duration};
 
 use anyhow::Context;
 use axum::extract::ws::Utf8Bytes;
+use futures_util::future;
 use serde::{Deserialize, Serialize};
 use sqlx::{PgExecutor, postgres::PgListener};
 use tokio::{
@@ -17,7 +18,11 @@ use tokio::{
 use tokio_util::task::TaskTracker;
 use uuid::Uuid;
 
-use super::{ServerEvent, presence, registry::SocketRegistry};
+use super::{
+    ServerEvent,
+    presence::{self, PresenceChanges},
+    registry::SocketRegistry,
+};
 use crate::state::AppState;
 
 const EVENT_CHANNEL: &str = "events";
@@ -56,6 +61,7 @@ pub struct EventBus {
     pub(super) instance_id: Uuid,
     pub(super) sockets: SocketRegistry,
     pub(super) socket_tasks: TaskTracker,
+    pub(super) presence_changes: PresenceChanges,
     relay_sender: mpsc::Sender<Delivery>,
     relay_receiver: Mutex<mpsc::Receiver<Delivery>>,
 }
@@ -67,6 +73,7 @@ impl Default for EventBus {
             instance_id: Uuid::new_v4(),
             sockets: SocketRegistry::default(),
             socket_tasks: TaskTracker::new(),
+            presence_changes: PresenceChanges::default(),
             relay_sender,
             relay_receiver: Mutex::new(relay_receiver),
         }
@@ -162,7 +169,7 @@ pub async fn run_event_bus(state: &AppState, listener: PgListener) -> anyhow::Re
         bus.socket_tasks.wait().await;
     };
     tokio::select! {
-        () = listen_until_shutdown => {}
+        _ = future::join(listen_until_shutdown, presence::run_announcer(state)) => {}
         () = run_relay(state) => {}
     }
     if let Err(error) = presence::remove_instance(state).await {

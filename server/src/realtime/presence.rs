@@ -1,11 +1,14 @@
 //! Who is online. Each instance records its sockets and a heartbeat in the database, and removes
 //! the sockets of an instance whose heartbeat has stopped.
 
-use std::time::Duration;
+use std::{collections::HashSet, time::Duration};
 
 use chrono::TimeDelta;
 use sqlx::PgConnection;
-use tokio::time;
+use tokio::{
+    sync::{Mutex, Notify},
+    time,
+};
 use uuid::Uuid;
 
 use super::{
@@ -18,9 +21,27 @@ use crate::state::AppState;
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(10);
 const INSTANCE_TIMEOUT: TimeDelta = TimeDelta::seconds(30);
 
+/// The users whose sockets have opened or closed since the last announcement. One transaction
+/// announces them all, so that thousands of sockets can reconnect at once.
+#[derive(Default)]
+pub(super) struct PresenceChanges {
+    user_ids: Mutex<HashSet<Uuid>>,
+    signal: Notify,
+}
+
+impl PresenceChanges {
+    async fn add_user(&self, user_id: Uuid) {
+        self.user_ids.lock().await.insert(user_id);
+        self.signal.notify_one();
+    }
+
+    async fn take_user_ids(&self) -> Vec<Uuid> {
+        self.user_ids.lock().await.drain().collect()
+    }
+}
+
 /// Returns false if the session was revoked after the handshake had checked it.
 pub(super) async fn add_socket(state: &AppState, key: SocketKey) -> sqlx::Result<bool> {
-    let mut transaction = state.pool.begin().await?;
     let result = sqlx::query!(
         "INSERT INTO sockets (id, user_id, instance_id, connected_at)
          SELECT $1, users.id, $3, $4 FROM sessions JOIN users ON users.id = sessions.user_id
@@ -30,31 +51,51 @@ pub(super) async fn add_socket(state: &AppState, key: SocketKey) -> sqlx::Result
         state.event_bus.instance_id,
         state.now(),
     )
-    .execute(&mut *transaction)
+    .execute(&state.pool)
     .await?;
-    announce_presence(&mut transaction, state, &[key.user_id]).await?;
-    transaction.commit().await?;
+    state.event_bus.presence_changes.add_user(key.user_id).await;
     Ok(result.rows_affected() == 1)
 }
 
 pub(super) async fn remove_socket(state: &AppState, key: SocketKey) -> sqlx::Result<()> {
-    let mut transaction = state.pool.begin().await?;
     sqlx::query!("DELETE FROM sockets WHERE id = $1", key.id)
-        .execute(&mut *transaction)
+        .execute(&state.pool)
         .await?;
-    announce_presence(&mut transaction, state, &[key.user_id]).await?;
+    state.event_bus.presence_changes.add_user(key.user_id).await;
+    Ok(())
+}
+
+pub(super) async fn run_announcer(state: &AppState) {
+    let signal = &state.event_bus.presence_changes.signal;
+    while state
+        .shutdown
+        .run_until_cancelled(signal.notified())
+        .await
+        .is_some()
+    {
+        if let Err(error) = announce_changes(state).await {
+            tracing::error!("cannot announce presence: {error}");
+        }
+    }
+}
+
+async fn announce_changes(state: &AppState) -> sqlx::Result<()> {
+    let mut transaction = state.pool.begin().await?;
+    let user_ids = state.event_bus.presence_changes.take_user_ids().await;
+    announce_presence(&mut transaction, state, &user_ids).await?;
     transaction.commit().await
 }
 
 pub(super) async fn remove_instance(state: &AppState) -> sqlx::Result<()> {
     let mut transaction = state.pool.begin().await?;
-    let user_ids = sqlx::query_scalar!(
+    let mut user_ids = sqlx::query_scalar!(
         "WITH instance AS (DELETE FROM server_instances WHERE id = $1)
          DELETE FROM sockets WHERE instance_id = $1 RETURNING user_id",
         state.event_bus.instance_id,
     )
     .fetch_all(&mut *transaction)
     .await?;
+    user_ids.extend(state.event_bus.presence_changes.take_user_ids().await);
     announce_presence(&mut transaction, state, &user_ids).await?;
     transaction.commit().await
 }
@@ -108,9 +149,7 @@ async fn remove_dead_sockets(state: &AppState) -> sqlx::Result<()> {
     )
     .fetch_all(&mut *transaction)
     .await?;
-    if !user_ids.is_empty() {
-        announce_presence(&mut transaction, state, &user_ids).await?;
-    }
+    announce_presence(&mut transaction, state, &user_ids).await?;
     transaction.commit().await
 }
 
@@ -120,6 +159,9 @@ async fn announce_presence(
     state: &AppState,
     user_ids: &[Uuid],
 ) -> sqlx::Result<()> {
+    if user_ids.is_empty() {
+        return Ok(());
+    }
     // The row locks order the announcements about one user, so the last has the current state.
     sqlx::query!(
         "INSERT INTO last_seen_times (user_id, last_seen_at)

@@ -72,6 +72,7 @@ pub async fn rank_candidates(
 ) -> sqlx::Result<Page<Uuid>> {
     let (after_score, after_id) = page.after.unzip();
     // One branch of the union runs. Unlike an OR, it lets a cached plan use the index.
+    // OFFSET 0 keeps the cursor's condition from calculating each score a second time.
     let rows = sqlx::query!(
         r#"WITH candidates AS NOT MATERIALIZED (
                SELECT * FROM list_compatibility_scores($1, 'everyone')
@@ -79,7 +80,7 @@ pub async fn rank_candidates(
                    SELECT $1
                    UNION ALL SELECT to_id FROM swipes WHERE from_id = $1
                    UNION ALL SELECT user_id FROM list_hidden_users($1)
-               ) AND ($7::integer IS NULL OR (score, user_id) < ($7, $8))
+               )
            )
            SELECT score AS "score!", user_id AS "user_id!" FROM (
                SELECT score, user_id FROM candidates WHERE NOT $2
@@ -90,7 +91,9 @@ pub async fn rank_candidates(
                    WHERE lat BETWEEN $3::float8 - $6 AND $3 + $6
                      AND calculate_distance_km(lat, lng, $3, $4) <= $5
                ))
+               OFFSET 0
            ) AS ranked
+           WHERE $7::integer IS NULL OR (score, user_id) < ($7, $8)
            ORDER BY score DESC, user_id DESC LIMIT $9"#,
         viewer.id,
         is_nearby_only,

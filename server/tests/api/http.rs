@@ -14,6 +14,25 @@ async fn health_answers_without_token() {
 }
 
 #[tokio::test]
+async fn request_that_postgres_terminates_answers_503() {
+    let app = spawn_test_app().await;
+    let user = app.create_user().await;
+    let mut session_lock = app.pool.begin().await.unwrap();
+    sqlx::query("LOCK sessions")
+        .execute(&mut *session_lock)
+        .await
+        .unwrap();
+    let terminated_backends = "pg_stat_activity
+        WHERE CASE WHEN datname = current_database() AND wait_event = 'relation'
+                   THEN pg_terminate_backend(pid) END";
+    let terminate_request = async { while app.count_rows(terminated_backends).await == 0 {} };
+
+    let (response, ()) = tokio::join!(user.get("/me").into_future(), terminate_request);
+
+    response.assert_error(503, "service_unavailable");
+}
+
+#[tokio::test]
 async fn json_response_forbids_caching() {
     let app = spawn_test_app().await;
     let user = app.create_user().await;

@@ -1,8 +1,12 @@
 use axum::http::Method;
 use chrono::TimeDelta;
 use rstest::rstest;
-use semestead_server::notifications::{Notification, enqueue_push};
+use semestead_server::{
+    jobs,
+    notifications::{Notification, enqueue_push},
+};
 use serde_json::{Value, json};
+use tokio::net::TcpListener;
 use wiremock::{Mock, MockServer, ResponseTemplate, matchers::method};
 
 use crate::support::{ResponseExt, TestChat, TestUser, spawn_test_chat_with};
@@ -62,6 +66,36 @@ async fn undelivered_messages_give_one_push_with_the_latest() {
         "data": { "type": "message", "conversationId": chat.id },
     });
     assert_eq!(pushes, [expected]);
+}
+
+#[tokio::test]
+async fn unresponsive_gateway_does_not_delay_sign_in_code() {
+    let gateway = TcpListener::bind("127.0.0.1:0").await.unwrap();
+    let gateway_url = format!("http://{}", gateway.local_addr().unwrap());
+    let chat = spawn_test_chat_with(&[("PUSH_GATEWAY_URL", &gateway_url)]).await;
+    let (app, conversation_id) = (&chat.app, chat.id);
+    set_push_token(&chat.recipient, Some("phone")).await;
+    chat.send_messages(&["Hello"]).await;
+    for _ in 0..20 {
+        let mut connection = app.pool.acquire().await.unwrap();
+        let notification = Notification::Message { conversation_id };
+        enqueue_push(
+            &mut connection,
+            chat.recipient.id,
+            notification,
+            app.state.now(),
+        )
+        .await
+        .unwrap();
+    }
+    app.start_sign_in("new@uni.example").await;
+
+    tokio::select! {
+        result = jobs::run_worker(&app.state) => panic!("the worker stopped: {result:?}"),
+        _ = app.smtp.wait_for_mail("new@uni.example") => {}
+    }
+
+    assert_eq!(app.count_rows("jobs WHERE last_error IS NOT NULL").await, 0);
 }
 
 #[tokio::test]

@@ -1,5 +1,5 @@
 use chrono::{DateTime, Utc};
-use sqlx::{PgPool, Postgres, QueryBuilder};
+use sqlx::{PgExecutor, Postgres, QueryBuilder};
 use uuid::Uuid;
 
 use super::{
@@ -46,14 +46,14 @@ pub struct ListingSearch {
 
 impl ListingSearch {
     pub async fn resolve(
-        pool: &PgPool,
+        executor: impl PgExecutor<'_>,
         searcher: Searcher,
         filter: ListingFilter,
         sort: ListingSort,
         now: DateTime<Utc>,
     ) -> ApiResult<Self> {
         filter.validate()?;
-        let scope = load_scope(pool, searcher, &filter).await?;
+        let scope = load_scope(executor, searcher, &filter).await?;
         let search = Self {
             user_id: searcher.user_id,
             filter,
@@ -111,9 +111,9 @@ impl ListingSearch {
                 .push(" = ANY (university_ids)");
             if let Some(university) = &self.scope.university {
                 // This is the only use of the exact point in a search.
-                sql.push(" OR ");
-                push_distance_km(sql, "lat, lng", university.point);
-                sql.push(" <= ").push_bind(UNIVERSITY_RADIUS_KM);
+                sql.push(" OR calculate_distance_km(lat, lng, ");
+                push_point(sql, university.point);
+                sql.push(") <= ").push_bind(UNIVERSITY_RADIUS_KM);
             }
             sql.push(")");
         }
@@ -144,11 +144,6 @@ impl ListingSearch {
     }
 }
 
-pub fn push_distance_km(sql: &mut SqlBuilder, point_columns: &'static str, origin: Point) {
-    sql.push("calculate_distance_km(").push(point_columns);
-    sql.push(", ")
-        .push_bind(origin.lat)
-        .push(", ")
-        .push_bind(origin.lng)
-        .push(")");
+pub fn push_point(sql: &mut SqlBuilder, point: Point) {
+    sql.push_bind(point.lat).push(", ").push_bind(point.lng);
 }

@@ -1,7 +1,7 @@
 //! Groups the matches in view on a grid, so that the response is bounded and still covers them all.
 
 use serde::Serialize;
-use sqlx::{FromRow, PgPool};
+use sqlx::{FromRow, PgConnection};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -58,7 +58,7 @@ struct CellRow {
 impl ListingSearch {
     pub(super) async fn fetch_map(
         &self,
-        pool: &PgPool,
+        connection: &mut PgConnection,
         bounds: MapBounds,
     ) -> sqlx::Result<ListingMap> {
         let mut sql = SqlBuilder::new(
@@ -77,7 +77,11 @@ impl ListingSearch {
         sql.push("))::bigint) AS cells JOIN listings USING (id) ORDER BY south, west");
 
         let mut map = ListingMap::default();
-        for cell in sql.build_query_as::<CellRow>().fetch_all(pool).await? {
+        for cell in sql
+            .build_query_as::<CellRow>()
+            .fetch_all(connection)
+            .await?
+        {
             map.add_cell(cell);
         }
         Ok(map)

@@ -2,13 +2,13 @@
 
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
-use sqlx::{FromRow, PgPool};
+use sqlx::{FromRow, PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::{
     ListingSearch, ListingSort,
     bounds::MapBounds,
-    conditions::{SqlBuilder, push_distance_km},
+    conditions::{SqlBuilder, push_point},
 };
 use crate::{
     error::ApiResult,
@@ -20,7 +20,8 @@ use crate::{
 /// Every sort ascends by these three columns.
 #[derive(Clone, Copy, Deserialize, Serialize, FromRow)]
 struct SortKey {
-    sort_value: i64,
+    /// A distance, a price or a recency rank. Both integers are small enough to be exact.
+    sort_value: f64,
     is_unverified: bool,
     id: Uuid,
 }
@@ -37,7 +38,7 @@ pub struct SearchCursor {
 impl ListingSearch {
     pub(super) async fn fetch_page(
         &self,
-        pool: &PgPool,
+        connection: &mut PgConnection,
         bounds: Option<MapBounds>,
         page: &PageRequest<SearchCursor>,
     ) -> ApiResult<Page<ListingCard>> {
@@ -45,29 +46,8 @@ impl ListingSearch {
             return Err(create_cursor_error());
         }
         let started_at = page.after.map_or(self.now, |cursor| cursor.started_at);
-
-        let mut sql = SqlBuilder::new("SELECT * FROM (SELECT id, ");
-        self.push_sort_value(&mut sql);
-        sql.push(" AS sort_value, verified = (verified_changed_at > ");
-        sql.push_bind(started_at).push(") AS is_unverified");
-        self.push_source(&mut sql);
-        if let Some(bounds) = bounds {
-            self.push_bounds_conditions(&mut sql, bounds);
-        }
-        sql.push(") AS matches");
-        if let Some(SearchCursor { key, .. }) = page.after {
-            sql.push(" WHERE (sort_value, is_unverified, id) > (")
-                .push_bind(key.sort_value);
-            sql.push(", ")
-                .push_bind(key.is_unverified)
-                .push(", ")
-                .push_bind(key.id)
-                .push(")");
-        }
-        // A literal limit lets a cached plan count on stopping early.
-        sql.push(" ORDER BY sort_value, is_unverified, id LIMIT ")
-            .push(page.row_limit());
-        let keys: Vec<SortKey> = sql.build_query_as().fetch_all(pool).await?;
+        let mut sql = self.build_key_query(bounds, started_at, page);
+        let keys: Vec<SortKey> = sql.build_query_as().fetch_all(&mut *connection).await?;
 
         let sort = self.sort;
         let ids = page
@@ -78,26 +58,74 @@ impl ListingSearch {
             })
             .map(|key| key.id);
         let university = self.scope.university.as_ref();
-        let cards = load_cards(pool, self.user_id, &ids.items, university).await?;
+        let cards = load_cards(connection, self.user_id, &ids.items, university).await?;
         Ok(ids.replace_items(cards))
     }
 
-    pub async fn count_matches(&self, pool: &PgPool) -> sqlx::Result<i64> {
+    pub async fn count_matches(&self, executor: impl PgExecutor<'_>) -> sqlx::Result<i64> {
         let mut sql = SqlBuilder::new("SELECT count(*)");
         self.push_source(&mut sql);
-        sql.build_query_scalar().fetch_one(pool).await
+        sql.build_query_scalar().fetch_one(executor).await
+    }
+
+    /// An index knows the order of `sort_value` only. The inner query therefore takes a page by
+    /// that, with all of its last tie, and the outer query orders the ties.
+    fn build_key_query(
+        &self,
+        bounds: Option<MapBounds>,
+        started_at: DateTime<Utc>,
+        page: &PageRequest<SearchCursor>,
+    ) -> SqlBuilder {
+        let mut sql = SqlBuilder::new(
+            "SELECT sort_value::float8, is_unverified, id FROM (SELECT * FROM (SELECT id, ",
+        );
+        self.push_sort_value(&mut sql);
+        sql.push(" AS sort_value, verified = (verified_changed_at > ");
+        sql.push_bind(started_at).push(") AS is_unverified");
+        self.push_source(&mut sql);
+        if let Some(bounds) = bounds {
+            self.push_bounds_conditions(&mut sql, bounds);
+        }
+        sql.push(") AS matches");
+        if let Some(cursor) = page.after {
+            self.push_cursor_condition(&mut sql, cursor.key);
+        }
+        // A literal limit lets a cached plan count on stopping early.
+        let row_limit = page.row_limit();
+        sql.push(format_args!(
+            " ORDER BY sort_value FETCH FIRST {row_limit} ROWS WITH TIES) AS leading_matches
+              ORDER BY sort_value, is_unverified, id LIMIT {row_limit}"
+        ));
+        sql
     }
 
     fn push_sort_value(&self, sql: &mut SqlBuilder) {
-        match (self.sort, self.get_origin()) {
-            (ListingSort::Nearest, Some(origin)) => {
-                sql.push("(1000 * ");
-                push_distance_km(sql, "approximate_lat, approximate_lng", origin);
-                sql.push(")::bigint")
-            }
-            (ListingSort::Cheapest, _) => sql.push("price_monthly"),
-            (ListingSort::Newest | ListingSort::Nearest, _) => sql.push("recency_rank"),
+        if let Some(origin) = self.get_sort_origin() {
+            // The subquery converts the origin once, and not for each row.
+            sql.push("convert_to_unit_vector(approximate_lat, approximate_lng)");
+            sql.push(" <-> (SELECT convert_to_unit_vector(");
+            push_point(sql, origin);
+            sql.push("))");
+        } else if self.sort == ListingSort::Cheapest {
+            sql.push("price_monthly");
+        } else {
+            sql.push("recency_rank");
+        }
+    }
+
+    fn push_cursor_condition(&self, sql: &mut SqlBuilder, key: SortKey) {
+        sql.push(" WHERE (sort_value, is_unverified, id) > (");
+        // The index serves the comparison only if the value has the column's type.
+        match self.get_sort_origin() {
+            Some(_) => sql.push_bind(key.sort_value),
+            None => sql.push_bind(key.sort_value as i64),
         };
+        sql.push(", ").push_bind(key.is_unverified);
+        sql.push(", ").push_bind(key.id).push(")");
+    }
+
+    fn get_sort_origin(&self) -> Option<Point> {
+        (self.sort == ListingSort::Nearest).then(|| self.get_origin())?
     }
 
     /// Returns the point that `nearest` measures from. The searcher's own university gives way to

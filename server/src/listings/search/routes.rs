@@ -1,8 +1,6 @@
-use axum::{
-    extract::{FromRequestParts, State},
-    http::request::Parts,
-};
+use axum::{extract::FromRequestParts, http::request::Parts};
 use serde::{Deserialize, Serialize};
+use sqlx::{Postgres, pool::PoolConnection};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 
@@ -34,36 +32,37 @@ struct SortQuery {
     sort: Option<ListingSort>,
 }
 
+/// The caller's search, with the connection that resolved it. The pool tests each connection that
+/// returns to it, so keeping one for all queries saves round trips.
+struct OpenSearch(ListingSearch, PoolConnection<Postgres>);
+
 /// Authenticates the caller and resolves the `ListingFilter` and `SortQuery` parameters.
-impl FromRequestParts<AppState> for ListingSearch {
+impl FromRequestParts<AppState> for OpenSearch {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let user = CurrentUser::from_request_parts(parts, state).await?;
         let Query(filter) = Query::from_request_parts(parts, state).await?;
         let Query(SortQuery { sort }) = Query::from_request_parts(parts, state).await?;
-        let searcher = Searcher::from(&user);
-        Self::resolve(
-            &state.pool,
-            searcher,
-            filter,
-            sort.unwrap_or_default(),
-            state.now(),
-        )
-        .await
+        let (searcher, sort) = (Searcher::from(&user), sort.unwrap_or_default());
+        let mut connection = state.pool.acquire().await?;
+        let search =
+            ListingSearch::resolve(&mut *connection, searcher, filter, sort, state.now()).await?;
+        Ok(Self(search, connection))
     }
 }
 
 /// Searches the active listings.
 #[utoipa::path(get, path = "/listings", tag = "search", params(ListingFilter, SortQuery, OptionalMapBounds, PageQuery), responses((status = OK, body = Page<ListingCard>)))]
 async fn search_listings(
-    State(state): State<AppState>,
-    search: ListingSearch,
+    OpenSearch(search, mut connection): OpenSearch,
     Query(bounds): Query<OptionalMapBounds>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<ListingCard>>> {
     let (bounds, page) = (bounds.validate()?, page.parse()?);
-    Ok(Json(search.fetch_page(&state.pool, bounds, &page).await?))
+    Ok(Json(
+        search.fetch_page(&mut connection, bounds, &page).await?,
+    ))
 }
 
 #[derive(Serialize, ToSchema)]
@@ -74,21 +73,21 @@ struct ListingCount {
 /// Counts the listings that `GET /listings` returns for the same parameters.
 #[utoipa::path(get, path = "/listings/count", tag = "search", params(ListingFilter, SortQuery), responses((status = OK, body = ListingCount)))]
 async fn count_listings(
-    State(state): State<AppState>,
-    search: ListingSearch,
+    OpenSearch(search, mut connection): OpenSearch,
 ) -> ApiResult<Json<ListingCount>> {
-    let count = search.count_matches(&state.pool).await?;
+    let count = search.count_matches(&mut *connection).await?;
     Ok(Json(ListingCount { count }))
 }
 
 /// Returns pins and clusters for all matching listings within the bounds.
 #[utoipa::path(get, path = "/listings/map", tag = "search", params(ListingFilter, SortQuery, MapBounds), responses((status = OK, body = ListingMap)))]
 async fn get_listing_map(
-    State(state): State<AppState>,
-    search: ListingSearch,
+    OpenSearch(search, mut connection): OpenSearch,
     Query(bounds): Query<MapBounds>,
 ) -> ApiResult<Json<ListingMap>> {
     Ok(Json(
-        search.fetch_map(&state.pool, bounds.validate()?).await?,
+        search
+            .fetch_map(&mut connection, bounds.validate()?)
+            .await?,
     ))
 }

@@ -1,4 +1,4 @@
-use sqlx::PgPool;
+use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use super::{ListingFilter, Searcher, conditions::UNIVERSITY_RADIUS_KM};
@@ -24,7 +24,7 @@ pub struct SearchCity {
 }
 
 pub async fn load_scope(
-    pool: &PgPool,
+    executor: impl PgExecutor<'_>,
     searcher: Searcher,
     filter: &ListingFilter,
 ) -> sqlx::Result<SearchScope> {
@@ -52,7 +52,7 @@ pub async fn load_scope(
         city_radius_km,
         city_radius_km / MIN_KM_PER_LATITUDE_DEGREE,
     )
-    .fetch_one(pool)
+    .fetch_one(executor)
     .await?;
 
     let university = match (row.university_id, row.short_name, row.lat, row.lng) {

@@ -82,6 +82,18 @@ async fn listing_that_loses_badge_between_pages_is_not_repeated() {
     );
 }
 
+#[rstest]
+#[tokio::test]
+async fn tie_longer_than_a_page_is_ordered_by_id(#[values("nearest", "cheapest")] sort: &str) {
+    let app = spawn_test_app().await;
+    let owner = app.create_user().await;
+    let expected_ids = create_equal_listings(&app, &owner).await;
+
+    let path = format!("/listings?cityId={AACHEN}&sort={sort}&limit=1");
+
+    assert_eq!(owner.collect_item_ids(&path).await, expected_ids);
+}
+
 #[tokio::test]
 async fn cursor_of_another_sort_is_refused() {
     let app = spawn_test_app().await;
