@@ -10,6 +10,20 @@ async function waitUntilCached(text: string) {
   );
 }
 
+/** One page holds them all, as the list does after the user has scrolled through them. */
+function replaceSearchResults(items: object[]) {
+  const sendRequest = globalThis.fetch;
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(async (request: Request) =>
+      new URL(request.url).pathname === '/listings'
+        ? Response.json({ items, nextCursor: null })
+        : sendRequest(request),
+    );
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 describe('search', () => {
   it('shows an approved listing with its badge', async () => {
     const { seeker } = await createCityWithListings({ title: 'Attic studio' });
@@ -53,6 +67,31 @@ describe('search', () => {
 
     expect(await screen.findByText('Attic studio')).toBeOnTheScreen();
     expect(screen.getByText(/^You’re offline/)).toBeOnTheScreen();
+  });
+
+  it('shows the cached results before any response arrives', async () => {
+    const { seeker } = await createCityWithListings({ title: 'Attic studio' });
+    const services = await renderApp(seeker);
+    await waitUntilCached('Attic studio');
+    jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => {}));
+
+    await restartApp(services);
+
+    expect(await screen.findByText('Attic studio')).toBeOnTheScreen();
+  });
+
+  it('mounts only a window of 1,000 results', async () => {
+    const { seeker } = await createCityWithListings({ title: 'Attic studio' });
+    const { data } = await seeker.api.GET('/listings');
+    const items = Array.from({ length: 1000 }, () => ({
+      ...data.items[0],
+      id: crypto.randomUUID(),
+    }));
+    replaceSearchResults(items);
+
+    await renderApp(seeker);
+
+    expect((await screen.findAllByText('Attic studio')).length).toBeLessThan(30);
   });
 });
 
