@@ -3,7 +3,7 @@ import type { SignedInUser } from './users.ts';
 
 /** Returns the key of the upload. */
 export async function uploadMedia(
-  user: SignedInUser,
+  user: Pick<SignedInUser, 'api'>,
   category: Schemas['MediaCategory'],
   file: Blob,
 ): Promise<string> {
