@@ -59,6 +59,8 @@ async fn block_user(
         return Err(error.into_api_error("userId"));
     }
     let mut transaction = state.pool.begin().await?;
+    // Without the lock, a concurrent like could create a match that this block does not end.
+    roommates::lock_profiles(&mut transaction, &[user.id, blocked_id]).await?;
     insert_block(&mut transaction, user.id, blocked_id, state.now()).await?;
     roommates::end_user_matches(&mut transaction, user.id, Some(blocked_id), state.now()).await?;
     chat::announce_closed_conversations(&mut transaction, blocked_id, Some(user.id)).await?;

@@ -17,6 +17,7 @@ pub use self::{
     matches::{ENDED_MATCH_RETENTION, end_match, end_user_matches},
     own_profile::{OwnRoommateProfile, find_own_profile},
     profiles::{RoommateProfile, can_view_photos, load_profiles},
+    swipes::lock_profiles,
 };
 use crate::state::AppState;
 

@@ -66,7 +66,7 @@ async fn find_last_pass(
 
 /// Serialises one user's swipes, for the limit, and two users' swipes on each other, so that the
 /// second of two simultaneous likes sees the first. The order prevents a deadlock.
-async fn lock_profiles(connection: &mut PgConnection, user_ids: &[Uuid]) -> sqlx::Result<()> {
+pub async fn lock_profiles(connection: &mut PgConnection, user_ids: &[Uuid]) -> sqlx::Result<()> {
     sqlx::query!(
         "SELECT FROM roommate_profiles WHERE user_id = ANY ($1) ORDER BY user_id FOR NO KEY UPDATE",
         user_ids,

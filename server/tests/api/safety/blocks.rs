@@ -1,3 +1,4 @@
+use futures_util::future::join_all;
 use serde_json::json;
 
 use super::spawn_listing_scenario;
@@ -60,6 +61,22 @@ async fn unblocking_does_not_restore_a_match() {
         other.get("/matches").await.expect_json()["items"],
         json!([])
     );
+}
+
+#[tokio::test]
+async fn like_concurrent_with_a_block_leaves_no_match() {
+    let app = spawn_test_app().await;
+    let pairs = join_all((0..8).map(|_| app.create_roommate_pair())).await;
+
+    for (user, other) in &pairs {
+        user.swipe(other, true).await.assert_status_ok();
+        tokio::join!(other.swipe(user, true), user.block_user(other));
+        user.unblock_user(other).await.assert_status_success();
+    }
+
+    for (user, _) in &pairs {
+        assert!(user.list_items("/matches").await.is_empty());
+    }
 }
 
 #[tokio::test]
