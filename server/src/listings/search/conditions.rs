@@ -133,11 +133,12 @@ impl ListingSearch {
 
     fn push_date_conditions(&self, sql: &mut SqlBuilder) {
         let (move_in, move_out) = (self.filter.move_in_date, self.filter.move_out_date);
-        if let Some(first_day) = move_in.or(move_out) {
+        let today = self.now.date_naive();
+        // A stored filter can hold a date that has passed, which counts as today.
+        if let Some(first_day) = move_in.or(move_out).map(|day| day.max(today)) {
             sql.push(" AND available_from <= ").push_bind(first_day);
         }
         // A sublet that has ended matches no search.
-        let today = self.now.date_naive();
         let last_day = move_out.or(move_in).map_or(today, |day| day.max(today));
         sql.push(" AND (available_until IS NULL OR available_until >= ");
         sql.push_bind(last_day).push(")");

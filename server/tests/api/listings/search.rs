@@ -63,6 +63,11 @@ async fn price_range_keeps_only_listing_within_it() {
 #[case::furnished("furnished=true", json!({ "furnished": true }), json!({}))]
 #[case::bills("billsIncluded=true", json!({ "billsIncluded": true }), json!({}))]
 #[case::move_in("moveInDate=2027-09-01", json!({}), json!({ "availableFrom": "2027-09-02" }))]
+#[case::passed_move_in(
+    "moveInDate=2027-02-01",
+    json!({ "availableFrom": "2027-03-01" }),
+    json!({ "availableFrom": "2027-03-02" })
+)]
 #[case::move_in_after_sublet("moveInDate=2027-12-01", json!({}), json!({ "availableUntil": "2027-11-30" }))]
 #[case::move_out(
     "moveInDate=2027-10-01&moveOutDate=2028-01-31",
