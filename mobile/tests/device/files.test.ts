@@ -1,4 +1,5 @@
 import { File, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { deviceFileService } from '../../src/services/device/files';
 import { moveIntoStorage } from '../../src/services/device/fileStorage';
@@ -61,5 +62,13 @@ describe('deletion', () => {
     await deviceFileService.deleteAllFiles();
 
     expect(new File(deviceFileService.getFileUri(file)).exists).toBe(false);
+  });
+
+  it.each(['clearMemoryCache', 'clearDiskCache'])('deleteAllFiles calls Image.%s', async (name) => {
+    const clearCache = jest.spyOn(Image, name).mockClear();
+
+    await deviceFileService.deleteAllFiles();
+
+    expect(clearCache).toHaveBeenCalledTimes(1);
   });
 });

@@ -9,16 +9,16 @@ use crate::support::{ResponseExt, create_jpeg, encode_image, spawn_test_app};
 
 const RED: [u8; 3] = [220, 30, 30];
 
-async fn upload_and_download(file: Vec<u8>, size: &str) -> Vec<u8> {
+async fn upload_and_download(category: &str, file: Vec<u8>, size: &str) -> Vec<u8> {
     let app = spawn_test_app().await;
     let user = app.create_user().await;
-    let upload = user.upload_file("listing", file).await.expect_json();
+    let upload = user.upload_file(category, file).await.expect_json();
     let path = format!("/media/{}?size={size}", upload["key"].as_str().unwrap());
     user.get(&path).await.assert_status_ok().as_bytes().to_vec()
 }
 
 async fn upload_and_decode(file: Vec<u8>, size: &str) -> RgbImage {
-    let served = upload_and_download(file, size).await;
+    let served = upload_and_download("listing", file, size).await;
     let image = image::load_from_memory_with_format(&served, ImageFormat::Jpeg);
     image.unwrap().into_rgb8()
 }
@@ -108,11 +108,14 @@ async fn exif_orientation_is_applied(
 
 #[rstest]
 #[tokio::test]
-async fn served_file_has_no_metadata(#[values("full", "card", "thumbnail")] size: &str) {
+async fn served_file_has_no_metadata(
+    #[values("listing", "profile", "message")] category: &str,
+    #[values("full", "card", "thumbnail")] size: &str,
+) {
     let exif = [create_exif(1), b"GPSLatitude 50.7766".to_vec()].concat();
     let file = encode_marked_jpeg(|encoder| encoder.add_exif_metadata(&exif).unwrap());
 
-    let served = upload_and_download(file, size).await;
+    let served = upload_and_download(category, file, size).await;
 
     let text = String::from_utf8_lossy(&served);
     assert!(!text.contains("Exif") && !text.contains("GPSLatitude"));
