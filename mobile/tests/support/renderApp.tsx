@@ -3,7 +3,6 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { getStackAddress } from '../../../dev/client/stackAddress';
 import type { SignedInUser } from '../../../dev/client/users';
 import { App } from '../../src/App';
-import { settleConfirmation } from '../../src/stores/confirmation';
 import { hydrateStores } from '../../src/stores/persistedStore';
 import { startSession } from '../../src/stores/sessionLifecycle';
 import { hideToast } from '../../src/stores/toast';
@@ -17,9 +16,8 @@ export async function renderApp(
   user?: SignedInUser,
   services = createFakeServices(),
 ): Promise<FakeServices> {
-  // These stores are not persisted, so they still hold the previous test's state.
+  // This store is not persisted, so it still holds the previous test's state.
   hideToast();
-  settleConfirmation(false);
   if (user) {
     await hydrateStores();
     await startSession(services, { token: user.token, userId: user.id });

@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { translate } from '../../locales';
 import {
+  answerConfirmation,
+  cancelConfirmations,
   settleConfirmation,
   useConfirmationStore,
   type Confirmation,
@@ -15,23 +17,21 @@ import { Text } from './Text';
 
 /** Shows the dialog that `requestConfirmation` asks for. */
 export function ConfirmationHost(): ReactElement | null {
-  const confirmation = useConfirmationStore((state) => state.confirmation);
-  const [answer, setAnswer] = useState<boolean | null>(null);
-  if (!confirmation) {
+  const { current, answer } = useConfirmationStore();
+  // The host unmounts when the account changes, and a question must not outlive its account.
+  useEffect(() => cancelConfirmations, []);
+  if (!current) {
     return null;
   }
   return (
     <ModalLayer
       isOpen={answer === null}
-      label={confirmation.title}
-      onClose={() => setAnswer(false)}
-      onDismissed={() => {
-        settleConfirmation(answer === true);
-        setAnswer(null);
-      }}
+      label={current.confirmation.title}
+      onClose={() => answerConfirmation(false)}
+      onDismissed={settleConfirmation}
     >
-      <Scrim onPress={() => setAnswer(false)} />
-      <Dialog confirmation={confirmation} onAnswer={setAnswer} />
+      <Scrim onPress={() => answerConfirmation(false)} />
+      <Dialog confirmation={current.confirmation} onAnswer={answerConfirmation} />
     </ModalLayer>
   );
 }
