@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 
+import { useCurrentUser } from '../../api/currentUser';
 import type { Schema } from '../../api/types';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { IconButton } from '../../components/ui/IconButton';
@@ -18,6 +19,7 @@ export function ConversationMenu({
   const { otherMember: author, status } = conversation;
   const isAuthorBlocked = status === 'blocked';
   const navigation = useNavigation();
+  const { studentVerified } = useCurrentUser();
   const [isOpen, setIsOpen] = useState(false);
   const reportAction = useReportAction({
     targetType: 'user',
@@ -32,7 +34,7 @@ export function ConversationMenu({
     icon: UserRound,
     onPress: () => navigation.navigate('RoommateProfile', { userId: author.id }),
   };
-  const hasProfile = conversation.kind === 'roommate' && status === 'open';
+  const canOpenProfile = conversation.kind === 'roommate' && status === 'open' && studentVerified;
   return (
     <>
       <IconButton
@@ -45,7 +47,7 @@ export function ConversationMenu({
         isOpen={isOpen}
         title={getMemberName(author)}
         actions={[
-          ...(hasProfile ? [profileAction] : []),
+          ...(canOpenProfile ? [profileAction] : []),
           reportAction,
           isAuthorBlocked ? unblockAction : blockAction,
         ]}
