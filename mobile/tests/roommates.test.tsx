@@ -119,6 +119,19 @@ describe('profile editor', () => {
     expect(await screen.findByText('At most €10,000.')).toBeOnTheScreen();
   });
 
+  it('starts from a change that was made on another phone', async () => {
+    const { ana } = await createStudents();
+    await openRoommatesTab(ana);
+    await screen.findByRole('article');
+    const profile = await readData(ana.api.GET('/me/roommate-profile'));
+    await ana.api.PUT('/me/roommate-profile', { body: { ...profile, bio: 'I moved in May.' } });
+
+    await pressButton('Profile & privacy');
+    await pressButton('Roommate profile');
+
+    expect(await screen.findByDisplayValue('I moved in May.')).toBeOnTheScreen();
+  });
+
   it('previews a matches-only budget for a match alone', async () => {
     await openEditor((await createStudents({ visibility: { budget: 'matches' } })).ben);
 
@@ -132,6 +145,19 @@ describe('profile editor', () => {
 });
 
 describe('matches', () => {
+  it('opens the profile from the conversation', async () => {
+    const { ana, ben } = await createStudents({ bio: 'I bake on Sundays.' });
+    await createMatch(ana, ben);
+    await openRoommatesTab(ana);
+    await pressButton('Matches, 1');
+    await pressButton(/Ben.*Matched on/);
+
+    await pressButton('More actions');
+    await pressButton('See full profile');
+
+    expect(await screen.findByText('I bake on Sundays.')).toBeOnTheScreen();
+  });
+
   it('unmatches after a confirmation', async () => {
     const { ana, ben } = await createStudents();
     await createMatch(ana, ben);

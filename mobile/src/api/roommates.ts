@@ -23,8 +23,11 @@ export const roommateKeys = {
 };
 
 /** The data is null for a user who has no profile yet. */
-export function useOwnRoommateProfile(): UseQueryResult<OwnProfile | null> {
+export function useOwnRoommateProfile(
+  options: { refetchOnMount?: 'always' } = {},
+): UseQueryResult<OwnProfile | null> {
   return useQuery({
+    ...options,
     queryKey: roommateKeys.ownProfile,
     queryFn: () =>
       callApi((client) => client.GET('/me/roommate-profile')).catch((error: unknown) => {

@@ -22,8 +22,14 @@ import { BioField, BudgetField, MoveInField, PhotosField, UniversityField } from
 import { useProfileEditor } from './useProfileEditor';
 
 export function RoommateProfileEditorScreen(): ReactElement {
-  const query = useOwnRoommateProfile();
-  if (query.data === undefined) {
+  // A save replaces the whole profile, so the form starts from the server's version. A cached one
+  // would undo what another phone or a moderator has changed.
+  const query = useOwnRoommateProfile({ refetchOnMount: 'always' });
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!hasLoaded && query.data !== undefined && !query.isFetching) {
+    setHasLoaded(true);
+  }
+  if (!hasLoaded || query.data === undefined) {
     return (
       <Screen header={<EditorHeader />}>
         <QueryFallback query={query} skeleton={<RowsSkeleton />} />
