@@ -9,6 +9,7 @@ import { OTHER_LISTERS } from './listingSamples.ts';
 import { loadPictures } from './pictures/index.ts';
 import { seedReports } from './reports.ts';
 import { seedScam } from './scam.ts';
+import { seedSavedSearches } from './searches.ts';
 import { seedStudents } from './students.ts';
 import { seedTestLogins } from './users.ts';
 
@@ -31,6 +32,7 @@ export async function seedSampleCity(
   const university = await findUniversity(logins.seeker.api, SAMPLE_UNIVERSITY_NAME);
   const context: SeedContext = { stack, pictures, logins, university };
 
+  await seedSavedSearches(context);
   const listings = await seedListings(context);
   await seedScam(context);
   await seedConversations(context, listings);

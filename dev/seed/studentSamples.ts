@@ -9,6 +9,7 @@ export interface StudentSample {
   profile: ProfileFields;
   /** The student's relation to the test seeker. */
   relation?: 'likesSeeker' | 'matched' | 'unmatched';
+  hasShortlist?: boolean;
 }
 
 export const STUDENT_SAMPLES: StudentSample[] = [
@@ -72,6 +73,7 @@ export const STUDENT_SAMPLES: StudentSample[] = [
     displayName: 'Mei Tanaka',
     portraits: [['bob', 11]],
     relation: 'matched',
+    hasShortlist: true,
     profile: {
       cleanliness: 5,
       bio: 'Biotechnology. I like a quiet flat and long breakfasts.',

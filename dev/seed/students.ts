@@ -12,6 +12,7 @@ import {
 import type { SignedInUser } from '../client/users.ts';
 import { SEED_CONCURRENCY, type SeedContext } from './context.ts';
 import { drawAdmissionLetter } from './pictures/admissionLetter.ts';
+import { seedShortlist } from './searches.ts';
 import { LETTER_SENDERS, STUDENT_SAMPLES, type StudentSample } from './studentSamples.ts';
 import { seedPerson, type Portrait } from './users.ts';
 
@@ -53,6 +54,8 @@ async function seedStudent(context: SeedContext, sample: StudentSample): Promise
     const { id } = await createMatch(seeker, student);
     if (relation === 'unmatched') {
       await student.api.DELETE('/matches/{id}', { params: { path: { id } } });
+    } else if (sample.hasShortlist) {
+      await seedShortlist(context, student, id);
     }
   }
 }

@@ -31,6 +31,8 @@ pub enum ErrorCode {
     StudentVerificationRequired,
     RoommateProfileRequired,
     SwipeLimitReached,
+    SavedSearchLimitReached,
+    ShortlistFull,
     PayloadTooLarge,
     UnsupportedMediaType,
     ValidationFailed,
@@ -56,6 +58,8 @@ impl ErrorCode {
             Self::ConversationClosed
             | Self::AlreadyVerified
             | Self::StudentEmailTaken
+            | Self::SavedSearchLimitReached
+            | Self::ShortlistFull
             | Self::InvalidStatusTransition
             | Self::ReportOutdated
             | Self::VerificationOutdated => StatusCode::CONFLICT,

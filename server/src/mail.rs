@@ -3,7 +3,10 @@ use std::time::Duration;
 use anyhow::Context;
 use lettre::{
     AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
-    message::{Mailbox, header::ContentType},
+    message::{
+        Mailbox, MessageBuilder,
+        header::{ContentType, HeaderName, HeaderValue},
+    },
 };
 
 use crate::config::Config;
@@ -36,13 +39,45 @@ impl Mailer {
         subject: &str,
         body: &str,
     ) -> anyhow::Result<()> {
-        let message = Message::builder()
+        let message = self
+            .start_message(recipient, subject)?
+            .header(ContentType::TEXT_PLAIN);
+        self.deliver_message(message.body(body.to_owned())?).await
+    }
+
+    /// `send_mail` with the one-click unsubscribe headers of RFC 8058.
+    pub async fn send_list_mail(
+        &self,
+        recipient: &str,
+        subject: &str,
+        body: &str,
+        unsubscribe_url: &str,
+    ) -> anyhow::Result<()> {
+        let create_header =
+            |name, value| HeaderValue::new(HeaderName::new_from_ascii_str(name), value);
+        let message = self
+            .start_message(recipient, subject)?
+            .raw_header(create_header(
+                "List-Unsubscribe",
+                format!("<{unsubscribe_url}>"),
+            ))
+            .raw_header(create_header(
+                "List-Unsubscribe-Post",
+                "List-Unsubscribe=One-Click".into(),
+            ))
+            .header(ContentType::TEXT_PLAIN);
+        self.deliver_message(message.body(body.to_owned())?).await
+    }
+
+    fn start_message(&self, recipient: &str, subject: &str) -> anyhow::Result<MessageBuilder> {
+        Ok(Message::builder()
             .message_id(None)
             .from(self.sender.clone())
             .to(Mailbox::new(None, recipient.parse()?))
-            .subject(subject)
-            .header(ContentType::TEXT_PLAIN)
-            .body(body.to_owned())?;
+            .subject(subject))
+    }
+
+    async fn deliver_message(&self, message: Message) -> anyhow::Result<()> {
         let Err(error) = self.transport.send(message).await else {
             return Ok(());
         };

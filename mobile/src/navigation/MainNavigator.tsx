@@ -23,6 +23,7 @@ import { ReportScreen } from '../screens/Report/ReportScreen';
 import { RoommateProfileScreen } from '../screens/RoommateProfile/RoommateProfileScreen';
 import { RoommateProfileEditorScreen } from '../screens/RoommateProfileEditor/RoommateProfileEditorScreen';
 import { SavedListingsScreen } from '../screens/SavedListings/SavedListingsScreen';
+import { ShortlistScreen } from '../screens/Shortlist/ShortlistScreen';
 import { StudentVerificationScreen } from '../screens/StudentVerification/StudentVerificationScreen';
 import { EDITOR_OPTIONS, SCREEN_OPTIONS, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -47,6 +48,7 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="RoommateProfile" component={RoommateProfileScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />
       <Stack.Screen name="EndedMatches" component={EndedMatchesScreen} />
+      <Stack.Screen name="Shortlist" component={ShortlistScreen} />
 
       <Stack.Screen
         name="Conversation"

@@ -22,7 +22,7 @@ type ListingRoutes = {
   ListingDetail: { listingId: string; universityId?: string };
   ListingEditor: { listingId?: string } | undefined;
   ListingMap: undefined;
-  SavedListings: undefined;
+  SavedListings: { section: 'places' | 'searches' };
 };
 
 type ChatRoutes = {
@@ -37,6 +37,7 @@ type RoommateRoutes = {
   RoommateProfile: { userId: string; profile?: Schema<'RoommateProfile'>; canSwipe?: boolean };
   Matches: undefined;
   EndedMatches: undefined;
+  Shortlist: { matchId: string };
 };
 
 type AccountRoutes = {

@@ -4,7 +4,9 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 
 import { usePushRegistration } from '../api/notifications';
 import { ownListingsKey } from '../api/ownListings';
+import { savedSearchesQuery } from '../api/savedSearches';
 import { studentVerificationKey } from '../api/students';
+import { useOpenAlert } from '../hooks/useOpenSavedSearch';
 import type { StackRoutes } from '../navigation/routes';
 import { useServices } from '../services';
 import type { PushData } from '../services/push';
@@ -16,6 +18,7 @@ export function PushHandler(): null {
   const queryClient = useQueryClient();
   const navigation = useNavigation();
   const container = useContext(NavigationContainerRefContext);
+  const openAlert = useOpenAlert();
   usePushRegistration(usePushPermission() === 'granted');
 
   function isConversationShown(conversationId: string): boolean {
@@ -29,6 +32,8 @@ export function PushHandler(): null {
   const handleReceive = useEffectEvent((data: PushData) => {
     if (data.type === 'listing_status') {
       void queryClient.invalidateQueries({ queryKey: ownListingsKey });
+    } else if (data.type === 'saved_search') {
+      void queryClient.invalidateQueries({ queryKey: savedSearchesQuery.queryKey });
     } else if (data.type === 'student_status') {
       void queryClient.invalidateQueries({ queryKey: studentVerificationKey });
     }
@@ -43,6 +48,9 @@ export function PushHandler(): null {
         break;
       case 'listing_status':
         navigation.navigate('ListingDetail', { listingId: data.listingId });
+        break;
+      case 'saved_search':
+        void openAlert(data);
         break;
       case 'student_status':
         void queryClient.invalidateQueries({ queryKey: studentVerificationKey });

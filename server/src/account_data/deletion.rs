@@ -77,6 +77,8 @@ async fn delete_owned_rows(connection: &mut PgConnection, user_id: Uuid) -> sqlx
     sqlx::query!(
         "WITH listings AS (DELETE FROM listings WHERE owner_id = $1),
               saved_listings AS (DELETE FROM saved_listings WHERE user_id = $1),
+              saved_searches AS (DELETE FROM saved_searches WHERE user_id = $1),
+              alert_mail_times AS (DELETE FROM alert_mail_times WHERE user_id = $1),
               verifications AS (DELETE FROM verifications WHERE owner_id = $1),
               email_codes AS (DELETE FROM email_codes WHERE subject = $1::uuid::text),
               student_emails AS (DELETE FROM student_emails WHERE user_id = $1),

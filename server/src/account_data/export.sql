@@ -26,6 +26,27 @@ SELECT to_jsonb(export) AS "export!" FROM (SELECT
     ARRAY(
         SELECT to_jsonb(saved) - 'user_id' FROM saved_listings saved WHERE user_id = $1 ORDER BY saved_at
     ) AS saved_listings,
+    ARRAY(
+        SELECT jsonb_build_object(
+            'filter', filter, 'is_alert_enabled', is_alert_enabled, 'created_at', created_at,
+            'matches', ARRAY(
+                SELECT to_jsonb(match) - 'saved_search_id' FROM saved_search_matches match
+                WHERE saved_search_id = id ORDER BY matched_at
+            )
+        )
+        FROM saved_searches WHERE user_id = $1 ORDER BY created_at
+    ) AS saved_searches,
+    (SELECT mailed_at FROM alert_mail_times WHERE user_id = $1) AS last_alert_mail_at,
+    ARRAY(
+        SELECT jsonb_build_object(
+            'match_id', match_id, 'listing_id', listing_id, 'added_at', added_at,
+            'is_added_by_user', added_by = $1, 'vote', vote
+        )
+        FROM shortlist_entries LEFT JOIN shortlist_votes ON entry_id = id AND user_id = $1
+        WHERE match_id IN (SELECT id FROM user_matches WHERE user_id = $1)
+          AND (added_by = $1 OR vote IS NOT NULL)
+        ORDER BY added_at
+    ) AS shortlist_entries,
     (SELECT to_jsonb(document) - 'user_id' FROM student_documents document WHERE user_id = $1) AS student_document,
     (SELECT to_jsonb(profile) - 'user_id' FROM roommate_profiles profile WHERE user_id = $1) AS roommate_profile,
     ARRAY(

@@ -31,6 +31,7 @@ use crate::{
     config::Config,
     error::{ApiError, ErrorCode},
     geocoding, listings, media, moderation, notifications, policies, realtime, reports, roommates,
+    saved_searches, shortlists,
     state::AppState,
     students, universities, users,
 };
@@ -54,6 +55,8 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(realtime::create_router())
         .merge(reports::create_router())
         .merge(roommates::create_router())
+        .merge(saved_searches::create_router())
+        .merge(shortlists::create_router())
         .merge(students::create_router())
         .merge(universities::create_router())
         .merge(users::create_router())

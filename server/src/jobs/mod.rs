@@ -16,7 +16,7 @@ pub use self::{
 use crate::{
     account_data, auth, geocoding, listings, media, moderation,
     notifications::{self, Notification},
-    rate_limits, reports,
+    rate_limits, reports, saved_searches,
     state::AppState,
     students,
 };
@@ -41,6 +41,12 @@ pub enum Job {
     },
     SendDecisionMail {
         decision_id: Uuid,
+    },
+    MatchSavedSearches {
+        listing_id: Uuid,
+    },
+    SendAlertMail {
+        user_id: Uuid,
     },
     RepeatErasure {
         user_id: Uuid,
@@ -90,6 +96,10 @@ async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
         Job::SendDecisionMail { decision_id } => {
             moderation::decisions::send_decision_mail(state, decision_id).await?
         }
+        Job::MatchSavedSearches { listing_id } => {
+            saved_searches::match_new_listing(state, listing_id).await?;
+        }
+        Job::SendAlertMail { user_id } => saved_searches::send_alert_mail(state, user_id).await?,
         Job::RepeatErasure { user_id } => account_data::repeat_erasure(state, user_id).await?,
         Job::DeleteFiles { keys } => media::delete_unused_files(state, &keys).await?,
         Job::DeleteUnattachedUploads => media::delete_unattached_uploads(pool, now).await?,

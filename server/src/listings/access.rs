@@ -28,6 +28,8 @@ pub struct ViewerRelation {
     is_owner_hidden: bool,
     /// Whether the viewer has written to the owner about the listing.
     has_enquired: bool,
+    /// Whether the listing is on the shortlist of one of the viewer's matches.
+    is_shortlisted: bool,
     /// Whether the owner has shared the exact address with the viewer.
     is_address_shared: bool,
     pub is_saved: bool,
@@ -39,8 +41,9 @@ impl ViewerRelation {
         if self.owner_id == viewer.id || (viewer.is_moderator() && self.is_in_review) {
             return Some(Access::Full);
         }
-        // A paused or rented listing stays readable for those who saved it or wrote about it.
-        let is_offered = self.status == ListingStatus::Active || self.is_saved || self.has_enquired;
+        // A paused or rented listing stays readable for those who have kept it or written about it.
+        let is_kept = self.is_saved || self.is_shortlisted;
+        let is_offered = self.status == ListingStatus::Active || is_kept || self.has_enquired;
         let is_public = is_offered && self.approval != Approval::Missing && !self.is_owner_hidden;
         let is_moderated = viewer.is_moderator() && self.status != ListingStatus::Draft;
         match (is_public || is_moderated, self.is_address_shared) {
@@ -72,6 +75,10 @@ pub async fn load_viewer_relations(
                       SELECT FROM conversations
                       WHERE listing_id = listings.id AND enquirer_id = $1 AND last_sequence > 0
                   ) AS "has_enquired!",
+                  EXISTS (
+                      SELECT FROM shortlist_entries JOIN matches ON matches.id = match_id
+                      WHERE listing_id = listings.id AND $1 IN (first_user_id, second_user_id)
+                  ) AS "is_shortlisted!",
                   EXISTS (
                       SELECT FROM visible_conversations
                       WHERE listing_id = listings.id AND enquirer_id = $1 AND user_id = $1

@@ -15,6 +15,7 @@ use super::{
 };
 use crate::{
     error::ApiResult,
+    jobs::{Job, enqueue_job},
     media::{self, Attachment, MediaCategory},
     moderation::verifications::{self, SubjectType},
 };
@@ -85,8 +86,12 @@ pub async fn save_transition(
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
     listing.state = previous.state.apply_event(event)?;
-    if listing.state.status == ListingStatus::Active {
-        listing.listed_at.get_or_insert(now);
+    if listing.state.status == ListingStatus::Active && listing.listed_at.is_none() {
+        listing.listed_at = Some(now);
+        let job = Job::MatchSavedSearches {
+            listing_id: listing.id,
+        };
+        enqueue_job(&mut *connection, &job, now).await?;
     }
     records::update_record(connection, &listing, now).await?;
 

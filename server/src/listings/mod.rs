@@ -23,7 +23,7 @@ use utoipa_axum::router::OpenApiRouter;
 
 pub use self::{
     access::can_view_listing,
-    cards::{ListingCard, ReferenceUniversity, load_cards},
+    cards::{ListingCard, ReferenceUniversity, UniversityDistance, load_cards},
     commands::delete_owned_listing,
     content::ListingType,
     detail::Listing,

@@ -5,7 +5,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::Notification;
-use crate::{listings::ListingStatus, locale::Locale};
+use crate::{listings::ListingStatus, locale::Locale, saved_searches::compose_alert_push};
 
 #[derive(Clone, Copy, PartialEq, Eq)]
 pub enum Channel {
@@ -52,6 +52,10 @@ pub async fn compose_content(
         Notification::ListingStatus { listing_id } if user.notify_listing_status => {
             compose_listing_status(pool, listing_id, locale).await?
         }
+        Notification::SavedSearch {
+            saved_search_id,
+            listing_id,
+        } => compose_alert_push(pool, saved_search_id, listing_id, locale).await?,
         Notification::StudentStatus if user.notify_listing_status => {
             compose_student_status(pool, user_id, locale).await?
         }

@@ -26,6 +26,12 @@ pub enum Notification {
     /// A moderator has approved or rejected the listing.
     #[serde(rename_all = "camelCase")]
     ListingStatus { listing_id: Uuid },
+    /// A listing that has entered search matches a saved search.
+    #[serde(rename_all = "camelCase")]
+    SavedSearch {
+        saved_search_id: Uuid,
+        listing_id: Uuid,
+    },
     /// A moderator has approved or rejected the user's admission letter.
     StudentStatus,
 }

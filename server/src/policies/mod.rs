@@ -71,27 +71,43 @@ async fn get_policy_page(
 }
 
 fn render_page(config: &Config, page: PolicyPage, locale: &str) -> String {
-    let operator = encode_quoted_attribute(&config.operator_name);
-    let address = encode_quoted_attribute(&config.support_email);
-    let email = format!(r#"<a href="mailto:{address}">{address}</a>"#);
+    let title = t!(format!("policies.{}.title", page.as_str()), locale = locale);
+    let links = PolicyPage::ALL.map(|linked_page| render_link(linked_page, page, locale));
     let body_key = format!("policies.{}.body", page.as_str());
+    let operator = encode_quoted_attribute(&config.operator_name);
+    let email = render_support_link(config);
+    let body = t!(
+        body_key,
+        locale = locale,
+        operator = operator,
+        email = email
+    );
+    render_layout(config, locale, &title, &links.concat(), &body)
+}
+
+/// The frame of every page that the server shows. `title`, `links` and `body` are HTML.
+pub fn render_layout(
+    config: &Config,
+    locale: &str,
+    title: &str,
+    links: &str,
+    body: &str,
+) -> String {
     format!(
         include_str!("page.html"),
         locale = locale,
         styles = include_str!("page.css"),
-        title = t!(format!("policies.{}.title", page.as_str()), locale = locale),
-        links = PolicyPage::ALL
-            .map(|linked_page| render_link(linked_page, page, locale))
-            .concat(),
-        body = t!(
-            body_key,
-            locale = locale,
-            operator = operator,
-            email = email
-        ),
-        operator = operator,
-        email = email,
+        title = title,
+        links = links,
+        body = body,
+        operator = encode_quoted_attribute(&config.operator_name),
+        email = render_support_link(config),
     )
+}
+
+fn render_support_link(config: &Config) -> String {
+    let address = encode_quoted_attribute(&config.support_email);
+    format!(r#"<a href="mailto:{address}">{address}</a>"#)
 }
 
 fn render_link(page: PolicyPage, current_page: PolicyPage, locale: &str) -> String {

@@ -103,6 +103,18 @@ dd {
   color: var(--muted);
 }
 
+button {
+  width: 100%;
+  min-height: 52px;
+  margin-top: 12px;
+  border: 0;
+  border-radius: 26px;
+  background: var(--brand);
+  color: var(--background);
+  font: inherit;
+  font-weight: 600;
+}
+
 footer {
   margin-top: 40px;
   color: var(--muted);

@@ -82,6 +82,9 @@ pub enum ServerEvent {
         match_id: Uuid,
         conversation_id: Uuid,
     },
+    /// An entry or a vote has changed. Goes to both users of the match.
+    #[serde(rename = "shortlist.changed", rename_all = "camelCase")]
+    ShortlistChanged { match_id: Uuid },
     /// The conversation takes no more messages, and may be hidden. Fetch it again.
     #[serde(rename = "conversation.closed", rename_all = "camelCase")]
     ConversationClosed { conversation_id: Uuid },

@@ -10,6 +10,7 @@ use crate::{
     notifications::{Notification, enqueue_push},
     pagination::{Page, PageRequest},
     realtime::{ServerEvent, publish_event},
+    shortlists,
     users::PublicUser,
 };
 
@@ -90,6 +91,7 @@ pub async fn end_match(
     )
     .fetch_one(&mut *connection)
     .await?;
+    shortlists::delete_shortlist(connection, match_id).await?;
     chat::close_conversation(connection, conversation_id, hides_conversation).await
 }
 

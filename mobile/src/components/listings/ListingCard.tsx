@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pause from 'lucide-react-native/icons/pause';
-import type { ReactElement } from 'react';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../api/currentUser';
@@ -25,9 +26,13 @@ interface ListingCardProps {
   listing: Schema<'ListingCard'>;
   /** Called before the detail screen opens. */
   onOpen?: () => void;
+  /** Marks a new match of a saved search. */
+  isNew?: boolean;
+  /** Shown under the card. */
+  children?: ReactNode;
 }
 
-export function ListingCard({ listing, onOpen }: ListingCardProps): ReactElement {
+export function ListingCard({ listing, onOpen, isNew, children }: ListingCardProps): ReactElement {
   const navigation = useNavigation();
   const isOwnListing = useCurrentUser().id === listing.ownerId;
   const isActive = listing.status === 'active';
@@ -61,7 +66,12 @@ export function ListingCard({ listing, onOpen }: ListingCardProps): ReactElement
           ])}
         </Text>
         <View style={styles.tags}>
-          <StatusTag listing={listing} />
+          <View style={styles.statusTags}>
+            {isNew && (
+              <Tag label={translate('savedSearches.newTag')} icon={Sparkles} tone="brand" />
+            )}
+            <StatusTag listing={listing} />
+          </View>
           {isActive && (
             <Tag
               label={formatAvailability(listing.availableFrom, listing.availableUntil)}
@@ -70,6 +80,7 @@ export function ListingCard({ listing, onOpen }: ListingCardProps): ReactElement
           )}
         </View>
       </Touchable>
+      {children}
       {!isOwnListing && (
         <SaveButton listingId={listing.id} isSaved={listing.saved} style={styles.saveButton} />
       )}
@@ -123,6 +134,12 @@ const styles = StyleSheet.create({
     width: '100%',
     aspectRatio: PHOTO_ASPECT_RATIO,
     padding: spacing.sm,
+  },
+  statusTags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xxs,
+    paddingRight: sizes.touchTarget,
   },
   availability: { marginTop: 'auto' },
   saveButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },

@@ -12,9 +12,16 @@ interface ListingCardListProps {
   emptyView: ReactElement;
   /** Called before a card opens the detail screen. */
   onOpen?: () => void;
+  /** Replaces the plain card. */
+  renderCard?: (listing: Schema<'ListingCard'>) => ReactElement;
 }
 
-export function ListingCardList({ query, emptyView, onOpen }: ListingCardListProps): ReactElement {
+export function ListingCardList({
+  query,
+  emptyView,
+  onOpen,
+  renderCard,
+}: ListingCardListProps): ReactElement {
   const listRef = useRef<FlashListRef<Schema<'ListingCard'>>>(null);
   useScrollToTop(listRef);
   return (
@@ -23,7 +30,9 @@ export function ListingCardList({ query, emptyView, onOpen }: ListingCardListPro
       query={query}
       items={query.data}
       keyExtractor={(listing) => listing.id}
-      renderItem={({ item }) => <ListingCard listing={item} onOpen={onOpen} />}
+      renderItem={({ item }) =>
+        renderCard?.(item) ?? <ListingCard listing={item} onOpen={onOpen} />
+      }
       skeleton={<ListingCardsSkeleton />}
       emptyView={emptyView}
     />

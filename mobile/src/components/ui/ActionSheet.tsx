@@ -36,7 +36,7 @@ export function ActionSheet({ isOpen, title, actions, onClose }: ActionSheetProp
     <Sheet isOpen={isOpen} title={title} onClose={onClose} onDismissed={runChosenAction}>
       {actions.map((action, index) => (
         <Row
-          key={action.label}
+          key={index}
           label={action.label}
           icon={action.icon}
           color={action.isDestructive ? 'error' : 'foreground'}

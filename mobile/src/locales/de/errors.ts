@@ -26,6 +26,9 @@ export const errors: Messages['errors'] = {
       'Diese Adresse verifiziert schon ein anderes Konto. Melde dich dort an oder schick einen Zulassungsbescheid.',
     student_verification_required: 'Verifiziere dein Studium, um WG-Profile zu sehen.',
     roommate_profile_required: 'Aktiviere dein WG-Profil, um andere Studierende zu sehen.',
+    saved_search_limit_reached:
+      'Du kannst 10 Suchen speichern. Lösch eine, um eine neue zu speichern.',
+    shortlist_full: 'In eine Auswahl passen 30 Inserate. Entferne eins, um ein neues hinzuzufügen.',
     swipe_limit_reached: 'Deine Swipes für heute sind aufgebraucht. Um Mitternacht gibt es neue.',
     payload_too_large:
       'Die Datei ist zu groß. Fotos dürfen bis 5 MB groß sein, Dokumente bis 10 MB.',

@@ -23,6 +23,8 @@ export const errors = {
       'That address already verifies another account. Sign in to that account, or send an admission letter.',
     student_verification_required: 'Verify that you’re a student to see roommate profiles.',
     roommate_profile_required: 'Turn on your roommate profile to see other students.',
+    saved_search_limit_reached: 'You can keep 10 searches. Delete one to save another.',
+    shortlist_full: 'A shortlist holds 30 places. Remove one to add another.',
     swipe_limit_reached: 'You’ve used today’s swipes. You get new ones at midnight.',
     payload_too_large: 'That file is too large. Photos can be up to 5 MB, documents up to 10 MB.',
     unsupported_media_type: 'We can’t read that file. Use a JPEG or PNG, or a PDF for documents.',

@@ -8,8 +8,10 @@ import * as moderation from './moderation';
 import * as moderationCases from './moderationCases';
 import * as roommates from './roommates';
 import * as safety from './safety';
+import * as savedSearches from './savedSearches';
 import * as scams from './scams';
 import * as search from './search';
+import * as shortlist from './shortlist';
 import * as signIn from './signIn';
 import * as students from './students';
 import * as uploads from './uploads';
@@ -25,8 +27,10 @@ export const en = {
   ...moderationCases,
   ...roommates,
   ...safety,
+  ...savedSearches,
   ...scams,
   ...search,
+  ...shortlist,
   ...signIn,
   ...students,
   ...uploads,

@@ -26,6 +26,8 @@ export const errors: Messages['errors'] = {
       'Esa dirección ya verifica otra cuenta. Inicia sesión en ella o envía una carta de admisión.',
     student_verification_required: 'Verifica que eres estudiante para ver perfiles de compañeros.',
     roommate_profile_required: 'Activa tu perfil de convivencia para ver a otros estudiantes.',
+    saved_search_limit_reached: 'Puedes guardar 10 búsquedas. Elimina una para guardar otra.',
+    shortlist_full: 'En una lista caben 30 anuncios. Quita uno para añadir otro.',
     swipe_limit_reached: 'Has visto todos los perfiles de hoy. Tendrás más a medianoche.',
     payload_too_large:
       'El archivo es demasiado grande. Las fotos pueden ocupar hasta 5 MB y los documentos, hasta 10 MB.',

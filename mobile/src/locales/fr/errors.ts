@@ -26,6 +26,8 @@ export const errors: Messages['errors'] = {
     student_verification_required:
       'Fais vérifier ton statut étudiant pour voir les profils de colocs.',
     roommate_profile_required: 'Active ton profil coloc pour voir d’autres étudiants.',
+    saved_search_limit_reached: 'Tu peux garder 10 recherches. Supprimes-en une pour en ajouter.',
+    shortlist_full: 'Une sélection contient 30 annonces. Retires-en une pour en ajouter.',
     swipe_limit_reached: 'Tu as utilisé tes swipes du jour. Tu en auras d’autres à minuit.',
     payload_too_large:
       'Ce fichier est trop lourd : 5 Mo au maximum pour une photo, 10 Mo pour un document.',

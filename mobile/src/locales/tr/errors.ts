@@ -25,6 +25,8 @@ export const errors: Messages['errors'] = {
       'Bu adres başka bir hesabı doğruluyor. O hesaba giriş yap ya da kabul mektubu gönder.',
     student_verification_required: 'Ev arkadaşı profillerini görmek için öğrenci olduğunu doğrula.',
     roommate_profile_required: 'Diğer öğrencileri görmek için ev arkadaşı profilini aç.',
+    saved_search_limit_reached: 'En fazla 10 arama kaydedebilirsin. Yenisi için birini sil.',
+    shortlist_full: 'Bir listeye 30 ilan sığar. Yenisi için birini çıkar.',
     swipe_limit_reached: 'Bugünkü kaydırma hakların bitti. Gece yarısı yenilenir.',
     payload_too_large:
       'Dosya çok büyük. Fotoğraflar en fazla 5 MB, belgeler en fazla 10 MB olabilir.',

@@ -14,6 +14,7 @@ import { spacing } from '../../theme';
 import { formatLastSeen, getMemberName } from '../../utils/chatText';
 import { ConversationMenu } from './ConversationMenu';
 import { ListingHeaderCard } from './ListingHeaderCard';
+import { ShortlistHeaderCard } from './ShortlistHeaderCard';
 
 interface ConversationHeaderProps {
   conversation: Schema<'Conversation'>;
@@ -29,6 +30,9 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps): R
       </NavigationBar>
       {conversation.kind === 'listing' && !isKeyboardVisible && (
         <ListingHeaderCard conversation={conversation} />
+      )}
+      {conversation.matchId !== null && conversation.status === 'open' && !isKeyboardVisible && (
+        <ShortlistHeaderCard matchId={conversation.matchId} />
       )}
     </>
   );

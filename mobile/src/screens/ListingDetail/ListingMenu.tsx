@@ -11,6 +11,7 @@ import { useBlockAction, useReportAction } from '../../hooks/useSafetyActions';
 import { translate } from '../../locales';
 import { buildListingLink } from '../../navigation/listingLinks';
 import { useServices } from '../../services';
+import { useShortlistActions } from './useShortlistActions';
 
 export function ListingMenu({ listing }: { listing: Schema<'Listing'> }): ReactElement | null {
   const navigation = useNavigation();
@@ -28,8 +29,9 @@ export function ListingMenu({ listing }: { listing: Schema<'Listing'> }): ReactE
     author: listing.owner,
   });
   const blockAction = useBlockAction(listing.owner, navigation.goBack);
+  const shortlistActions = useShortlistActions(listing.id);
   const actions = [
-    ...(listing.status === 'active' ? [shareAction] : []),
+    ...(listing.status === 'active' ? [shareAction, ...shortlistActions] : []),
     ...(isOwnListing ? [] : [reportAction, blockAction]),
   ];
   if (actions.length === 0) {

@@ -6,6 +6,7 @@ import { EmptyView } from '../../components/ui/EmptyView';
 import { translate } from '../../locales';
 import { setSearchFilters, useSearchFilters } from '../../stores/searchFilters';
 import { countActiveFilters, NO_FILTERS, type SearchFilters } from '../../utils/searchFilters';
+import { SaveSearchButton } from './SaveSearchButton';
 
 /** The first reset keeps the city. When the city is the only filter left, it goes too. */
 export function NoResultsView(): ReactElement {
@@ -21,6 +22,7 @@ export function NoResultsView(): ReactElement {
           }
         />
       )}
+      <SaveSearchButton />
     </EmptyView>
   );
 }

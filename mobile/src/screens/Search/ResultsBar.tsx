@@ -14,6 +14,7 @@ import { translate } from '../../locales';
 import { setSearchSort, useSearchSort } from '../../stores/searchFilters';
 import { sizes, spacing } from '../../theme';
 import type { SearchParameters } from '../../utils/searchFilters';
+import { SaveSearchButton } from './SaveSearchButton';
 
 const SORTS = ['nearest', 'cheapest', 'newest'] as const;
 
@@ -48,6 +49,7 @@ export function ResultsBar({ parameters, resultsUpdatedAt }: ResultsBarProps): R
         </Text>
         <Icon icon={ChevronDown} size={16} color="foregroundMuted" />
       </Touchable>
+      {count !== 0 && <SaveSearchButton isCompact />}
       <TextButton
         icon={MapIcon}
         label={translate('map.title')}
@@ -68,12 +70,12 @@ export function ResultsBar({ parameters, resultsUpdatedAt }: ResultsBarProps): R
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.xxs,
     paddingHorizontal: sizes.sideInset,
   },
   sortButton: {
     flexShrink: 1,
+    marginRight: 'auto',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -58,6 +58,19 @@ pub fn list_expectations() -> Vec<Expectation> {
         expect("save_listing", 204, 404).with_parameter("<listing>"),
         expect("unsave_listing", 204, 204).with_parameter("<listing>"),
 
+        expect("list_saved_searches", 200, 200),
+        expect("create_saved_search", 200, 200).with_body(r#"{"cityId": "<city>"}"#),
+        expect("update_saved_search", 404, 404).with_parameter("<saved_search>").with_body(r#"{"isAlertEnabled": false}"#),
+        expect("mark_saved_search_seen", 204, 204).with_parameter("<saved_search>").with_body(r#"{"listingIds": []}"#),
+        expect("delete_saved_search", 204, 204).with_parameter("<saved_search>"),
+        // An id without its signature is no token.
+        expect_public("get_unsubscribe_page", 200).with_parameter("<saved_search>"),
+        expect_public("unsubscribe_from_alert", 404).with_parameter("<saved_search>"),
+        expect("get_shortlist", 404, 404).with_parameter("<match>"),
+        expect("add_shortlist_entry", 404, 404).with_parameter("<match>").with_body(r#"{"listingId": "<listing>"}"#),
+        expect("set_shortlist_vote", 404, 404).with_parameter("<shortlist_entry>").with_body(r#"{"vote": "yes"}"#),
+        expect("delete_shortlist_entry", 404, 404).with_parameter("<shortlist_entry>"),
+
         expect("get_own_roommate_profile", 200, 200),
         expect("save_own_roommate_profile", 200, 200).with_body("<profile>"),
         expect("get_roommate_profile", 200, 404).with_parameter("<owner>"),

@@ -97,6 +97,8 @@ fn collect_ids(account: &PopulatedAccount) -> Vec<(&'static str, Uuid)> {
         ("<owner>", account.owner.id),
         ("<listing>", account.listing_id),
         ("<photo>", account.listing_photo_key),
+        ("<saved_search>", account.saved_search_id),
+        ("<shortlist_entry>", account.shortlist_entry_id),
         ("<match>", account.match_id),
         ("<conversation>", account.conversation_id),
         ("<message>", account.message_id),

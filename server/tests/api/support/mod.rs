@@ -10,6 +10,7 @@ mod populated_account;
 mod roommates;
 mod safety;
 mod schema;
+mod searches;
 mod smtp;
 mod socket;
 mod users;

@@ -35,6 +35,8 @@ pub struct PopulatedAccount {
     pub partner: TestUser,
     pub listing_id: Uuid,
     pub listing_photo_key: Uuid,
+    pub saved_search_id: Uuid,
+    pub shortlist_entry_id: Uuid,
     pub match_id: Uuid,
     pub conversation_id: Uuid,
     pub message_id: Uuid,
@@ -66,6 +68,10 @@ pub async fn spawn_populated_account() -> PopulatedAccount {
 
     add_safety_records(&app, &owner, &partner).await;
     PopulatedAccount {
+        saved_search_id: add_saved_search(&app, &owner).await,
+        shortlist_entry_id: owner
+            .shortlist_listing(get_id(&created_match), listing_id)
+            .await,
         match_id: get_id(&created_match),
         app,
         owner,
@@ -128,6 +134,17 @@ async fn verify_student(app: &TestApp, owner: &TestUser) {
         .execute(&app.pool)
         .await
         .unwrap();
+}
+
+async fn add_saved_search(app: &TestApp, owner: &TestUser) -> Uuid {
+    let insert = sqlx::query("INSERT INTO alert_mail_times (user_id, mailed_at) VALUES ($1, $2)");
+    insert
+        .bind(owner.id)
+        .bind(app.state.now())
+        .execute(&app.pool)
+        .await
+        .unwrap();
+    owner.save_search(json!({ "cityId": AACHEN })).await
 }
 
 async fn add_safety_records(app: &TestApp, owner: &TestUser, partner: &TestUser) {

@@ -12,6 +12,7 @@ pub struct CapturedMail {
     pub recipient: String,
     pub subject: String,
     pub body: String,
+    pub unsubscribe_header: Option<String>,
 }
 
 /// An SMTP server on loopback that keeps what it receives.
@@ -93,6 +94,7 @@ fn parse_mail(source: &str) -> CapturedMail {
     let recipient = message.to().and_then(|to| to.first()?.address()).unwrap();
     CapturedMail {
         recipient: recipient.to_owned(),
+        unsubscribe_header: message.header_raw("List-Unsubscribe").map(str::to_owned),
         subject: message.subject().unwrap().to_owned(),
         body: message.body_text(0).unwrap().into_owned(),
     }

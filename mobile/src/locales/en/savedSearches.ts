@@ -1,0 +1,17 @@
+export const savedSearches = {
+  title: 'Saved searches',
+  sections: { places: 'Places', searches: 'Searches' },
+  save: 'Save this search',
+  saved: 'Search saved',
+  savedToast: 'Saved. We’ll tell you about new places.',
+  near: 'Near %{university}',
+  until: 'Until %{until}',
+  anyPlace: 'Any place, any rent',
+  newTag: 'New',
+  newCount: { one: '1 new', other: '%{count} new' },
+  alert: 'Alert me',
+  channels: 'Alerts arrive as notifications. Without those, we email you at most once an hour.',
+  emptyTitle: 'Hear about places first',
+  emptyMessage: 'Set your filters and tap the bell. We’ll tell you when a new place matches.',
+  deletion: { label: 'Delete search: %{title}', title: 'Delete this search?', confirm: 'Delete' },
+} as const;

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { hasErrorCode } from '../../api/errors';
+import type { Schema } from '../../api/types';
+import { Notice } from '../../components/ui/Notice';
+import { Touchable } from '../../components/ui/Touchable';
+import { useLiveShortlist } from '../../hooks/useLiveShortlist';
+import { translate } from '../../locales';
+import { spacing } from '../../theme';
+import { joinFacts } from '../../utils/text';
+
+function describeEntries(entries: Schema<'ShortlistEntry'>[]): string {
+  if (entries.length === 0) {
+    return translate('shortlist.invitation');
+  }
+  const unvotedCount = entries.filter((entry) => entry.own.vote === null).length;
+  return joinFacts([
+    translate('shortlist.entryCount', { count: entries.length }),
+    unvotedCount > 0 && translate('shortlist.unvotedCount', { count: unvotedCount }),
+  ]);
+}
+
+export function ShortlistHeaderCard({ matchId }: { matchId: string }): ReactElement | null {
+  const navigation = useNavigation();
+  const { data: shortlist, error } = useLiveShortlist(matchId);
+  if (hasErrorCode(error, 'not_found')) {
+    return null;
+  }
+  return (
+    <Touchable onPress={() => navigation.navigate('Shortlist', { matchId })} style={styles.card}>
+      <Notice
+        icon={ListChecks}
+        tone="brand"
+        title={translate('shortlist.title')}
+        message={describeEntries(shortlist?.entries ?? [])}
+        hasChevron
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: spacing.md, marginVertical: spacing.xxs },
+});

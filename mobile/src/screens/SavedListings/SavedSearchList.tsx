@@ -1,0 +1,42 @@
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import type { ReactElement } from 'react';
+
+import { useSavedSearches } from '../../api/savedSearches';
+import { Button } from '../../components/ui/Button';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { QueryList } from '../../components/ui/QueryList';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { Text } from '../../components/ui/Text';
+import { useOpenSavedSearch } from '../../hooks/useOpenSavedSearch';
+import { translate } from '../../locales';
+import { SavedSearchCard } from './SavedSearchCard';
+
+export function SavedSearchList({ onBrowse }: { onBrowse: () => void }): ReactElement {
+  const searches = useSavedSearches();
+  const openSavedSearch = useOpenSavedSearch();
+  return (
+    <QueryList
+      query={searches}
+      items={searches.data}
+      keyExtractor={(search) => search.id}
+      renderItem={({ item }) => (
+        <SavedSearchCard key={item.id} search={item} onOpen={() => openSavedSearch(item)} />
+      )}
+      ListFooterComponent={
+        <Text variant="caption" color="foregroundMuted">
+          {translate('savedSearches.channels')}
+        </Text>
+      }
+      skeleton={<RowsSkeleton />}
+      emptyView={
+        <EmptyView
+          icon={BellPlus}
+          title={translate('savedSearches.emptyTitle')}
+          message={translate('savedSearches.emptyMessage')}
+        >
+          <Button label={translate('saved.emptyAction')} onPress={onBrowse} />
+        </EmptyView>
+      }
+    />
+  );
+}

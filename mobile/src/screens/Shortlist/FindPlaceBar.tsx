@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+
+import type { Schema } from '../../api/types';
+import { ActionBar } from '../../components/ui/ActionBar';
+import { Button } from '../../components/ui/Button';
+import { Text } from '../../components/ui/Text';
+import { translate } from '../../locales';
+import { setShortlistTarget } from '../../stores/searchContext';
+import { setSearchFilters } from '../../stores/searchFilters';
+import { formatMoney } from '../../utils/money';
+import { NO_FILTERS } from '../../utils/searchFilters';
+
+interface FindPlaceBarProps {
+  matchId: string;
+  shortlist: Schema<'Shortlist'>;
+}
+
+export function FindPlaceBar({ matchId, shortlist }: FindPlaceBarProps): ReactElement {
+  const navigation = useNavigation();
+  const { searchCity: city, combinedBudget: priceMax } = shortlist;
+
+  function openSharedSearch(): void {
+    setSearchFilters({ ...NO_FILTERS, city, priceMax, types: ['flat'] });
+    setShortlistTarget(matchId);
+    navigation.navigate('Tabs', { screen: 'Search' }, { pop: true });
+  }
+
+  return (
+    <ActionBar hasSeparator>
+      <Text variant="caption" color="foregroundMuted" align="center">
+        {city && priceMax !== null
+          ? translate('shortlist.budget', { amount: formatMoney(priceMax, city.currency) })
+          : translate('shortlist.noBudget')}
+      </Text>
+      <Button icon={Search} label={translate('shortlist.find')} onPress={openSharedSearch} />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,73 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import ListX from 'lucide-react-native/icons/list-x';
+import type { ReactElement } from 'react';
+
+import { hasErrorCode } from '../../api/errors';
+import { Button } from '../../components/ui/Button';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { NavigationBar } from '../../components/ui/NavigationBar';
+import { QueryFallback } from '../../components/ui/QueryFallback';
+import { QueryList } from '../../components/ui/QueryList';
+import { Screen } from '../../components/ui/Screen';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { useLiveShortlist } from '../../hooks/useLiveShortlist';
+import { translate } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+import { getMemberName } from '../../utils/chatText';
+import { FindPlaceBar } from './FindPlaceBar';
+import { ShortlistEntryCard } from './ShortlistEntryCard';
+
+export function ShortlistScreen({ route, navigation }: ScreenProps<'Shortlist'>): ReactElement {
+  const { matchId } = route.params;
+  const query = useLiveShortlist(matchId);
+  const shortlist = query.data;
+  const header = <NavigationBar title={translate('shortlist.title')} />;
+  const skeleton = <RowsSkeleton leading="photo" />;
+
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <Screen header={header}>
+        <EmptyView
+          icon={ListX}
+          title={translate('shortlist.ended.title')}
+          message={translate('shortlist.ended.message')}
+        >
+          <Button
+            label={translate('conversation.gone.action')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Chats' })}
+          />
+        </EmptyView>
+      </Screen>
+    );
+  }
+  if (!shortlist) {
+    return (
+      <Screen header={header}>
+        <QueryFallback query={query} skeleton={skeleton} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <QueryList
+        query={query}
+        items={shortlist.entries}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item }) => (
+          <ShortlistEntryCard key={item.id} entry={item} partner={shortlist.partner} />
+        )}
+        skeleton={skeleton}
+        emptyView={
+          <EmptyView
+            icon={ListPlus}
+            title={translate('shortlist.empty.title')}
+            message={translate('shortlist.empty.message', {
+              name: getMemberName(shortlist.partner),
+            })}
+          />
+        }
+      />
+      <FindPlaceBar matchId={matchId} shortlist={shortlist} />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Schema } from '../api/types';
+import { translate } from '../locales';
+import { formatCalendarDate } from './dates';
+import { formatPriceRange } from './listingText';
+import { toSearchParameters, type SearchFilters } from './searchFilters';
+import { joinFacts } from './text';
+
+type SavedSearch = Schema<'SavedSearch'>;
+
+export function toSearchFilters({ filter, city, university }: SavedSearch): SearchFilters {
+  return {
+    city,
+    university,
+    priceMin: filter.priceMin ?? null,
+    priceMax: filter.priceMax ?? null,
+    types: filter.type ?? [],
+    isFurnished: filter.furnished ?? false,
+    areBillsIncluded: filter.billsIncluded ?? false,
+    moveInDate: filter.moveInDate ?? null,
+    moveOutDate: filter.moveOutDate ?? null,
+  };
+}
+
+export function findSavedSearch(
+  searches: SavedSearch[],
+  filters: SearchFilters,
+): SavedSearch | undefined {
+  const serialize = (value: SearchFilters): string => JSON.stringify(toSearchParameters(value));
+  return searches.find((search) => serialize(toSearchFilters(search)) === serialize(filters));
+}
+
+/** A search of every city cannot be saved. */
+export function hasLocation(filters: SearchFilters): boolean {
+  return filters.city !== null || filters.university !== null;
+}
+
+export function formatSearchTitle({ city, university }: SavedSearch): string {
+  return university
+    ? translate('savedSearches.near', { university: university.shortName })
+    : (city?.name ?? '');
+}
+
+/** Formats as "Room, Up to €600, Furnished". */
+export function formatSearchFilters(search: SavedSearch): string {
+  const filters = toSearchFilters(search);
+  const { moveInDate, moveOutDate } = filters;
+  const facts = joinFacts([
+    ...filters.types.map((type) => translate(`listing.type.${type}`)),
+    formatPriceRange(filters, (search.city ?? search.university?.city)?.currency),
+    filters.isFurnished && translate('listing.furnished'),
+    filters.areBillsIncluded && translate('listing.billsIncluded'),
+    moveInDate &&
+      translate('listing.availability.from', { from: formatCalendarDate(moveInDate, 'short') }),
+    moveOutDate &&
+      translate('savedSearches.until', { until: formatCalendarDate(moveOutDate, 'short') }),
+  ]);
+  return facts || translate('savedSearches.anyPlace');
+}
