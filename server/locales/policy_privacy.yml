@@ -29,7 +29,7 @@ policies.privacy.body:
       <dt>Safety</dt>
       <dd>Whom you block, your reports and university requests, and moderators' decisions about you.</dd>
     </dl>
-    <p>We remove location tags and other metadata from every photo. Your phone's location stays on your phone.</p>
+    <p>We remove location tags and other metadata from every photo. We don't store your phone's location. The map sends us the area it shows, also when you centre it on yourself.</p>
     <p>To spot scams, we keep a fingerprint of each photo of a place for as long as the photo, and check listings and messages automatically for typical wording. Only the recipient sees a warning about a message.</p>
     <h2>Who sees it</h2>
     <dl>
@@ -40,7 +40,7 @@ policies.privacy.body:
       <dt>Moderators</dt>
       <dd>The places and documents you send for review, your full name with a letter or a suspension, and a copy of anything reported. A report about a person or a message includes up to 30 messages between the two of you.</dd>
       <dt>Services</dt>
-      <dd>Our hosting, mail and push providers handle data for us. Your phone's map provider draws the map.</dd>
+      <dd>Our hosting, mail and push providers handle data for us. An address search service gets the addresses you look up, without your name. Your phone's map provider draws the map.</dd>
     </dl>
     <h2>How long we keep it</h2>
     <dl>
@@ -81,7 +81,7 @@ policies.privacy.body:
       <dt>Sicherheit</dt>
       <dd>Wen du blockierst, deine Meldungen und Hochschulvorschläge sowie Moderationsentscheidungen über dich.</dd>
     </dl>
-    <p>Wir entfernen Standortangaben und andere Metadaten aus jedem Foto. Der Standort deines Handys bleibt auf deinem Handy.</p>
+    <p>Wir entfernen Standortangaben und andere Metadaten aus jedem Foto. Den Standort deines Handys speichern wir nicht. Die Karte sendet uns ihren Ausschnitt, auch wenn du sie auf dich zentrierst.</p>
     <p>Um Betrug zu erkennen, speichern wir zu jedem Foto einer Unterkunft einen Fingerabdruck, solange es das Foto gibt, und prüfen Inserate und Nachrichten automatisch auf typische Formulierungen. Eine Warnung zu einer Nachricht sieht nur, wer sie erhält.</p>
     <h2>Wer es sieht</h2>
     <dl>
@@ -92,7 +92,7 @@ policies.privacy.body:
       <dt>Das Moderationsteam</dt>
       <dd>Inserate und Dokumente, die du einreichst, deinen vollen Namen bei einem Bescheid oder einer Sperre und eine Kopie von allem, was gemeldet wird. Eine Meldung zu einer Person oder Nachricht enthält bis zu 30 Nachrichten zwischen euch.</dd>
       <dt>Dienstleister</dt>
-      <dd>Unsere Hosting-, E-Mail- und Push-Anbieter verarbeiten Daten für uns. Die Karte zeichnet der Kartenanbieter deines Handys.</dd>
+      <dd>Unsere Hosting-, E-Mail- und Push-Anbieter verarbeiten Daten für uns. Ein Dienst zur Adresssuche erhält die Adressen, die du suchst, ohne deinen Namen. Die Karte zeichnet der Kartenanbieter deines Handys.</dd>
     </dl>
     <h2>Wie lange wir es aufbewahren</h2>
     <dl>
@@ -133,7 +133,7 @@ policies.privacy.body:
       <dt>Sécurité</dt>
       <dd>Les personnes que tu bloques, tes signalements et demandes d'université, et les décisions de modération te concernant.</dd>
     </dl>
-    <p>Nous retirons la position et les autres métadonnées de chaque photo. La position de ton téléphone reste sur ton téléphone.</p>
+    <p>Nous retirons la position et les autres métadonnées de chaque photo. Nous ne conservons pas la position de ton téléphone. La carte nous envoie la zone affichée, même quand tu la centres sur toi.</p>
     <p>Pour repérer les arnaques, nous gardons une empreinte de chaque photo de logement aussi longtemps que la photo, et nous cherchons automatiquement des formulations typiques dans les annonces et les messages. Seule la personne qui reçoit un message voit l'avertissement.</p>
     <h2>Qui les voit</h2>
     <dl>
@@ -144,7 +144,7 @@ policies.privacy.body:
       <dt>La modération</dt>
       <dd>Les annonces et documents que tu soumets, ton nom complet avec une lettre ou une suspension, et une copie de tout contenu signalé. Le signalement d'une personne ou d'un message inclut jusqu'à 30 messages entre vous deux.</dd>
       <dt>Nos prestataires</dt>
-      <dd>Nos prestataires d'hébergement, d'e-mail et de notifications traitent des données pour nous. Le fournisseur de cartes de ton téléphone affiche la carte.</dd>
+      <dd>Nos prestataires d'hébergement, d'e-mail et de notifications traitent des données pour nous. Un service de recherche d'adresses reçoit les adresses que tu cherches, sans ton nom. Le fournisseur de cartes de ton téléphone affiche la carte.</dd>
     </dl>
     <h2>Durée de conservation</h2>
     <dl>
@@ -185,7 +185,7 @@ policies.privacy.body:
       <dt>Seguridad</dt>
       <dd>A quién bloqueas, tus denuncias y solicitudes de universidad, y las decisiones de moderación sobre ti.</dd>
     </dl>
-    <p>Eliminamos la ubicación y los demás metadatos de cada foto. La ubicación de tu teléfono se queda en tu teléfono.</p>
+    <p>Eliminamos la ubicación y los demás metadatos de cada foto. No guardamos la ubicación de tu teléfono. El mapa nos envía la zona que muestra, también cuando lo centras en ti.</p>
     <p>Para detectar estafas, guardamos una huella de cada foto de un alojamiento mientras exista la foto y buscamos automáticamente frases típicas en los anuncios y los mensajes. Solo quien recibe el mensaje ve el aviso.</p>
     <h2>Quién lo ve</h2>
     <dl>
@@ -196,7 +196,7 @@ policies.privacy.body:
       <dt>El equipo de moderación</dt>
       <dd>Los anuncios y documentos que envías a revisión, tu nombre completo con una carta o una suspensión, y una copia de todo lo denunciado. La denuncia de una persona o un mensaje incluye hasta 30 mensajes entre los dos.</dd>
       <dt>Proveedores</dt>
-      <dd>Nuestros proveedores de alojamiento web, correo y notificaciones tratan datos por nuestra cuenta. El mapa lo dibuja el proveedor de mapas de tu teléfono.</dd>
+      <dd>Nuestros proveedores de alojamiento web, correo y notificaciones tratan datos por nuestra cuenta. Un servicio de búsqueda de direcciones recibe las que buscas, sin tu nombre. El mapa lo dibuja el proveedor de mapas de tu teléfono.</dd>
     </dl>
     <h2>Cuánto tiempo lo guardamos</h2>
     <dl>
@@ -237,7 +237,7 @@ policies.privacy.body:
       <dt>Güvenlik</dt>
       <dd>Engellediklerin, şikâyetlerin, üniversite taleplerin ve hakkındaki moderatör kararları.</dd>
     </dl>
-    <p>Her fotoğraftan konum etiketlerini ve diğer üst verileri sileriz. Telefonunun konumu telefonunda kalır.</p>
+    <p>Her fotoğraftan konum etiketlerini ve diğer üst verileri sileriz. Telefonunun konumunu saklamayız. Harita, onu kendi konumuna ortaladığında da gösterdiği alanı bize gönderir.</p>
     <p>Dolandırıcılığı fark etmek için her ilan fotoğrafının parmak izini fotoğraf durduğu sürece saklar, ilanları ve mesajları tipik ifadeler için otomatik olarak tararız. Bir mesajla ilgili uyarıyı yalnızca alıcısı görür.</p>
     <h2>Kimler görüyor</h2>
     <dl>
@@ -248,7 +248,7 @@ policies.privacy.body:
       <dt>Moderatörler</dt>
       <dd>İncelemeye gönderdiğin ilan ve belgeleri, mektup veya askıya alma durumunda tam adını ve şikâyet edilen her şeyin kopyasını görür. Bir kişi veya mesaj şikâyeti, aranızdaki en fazla 30 mesajı içerir.</dd>
       <dt>Hizmet sağlayıcılar</dt>
-      <dd>Barındırma, e-posta ve bildirim sağlayıcılarımız verileri bizim adımıza işler. Haritayı telefonunun harita sağlayıcısı çizer.</dd>
+      <dd>Barındırma, e-posta ve bildirim sağlayıcılarımız verileri bizim adımıza işler. Bir adres arama hizmeti, aradığın adresleri adın olmadan alır. Haritayı telefonunun harita sağlayıcısı çizer.</dd>
     </dl>
     <h2>Ne kadar saklıyoruz</h2>
     <dl>
