@@ -58,7 +58,7 @@ scene('without listings', async ({ page, text, lister, capture }) => {
   await restoreFailed();
 
   await getButton(page, text.common.retry).click();
-  await expect(page.getByText(text.myListings.emptyTitle)).toBeVisible();
+  await expect(page.getByRole('heading', { name: text.myListings.emptyTitle })).toBeVisible();
   await capture('8-empty');
 
   await getButton(page, text.myListings.emptyAction).click();

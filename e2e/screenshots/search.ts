@@ -30,14 +30,15 @@ scene('results', async ({ page, text, logins, capture }) => {
   await capture('3-empty');
 
   await page.getByRole('button', { name: text.search.empty.reset }).click();
-  await page.getByRole('button', { name: text.search.sort.nearest.label }).click();
+  const summary = text.search.sort.nearest.summary.other.replace('%{count}', '\\d+');
+  await page.getByRole('button', { name: new RegExp(summary) }).click();
   await capture('4-sort');
 });
 
 scene('states', async ({ page, text, logins, capture }) => {
   const resumeRequests = await stallRequests(page, '/listings');
   await openApp(page, logins.seeker);
-  await expect(page.getByRole('tab', { name: text.tabs.search })).toBeVisible();
+  await expect(page.getByRole('tab', { name: text.tabs.search, exact: true })).toBeVisible();
   await capture('5-loading');
 
   await resumeRequests();

@@ -50,7 +50,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.foregroundMuted,
+    borderColor: `${colors.foregroundMuted}66`,
     boxShadow: '0 1px 5px rgba(6, 14, 12, 0.3)',
   },
 }));

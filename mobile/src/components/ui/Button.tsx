@@ -68,7 +68,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { justifyContent: 'center', borderRadius: radii.pill, paddingVertical: spacing.xxs },
-  regular: { minHeight: sizes.button, paddingHorizontal: spacing.xl },
+  regular: { minHeight: sizes.button, paddingHorizontal: spacing.lg },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   content: {
     flexDirection: 'row',

@@ -59,6 +59,8 @@ export function QueryList<Item>({
       <FlashList
         data={items}
         keyboardShouldPersistTaps="handled"
+        // Lets a hardware keyboard scroll rows that have no control.
+        tabIndex={0}
         // New first rows must come into view; by default the list would keep them above it.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: sizes.sideInset, paddingBottom }}

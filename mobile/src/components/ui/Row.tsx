@@ -44,19 +44,23 @@ export function Row({
   const content = (
     <>
       {icon ? <Icon icon={icon} color={color} /> : leading}
-      <View style={styles.labels}>
-        <Text color={color}>{label}</Text>
+      <View style={styles.texts}>
+        <View style={styles.labelLine}>
+          <Text color={color} style={styles.text}>
+            {label}
+          </Text>
+          {value !== undefined && (
+            <Text variant="secondary" color="foregroundMuted" style={styles.text}>
+              {value}
+            </Text>
+          )}
+        </View>
         {description !== undefined && (
           <Text variant="caption" color="foregroundMuted">
             {description}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text variant="secondary" color="foregroundMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {hasChevron ? <Icon icon={ChevronRight} size={18} color="foregroundMuted" /> : trailing}
     </>
   );
@@ -88,7 +92,15 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.sm,
     paddingVertical: 7,
   },
-  labels: { flex: 1, gap: 2, paddingVertical: spacing.xxs },
-  value: { maxWidth: '55%' },
+  texts: { flex: 1, gap: 2, paddingVertical: spacing.xxs },
+  // A value that does not fit beside its label moves under it.
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  text: { maxWidth: '100%' },
   error: { marginTop: -spacing.xxs, paddingBottom: spacing.sm },
 }));

@@ -34,6 +34,8 @@ export function ScrollScreen({
         // The margin leaves room for the error text under the focused field.
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
+        // Lets a hardware keyboard scroll content that has no control.
+        tabIndex={0}
         style={styles.scrollView}
         contentContainerStyle={[
           styles.content,

@@ -42,18 +42,21 @@ export function ToastHost(): ReactElement | null {
     <View style={[styles.frame, { top }, action ? styles.withAction : styles.withoutAction]}>
       <Animated.View entering={FadeInUp.duration(180)} role="status" style={styles.toast}>
         <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'error' : 'brand'} />
-        <Text variant="secondary" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <TextButton
-            label={action.label}
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          />
-        )}
+        <View style={styles.content}>
+          <Text variant="secondary" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <TextButton
+              label={action.label}
+              style={styles.action}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
       </Animated.View>
     </View>
   );
@@ -75,5 +78,15 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.elevatedBackground,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  // The action moves under a message that needs the width.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  message: { flexGrow: 1, flexBasis: 180 },
+  action: { marginVertical: -10 },
 }));

@@ -30,8 +30,8 @@ export const account: Messages['account'] = {
   },
   policies: {
     support: 'Hilfe und Kontakt',
-    privacy: 'Datenschutzerklärung',
-    terms: 'Nutzungsbedingungen',
+    privacy: 'Datenschutz',
+    terms: 'Bedingungen',
   },
   signOut: {
     here: {

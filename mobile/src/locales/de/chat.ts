@@ -2,7 +2,7 @@ import type { Messages } from '../types';
 
 export const chats: Messages['chats'] = {
   filter: { all: 'Alle', listing: 'Inserate', roommate: 'WG-Suche' },
-  role: { seeker: 'Sucht', lister: 'Vermietet', roommate: 'WG-Match' },
+  role: { seeker: 'Anfrage', lister: 'Anbieter:in', roommate: 'WG-Match' },
   typing: 'schreibt …',
   ownPreview: 'Du: %{text}',
   draftPreview: 'Entwurf: %{text}',
@@ -30,9 +30,9 @@ export const conversation: Messages['conversation'] = {
   verifiedStudent: 'Studium verifiziert',
   offline: 'Du bist offline. Nachrichten werden später gesendet.',
   online: 'Online',
-  lastSeenToday: 'Zuletzt online um %{time}',
-  lastSeenYesterday: 'Zuletzt online gestern',
-  lastSeenOn: 'Zuletzt online am %{date}',
+  lastSeenToday: 'Zuletzt um %{time}',
+  lastSeenYesterday: 'Zuletzt gestern',
+  lastSeenOn: 'Zuletzt am %{date}',
   typing: '%{name} schreibt …',
   today: 'Heute',
   yesterday: 'Gestern',

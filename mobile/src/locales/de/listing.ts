@@ -35,7 +35,7 @@ export const listing: Messages['listing'] = {
   furnished: 'Möbliert',
   billsIncluded: 'Inkl. Nebenkosten',
   lister: 'Vermietet diese Unterkunft',
-  studentLister: 'Vermietet, Studium verifiziert',
+  studentLister: 'Anbieter:in, Studium verifiziert',
   location: {
     title: 'Lage',
     map: 'Karte der Umgebung',

@@ -85,7 +85,7 @@ export const profileEditor: Messages['profileEditor'] = {
 
 export const deck: Messages['deck'] = {
   like: 'Liken',
-  pass: 'Überspringen',
+  pass: 'Skippen',
   undo: 'Letztes Profil zurückholen',
   openProfile: 'Ganzes Profil ansehen',
   settings: 'Wen du siehst',

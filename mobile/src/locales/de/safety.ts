@@ -46,8 +46,8 @@ export const block: Messages['block'] = {
   },
   done: 'Du hast %{name} blockiert.',
   unblock: {
-    action: 'Aufheben',
-    actionFor: '%{name} nicht mehr blockieren',
+    action: 'Entsperren',
+    actionFor: '%{name} entsperren',
     title: 'Blockierung von %{name} aufheben?',
     message: 'Eure Chats zu Inseraten öffnen sich wieder. Ein Match kommt nicht zurück.',
     done: '%{name} ist nicht mehr blockiert.',

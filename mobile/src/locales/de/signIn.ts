@@ -12,7 +12,7 @@ export const signIn: Messages['signIn'] = {
     revoked: 'Du wurdest abgemeldet. Melde dich wieder an, um weiterzumachen.',
   },
   email: {
-    title: 'Wie lautet deine E-Mail?',
+    title: 'Deine E-Mail, bitte',
     message:
       'Wir schicken dir einen Code zum Anmelden oder für ein neues Konto. Ganz ohne Passwort.',
     label: 'E-Mail',

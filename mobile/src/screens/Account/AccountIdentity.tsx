@@ -43,7 +43,7 @@ export function AccountIdentity(): ReactElement {
       </Touchable>
       <View style={styles.names}>
         <Text variant="heading">{user.displayName}</Text>
-        <Text variant="secondary" color="foregroundMuted" numberOfLines={2}>
+        <Text variant="secondary" color="foregroundMuted" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </Text>
       </View>

@@ -93,8 +93,8 @@ function ResultsMap({ homeRegion, university, onOpenListing }: ResultsMapProps):
         isInteractive
         showsUserLocation={showsUserLocation}
         markers={[
-          ...(university ? [buildUniversityMarker(university)] : []),
           ...buildListingMarkers(query.data, { onOpenListing, onOpenCluster: openCluster }),
+          ...(university ? [buildUniversityMarker(university)] : []),
         ]}
         onRegionChange={setRegion}
         style={StyleSheet.absoluteFill}

@@ -21,7 +21,7 @@ const MOUNTED_CARD_COUNT = 3;
 export function CardStack({ deck }: { deck: DeckState }): ReactElement {
   const navigation = useNavigation();
   const isCompact = useIsCompactWindow();
-  const paddingBottom = useBottomClearance() - (isCompact ? spacing.xs : 0);
+  const paddingBottom = useBottomClearance();
   const topCard = useRef<SwipeCardHandle>(null);
   const [topProfile] = deck.cards;
   const mainDiameter = isCompact ? sizes.button : 64;
