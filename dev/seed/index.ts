@@ -12,6 +12,7 @@ import { seedScam } from './scam.ts';
 import { seedSavedSearches } from './searches.ts';
 import { seedStudents } from './students.ts';
 import { seedTestLogins } from './users.ts';
+import { seedViewings } from './viewings.ts';
 
 /** Tells by an account that only the seed sets up. */
 export async function checkIsSeeded(stack: StackAddress): Promise<boolean> {
@@ -36,6 +37,7 @@ export async function seedSampleCity(
   const listings = await seedListings(context);
   await seedScam(context);
   await seedConversations(context, listings);
+  await seedViewings(context, listings);
   await seedStudents(context);
   await seedReports(context);
   return logins;

@@ -12,6 +12,7 @@ import pWaitFor from 'p-wait-for';
 
 import type { DevConfig, Mail } from '../client/devService.ts';
 import { drawRoom } from '../seed/pictures/rooms.ts';
+import { queryDatabase } from './database.ts';
 import { createFakeGeocoder } from './fakeGeocoder.ts';
 import { createFakePushGateway } from './fakePushGateway.ts';
 import type { ServerCommandRunner } from './serverBinary.ts';
@@ -67,6 +68,15 @@ function createOperatorRoutes(runServerCommand: ServerCommandRunner): Hono {
     );
 }
 
+/** Stands in for 30 days without activity on a listing. */
+function createAvailabilityRoutes(databaseUrl: string): Hono {
+  return new Hono().post('/availability-questions', async (context) => {
+    const { listingId } = await context.req.json<{ listingId: string }>();
+    const sql = 'UPDATE listings SET availability_asked_at = now() WHERE id = $1';
+    return context.json(await queryDatabase(databaseUrl, sql, [listingId]));
+  });
+}
+
 function createPhotoRoutes(): Hono {
   let photoCount = 0;
 
@@ -92,6 +102,7 @@ function createRoutes(options: DevServiceOptions): Hono {
     .route('/dev', createMailRoutes(options.mails))
     .route('/dev', createOperatorRoutes(options.runServerCommand))
     .route('/dev', createPhotoRoutes())
+    .route('/dev', createAvailabilityRoutes(options.databaseUrl))
     .route('/push', createFakePushGateway())
     .route('/geocoder', createFakeGeocoder(options.databaseUrl));
 

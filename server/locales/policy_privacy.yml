@@ -25,7 +25,7 @@ policies.privacy.body:
       <dt>Roommates</dt>
       <dd>Your profile, your swipes and your matches.</dd>
       <dt>Chats</dt>
-      <dd>Messages and photos, whether they were read, and when you were last online. Chats are not end-to-end encrypted.</dd>
+      <dd>Messages and photos, whether they were read, and when you were last online. For viewings: the times, a video link and your time zone. Chats are not end-to-end encrypted.</dd>
       <dt>Safety</dt>
       <dd>Whom you block, your reports and university requests, and moderators' decisions about you.</dd>
     </dl>
@@ -77,7 +77,7 @@ policies.privacy.body:
       <dt>WG-Suche</dt>
       <dd>Dein Profil, deine Swipes und deine Matches.</dd>
       <dt>Chats</dt>
-      <dd>Nachrichten und Fotos, ob sie gelesen wurden und wann du zuletzt online warst. Chats sind nicht Ende-zu-Ende-verschlüsselt.</dd>
+      <dd>Nachrichten und Fotos, ob sie gelesen wurden und wann du zuletzt online warst. Bei Besichtigungen: die Termine, ein Videolink und deine Zeitzone. Chats sind nicht Ende-zu-Ende-verschlüsselt.</dd>
       <dt>Sicherheit</dt>
       <dd>Wen du blockierst, deine Meldungen und Hochschulvorschläge sowie Moderationsentscheidungen über dich.</dd>
     </dl>
@@ -129,7 +129,7 @@ policies.privacy.body:
       <dt>Colocation</dt>
       <dd>Ton profil, tes swipes et tes matchs.</dd>
       <dt>Discussions</dt>
-      <dd>Messages et photos, leur lecture et ta dernière connexion. Les discussions ne sont pas chiffrées de bout en bout.</dd>
+      <dd>Messages et photos, leur lecture et ta dernière connexion. Pour les visites : les horaires, un lien vidéo et ton fuseau horaire. Les discussions ne sont pas chiffrées de bout en bout.</dd>
       <dt>Sécurité</dt>
       <dd>Les personnes que tu bloques, tes signalements et demandes d'université, et les décisions de modération te concernant.</dd>
     </dl>
@@ -181,7 +181,7 @@ policies.privacy.body:
       <dt>Compañeros de piso</dt>
       <dd>Tu perfil, tus valoraciones y tus matches.</dd>
       <dt>Chats</dt>
-      <dd>Mensajes y fotos, si se han leído y tu última conexión. Los chats no están cifrados de extremo a extremo.</dd>
+      <dd>Mensajes y fotos, si se han leído y tu última conexión. En las visitas: las horas, un enlace de vídeo y tu zona horaria. Los chats no están cifrados de extremo a extremo.</dd>
       <dt>Seguridad</dt>
       <dd>A quién bloqueas, tus denuncias y solicitudes de universidad, y las decisiones de moderación sobre ti.</dd>
     </dl>
@@ -233,7 +233,7 @@ policies.privacy.body:
       <dt>Ev arkadaşları</dt>
       <dd>Profilin, kaydırmaların ve eşleşmelerin.</dd>
       <dt>Sohbetler</dt>
-      <dd>Mesajlar ve fotoğraflar, okunma durumları ve son görülme zamanın. Sohbetler uçtan uca şifreli değildir.</dd>
+      <dd>Mesajlar ve fotoğraflar, okunma durumları ve son görülme zamanın. Randevularda: saatler, görüşme bağlantısı ve saat dilimin. Sohbetler uçtan uca şifreli değildir.</dd>
       <dt>Güvenlik</dt>
       <dd>Engellediklerin, şikâyetlerin, üniversite taleplerin ve hakkındaki moderatör kararları.</dd>
     </dl>

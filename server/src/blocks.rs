@@ -19,6 +19,7 @@ use crate::{
     state::AppState,
     users::PublicUser,
     validation::{FieldError, FieldErrorCode},
+    viewings,
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -63,6 +64,8 @@ async fn block_user(
     roommates::lock_profiles(&mut transaction, &[user.id, blocked_id]).await?;
     insert_block(&mut transaction, user.id, blocked_id, state.now()).await?;
     roommates::end_user_matches(&mut transaction, user.id, Some(blocked_id), state.now()).await?;
+    viewings::cancel_user_viewings(&mut transaction, user.id, Some(blocked_id), state.now())
+        .await?;
     chat::announce_closed_conversations(&mut transaction, blocked_id, Some(user.id)).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)

@@ -33,6 +33,9 @@ pub enum ErrorCode {
     SwipeLimitReached,
     SavedSearchLimitReached,
     ShortlistFull,
+    ViewingTimeTaken,
+    ViewingAlreadyBooked,
+    ViewingOutdated,
     PayloadTooLarge,
     UnsupportedMediaType,
     ValidationFailed,
@@ -62,6 +65,9 @@ impl ErrorCode {
             | Self::ShortlistFull
             | Self::InvalidStatusTransition
             | Self::ReportOutdated
+            | Self::ViewingTimeTaken
+            | Self::ViewingAlreadyBooked
+            | Self::ViewingOutdated
             | Self::VerificationOutdated => StatusCode::CONFLICT,
             Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             Self::UnsupportedMediaType => StatusCode::UNSUPPORTED_MEDIA_TYPE,

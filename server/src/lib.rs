@@ -34,5 +34,6 @@ pub mod students;
 pub mod universities;
 pub mod users;
 pub mod validation;
+pub mod viewings;
 
 rust_i18n::i18n!("locales", fallback = "en");

@@ -4,7 +4,7 @@ use anyhow::Context;
 use lettre::{
     AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
     message::{
-        Mailbox, MessageBuilder,
+        Mailbox, MessageBuilder, MultiPart, SinglePart,
         header::{ContentType, HeaderName, HeaderValue},
     },
 };
@@ -67,6 +67,21 @@ impl Mailer {
             ))
             .header(ContentType::TEXT_PLAIN);
         self.deliver_message(message.body(body.to_owned())?).await
+    }
+
+    /// `send_mail` with one attachment.
+    pub async fn send_mail_with_attachment(
+        &self,
+        recipient: &str,
+        subject: &str,
+        body: &str,
+        attachment: SinglePart,
+    ) -> anyhow::Result<()> {
+        let parts = MultiPart::mixed()
+            .singlepart(SinglePart::plain(body.to_owned()))
+            .singlepart(attachment);
+        let message = self.start_message(recipient, subject)?;
+        self.deliver_message(message.multipart(parts)?).await
     }
 
     fn start_message(&self, recipient: &str, subject: &str) -> anyhow::Result<MessageBuilder> {

@@ -42,6 +42,7 @@ impl RateLimit {
     pub const EDIT_CHECKS: Self = Self::new("RATE_LIMIT_EDIT_CHECKS_PER_HOUR", 60, HOUR);
     pub const CONVERSATIONS: Self = Self::new("RATE_LIMIT_CONVERSATIONS_PER_DAY", 50, DAY);
     pub const MESSAGES: Self = Self::new("RATE_LIMIT_MESSAGES_PER_MINUTE", 120, MINUTE);
+    pub const VIEWING_OFFERS: Self = Self::new("RATE_LIMIT_VIEWING_OFFERS_PER_DAY", 200, DAY);
     pub const REPORTS: Self = Self::new("RATE_LIMIT_REPORTS_PER_DAY", 30, DAY);
     pub const EXPORTS: Self = Self::new("RATE_LIMIT_EXPORTS_PER_DAY", 20, DAY);
 
@@ -58,6 +59,7 @@ impl RateLimit {
         Self::EDIT_CHECKS,
         Self::CONVERSATIONS,
         Self::MESSAGES,
+        Self::VIEWING_OFFERS,
         Self::REPORTS,
         Self::EXPORTS,
     ];

@@ -129,6 +129,25 @@ export function useListingAction(
   });
 }
 
+export function useConfirmAvailability(
+  id: string,
+  onConfirmed: () => void,
+): UseMutationResult<Listing, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      callApi((client) =>
+        client.POST('/listings/{id}/confirm-availability', { params: { path: { id } } }),
+      ),
+    onSuccess: (listing) => {
+      cacheListing(queryClient, listing);
+      if (listing.status === 'active') {
+        onConfirmed();
+      }
+    },
+  });
+}
+
 export function useDeleteListing(
   id: string,
   onDeleted: () => void,

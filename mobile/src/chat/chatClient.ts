@@ -11,6 +11,7 @@ import { uploadMedia } from '../api/media';
 import { cacheMessage, messageKeys } from '../api/messages';
 import { restartQueries } from '../api/queryClient';
 import type { Schema } from '../api/types';
+import { viewingKeys } from '../api/viewings';
 import type { FileService } from '../services/files';
 import type { Session } from '../stores/session';
 import { createConnection, type Connection, type DisconnectReason } from './connection';
@@ -79,6 +80,9 @@ export function createChatClient(
       acknowledgeMessage(message);
     }
     refreshListingAddress(queryClient, message.conversationId);
+    if (message.event === 'listing_rented') {
+      void restartQueries(queryClient, conversationKeys.detail(message.conversationId));
+    }
     scheduleOverviewRefresh();
   }
 
@@ -120,6 +124,9 @@ export function createChatClient(
         // The messages of a deleted account must leave the cache too.
         void queryClient.resetQueries({ queryKey: messageKeys.history(event.conversationId) });
         void restartQueries(queryClient, conversationKeys.all);
+        break;
+      case 'viewings.changed':
+        void restartQueries(queryClient, viewingKeys.all);
         break;
       case 'error':
         sender.handleErrorEvent(event);

@@ -6,6 +6,7 @@ import { AccountDetailsScreen } from '../screens/Account/AccountDetailsScreen';
 import { AccountScreen } from '../screens/Account/AccountScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsers/BlockedUsersScreen';
 import { ConversationScreen } from '../screens/Conversation/ConversationScreen';
+import { EnquiriesScreen } from '../screens/Enquiries/EnquiriesScreen';
 import { ListingDetailScreen } from '../screens/ListingDetail/ListingDetailScreen';
 import { ListingEditorScreen } from '../screens/ListingEditor/ListingEditorScreen';
 import { ListingMapScreen } from '../screens/ListingMap/ListingMapScreen';
@@ -25,6 +26,7 @@ import { RoommateProfileEditorScreen } from '../screens/RoommateProfileEditor/Ro
 import { SavedListingsScreen } from '../screens/SavedListings/SavedListingsScreen';
 import { ShortlistScreen } from '../screens/Shortlist/ShortlistScreen';
 import { StudentVerificationScreen } from '../screens/StudentVerification/StudentVerificationScreen';
+import { ViewingOfferScreen } from '../screens/ViewingOffer/ViewingOfferScreen';
 import { EDITOR_OPTIONS, SCREEN_OPTIONS, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -55,6 +57,8 @@ export function MainNavigator(): ReactElement {
         component={ConversationScreen}
         getId={({ params }) => params.conversationId}
       />
+      <Stack.Screen name="ViewingOffer" component={ViewingOfferScreen} />
+      <Stack.Screen name="Enquiries" component={EnquiriesScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
 
       <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />

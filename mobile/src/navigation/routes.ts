@@ -27,6 +27,8 @@ type ListingRoutes = {
 
 type ChatRoutes = {
   Conversation: { conversationId: string };
+  ViewingOffer: { conversationId: string };
+  Enquiries: { listingId: string; title: string };
   Notifications: undefined;
 };
 

@@ -30,7 +30,7 @@ export function PushHandler(): null {
   }
 
   const handleReceive = useEffectEvent((data: PushData) => {
-    if (data.type === 'listing_status') {
+    if (data.type === 'listing_status' || data.type === 'listing_availability') {
       void queryClient.invalidateQueries({ queryKey: ownListingsKey });
     } else if (data.type === 'saved_search') {
       void queryClient.invalidateQueries({ queryKey: savedSearchesQuery.queryKey });
@@ -44,6 +44,7 @@ export function PushHandler(): null {
     switch (data.type) {
       case 'message':
       case 'match':
+      case 'viewing_reminder':
         navigation.navigate('Conversation', { conversationId: data.conversationId }, { pop: true });
         break;
       case 'listing_status':
@@ -51,6 +52,10 @@ export function PushHandler(): null {
         break;
       case 'saved_search':
         void openAlert(data);
+        break;
+      case 'listing_availability':
+        void queryClient.invalidateQueries({ queryKey: ownListingsKey });
+        navigation.navigate('Tabs', { screen: 'MyListings' }, { pop: true });
         break;
       case 'student_status':
         void queryClient.invalidateQueries({ queryKey: studentVerificationKey });

@@ -31,6 +31,16 @@ export function formatTime(date: Date): string {
   return date.toLocaleTimeString(getFormattingLocale(), { timeStyle: 'short' });
 }
 
+/** Formats as "Thu 14 Jan, 17:30", in the phone's time zone. */
+export function formatDateTime(date: Date): string {
+  const day = date.toLocaleDateString(getFormattingLocale(), {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+  });
+  return `${day}, ${formatTime(date)}`;
+}
+
 /** Formats as "5 minutes" or "2 hours", rounded up. */
 export function formatDuration(seconds: number): string {
   return formatDistanceStrict(seconds * 1000, 0, {

@@ -13,6 +13,7 @@ use crate::{
     moderation::suspensions,
     reports, roommates,
     state::AppState,
+    viewings,
 };
 
 /// Longer than a request that was authenticated before the deletion can run.
@@ -65,6 +66,7 @@ async fn erase_user_records(
 ) -> sqlx::Result<()> {
     sessions::revoke_sessions(&mut *connection, user_id, None).await?;
     roommates::end_user_matches(connection, user_id, None, now).await?;
+    viewings::erase_user_viewings(connection, user_id, now).await?;
     chat::erase_sent_messages(connection, user_id).await?;
     reports::erase_reporter_text(connection, user_id).await?;
     delete_owned_rows(connection, user_id).await?;

@@ -68,6 +68,15 @@ SELECT to_jsonb(export) AS "export!" FROM (SELECT
         FROM messages WHERE sender_id = $1 ORDER BY sent_at, sequence
     ) AS sent_messages,
     ARRAY(
+        SELECT jsonb_build_object(
+            'id', id, 'conversation_id', conversation_id, 'status', status, 'mode', mode,
+            'offered_times', offered_times, 'starts_at', starts_at, 'created_at', created_at,
+            'video_url', CASE WHEN lister_id = $1 THEN video_url END,
+            'time_zone', CASE WHEN lister_id = $1 THEN lister_time_zone ELSE seeker_time_zone END
+        )
+        FROM viewings WHERE $1 IN (lister_id, seeker_id) ORDER BY created_at
+    ) AS viewings,
+    ARRAY(
         SELECT to_jsonb(blocks) - 'blocker_id' FROM blocks WHERE blocker_id = $1 ORDER BY created_at
     ) AS blocks,
     ARRAY(

@@ -110,7 +110,7 @@ pub async fn count_unread(pool: &PgPool, user_id: Uuid) -> sqlx::Result<UnreadCo
     .await
 }
 
-async fn load_conversations(
+pub async fn load_conversations(
     pool: &PgPool,
     viewer: &CurrentUser,
     ids: &[Uuid],

@@ -1,9 +1,9 @@
 //! Reads messages. The callers check that the viewer is a member.
 
-use sqlx::PgPool;
+use sqlx::{PgExecutor, PgPool};
 use uuid::Uuid;
 
-use super::{Message, MessageState};
+use super::{Message, MessageEvent, MessageState};
 use crate::pagination::{Page, PageRequest};
 
 /// Sequence numbers have no gaps, so a page is a range of them.
@@ -34,11 +34,14 @@ pub async fn list_messages(
 }
 
 /// Returns the messages in the order of `positions`, which are conversation ids with sequences.
-pub async fn load_messages(pool: &PgPool, positions: &[(Uuid, i32)]) -> sqlx::Result<Vec<Message>> {
+pub async fn load_messages(
+    executor: impl PgExecutor<'_>,
+    positions: &[(Uuid, i32)],
+) -> sqlx::Result<Vec<Message>> {
     let (conversation_ids, sequences): (Vec<Uuid>, Vec<i32>) = positions.iter().copied().unzip();
     sqlx::query!(
         r#"SELECT id, m.conversation_id, m.sequence, sender_id, client_message_id, body, image_key,
-                  is_deleted, sent_at,
+                  is_deleted, event AS "event: MessageEvent", viewing_id, sent_at,
                   CASE
                       WHEN m.sequence <= read_sequence THEN 'read'
                       WHEN m.sequence <= delivered_sequence THEN 'delivered'
@@ -62,11 +65,13 @@ pub async fn load_messages(pool: &PgPool, positions: &[(Uuid, i32)]) -> sqlx::Re
         body: row.body,
         image_key: row.image_key,
         is_deleted: row.is_deleted,
+        event: row.event,
+        viewing_id: row.viewing_id,
         sent_at: row.sent_at,
         state: row.state,
         scam_warning: None,
     })
-    .fetch_all(pool)
+    .fetch_all(executor)
     .await
 }
 

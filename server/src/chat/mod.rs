@@ -1,7 +1,9 @@
 //! Conversations and their messages. `realtime` carries their events.
 
 mod conversations;
+mod enquiries;
 mod erasure;
+mod event_messages;
 mod lifecycle;
 mod messages;
 mod receipts;
@@ -11,7 +13,9 @@ mod types;
 mod unacknowledged;
 
 pub use self::{
+    enquiries::announce_rented_listing,
     erasure::{erase_message, erase_sent_messages},
+    event_messages::{MessageEvent, NewEventMessage, store_event_message},
     lifecycle::{
         announce_closed_conversations, close_conversation, create_match_conversation,
         is_conversation_member,

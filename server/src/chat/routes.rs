@@ -5,7 +5,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
-    Message, conversations, lifecycle, messages,
+    Message, conversations, enquiries, lifecycle, messages,
     types::{Conversation, ConversationKind, OpenConversationRequest, UnreadCounts},
 };
 use crate::{
@@ -23,6 +23,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
         .routes(routes!(get_unread_counts))
         .routes(routes!(get_conversation))
         .routes(routes!(list_messages))
+        .merge(enquiries::create_router())
 }
 
 /// Returns the caller's conversation about a listing or with a match.

@@ -108,6 +108,8 @@ fn build_message(request: &NewMessage, sender_id: Uuid, now: DateTime<Utc>) -> A
         body,
         image_key: request.image_key,
         is_deleted: false,
+        event: None,
+        viewing_id: None,
         sent_at: now,
         state: MessageState::Sent,
         scam_warning: None,

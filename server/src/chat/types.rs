@@ -3,6 +3,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::MessageEvent;
 use crate::{
     listings::ListingHeader,
     scams::{WordingCategory, find_message_warning},
@@ -33,6 +34,14 @@ pub struct Message {
     pub image_key: Option<Uuid>,
     /// Whether the text and the image have been erased.
     pub is_deleted: bool,
+    /// Set for a message that records an event and has no text.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub event: Option<MessageEvent>,
+    /// Set with the events of a viewing.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub viewing_id: Option<Uuid>,
     pub sent_at: DateTime<Utc>,
     pub state: MessageState,
     /// Omitted unless the text reads like a scam. The sender never receives it.

@@ -33,7 +33,7 @@ use crate::{
     geocoding, listings, media, moderation, notifications, policies, realtime, reports, roommates,
     saved_searches, shortlists,
     state::AppState,
-    students, universities, users,
+    students, universities, users, viewings,
 };
 
 const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
@@ -60,6 +60,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(students::create_router())
         .merge(universities::create_router())
         .merge(users::create_router())
+        .merge(viewings::create_router())
 }
 
 pub fn build_router(state: AppState) -> Router {

@@ -19,6 +19,7 @@ use crate::{
     rate_limits, reports, saved_searches,
     state::AppState,
     students,
+    viewings::{self, ViewingStatus},
 };
 
 const NOTIFICATION_CHANNEL: &str = "jobs";
@@ -48,6 +49,12 @@ pub enum Job {
     SendAlertMail {
         user_id: Uuid,
     },
+    SendViewingMail {
+        viewing_id: Uuid,
+        user_id: Uuid,
+        status: ViewingStatus,
+    },
+    CheckInactiveListings,
     RepeatErasure {
         user_id: Uuid,
     },
@@ -68,6 +75,7 @@ pub enum Job {
 const TIMED_JOBS: &[(Job, TimeDelta)] = &[
     (Job::DeleteUnattachedUploads, TimeDelta::hours(1)),
     (Job::DeleteExpiredGeocodingResults, TimeDelta::days(1)),
+    (Job::CheckInactiveListings, TimeDelta::hours(1)),
     (Job::DeleteExpiredProofs, TimeDelta::hours(1)),
     (Job::DeleteExpiredStudentDocuments, TimeDelta::hours(1)),
     (Job::DeleteExpiredReports, TimeDelta::hours(1)),
@@ -100,6 +108,12 @@ async fn execute_job(state: &AppState, job: Job) -> anyhow::Result<()> {
             saved_searches::match_new_listing(state, listing_id).await?;
         }
         Job::SendAlertMail { user_id } => saved_searches::send_alert_mail(state, user_id).await?,
+        Job::SendViewingMail {
+            viewing_id,
+            user_id,
+            status,
+        } => viewings::send_viewing_mail(state, viewing_id, user_id, status).await?,
+        Job::CheckInactiveListings => listings::check_inactive_listings(pool, now).await?,
         Job::RepeatErasure { user_id } => account_data::repeat_erasure(state, user_id).await?,
         Job::DeleteFiles { keys } => media::delete_unused_files(state, &keys).await?,
         Job::DeleteUnattachedUploads => media::delete_unattached_uploads(pool, now).await?,

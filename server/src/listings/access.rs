@@ -38,14 +38,18 @@ pub struct ViewerRelation {
 impl ViewerRelation {
     /// Returns `None` if the listing must answer 404.
     pub fn get_access(&self, viewer: &CurrentUser) -> Option<Access> {
-        if self.owner_id == viewer.id || (viewer.is_moderator() && self.is_in_review) {
+        self.decide_access(viewer.id, viewer.is_moderator())
+    }
+
+    pub fn decide_access(&self, viewer_id: Uuid, is_moderator: bool) -> Option<Access> {
+        if self.owner_id == viewer_id || (is_moderator && self.is_in_review) {
             return Some(Access::Full);
         }
         // A paused or rented listing stays readable for those who have kept it or written about it.
         let is_kept = self.is_saved || self.is_shortlisted;
         let is_offered = self.status == ListingStatus::Active || is_kept || self.has_enquired;
         let is_public = is_offered && self.approval != Approval::Missing && !self.is_owner_hidden;
-        let is_moderated = viewer.is_moderator() && self.status != ListingStatus::Draft;
+        let is_moderated = is_moderator && self.status != ListingStatus::Draft;
         match (is_public || is_moderated, self.is_address_shared) {
             (false, _) => None,
             (true, false) => Some(Access::Public),
@@ -80,10 +84,15 @@ pub async fn load_viewer_relations(
                       WHERE listing_id = listings.id AND $1 IN (first_user_id, second_user_id)
                   ) AS "is_shortlisted!",
                   EXISTS (
-                      SELECT FROM visible_conversations
+                      SELECT FROM visible_conversations c
                       WHERE listing_id = listings.id AND enquirer_id = $1 AND user_id = $1
                         AND is_open AND last_sequence > 0
-                        AND (incoming_sequence > 0 OR NOT exact_address_after_reply)
+                        AND (NOT exact_address_after_reply OR EXISTS (
+                            SELECT FROM messages m
+                            WHERE m.conversation_id = c.conversation_id AND sender_id = owner_id
+                              -- The notice to all enquirers is not a reply.
+                              AND event IS DISTINCT FROM 'listing_rented'
+                        ))
                   ) AS "is_address_shared!",
                   EXISTS (
                       SELECT FROM saved_listings WHERE user_id = $1 AND listing_id = listings.id

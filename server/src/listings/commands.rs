@@ -14,10 +14,12 @@ use super::{
     validation::{validate_edit, validate_publication},
 };
 use crate::{
+    chat,
     error::ApiResult,
     jobs::{Job, enqueue_job},
     media::{self, Attachment, MediaCategory},
     moderation::verifications::{self, SubjectType},
+    viewings,
 };
 
 pub async fn edit_listing(
@@ -94,6 +96,9 @@ pub async fn save_transition(
         enqueue_job(&mut *connection, &job, now).await?;
     }
     records::update_record(connection, &listing, now).await?;
+    if listing.state.status != previous.state.status {
+        inform_enquirers(connection, &listing, now).await?;
+    }
 
     if !listing.is_in_review() {
         verifications::withdraw_verification(connection, SubjectType::Listing, listing.id).await?;
@@ -110,6 +115,22 @@ pub async fn save_transition(
     Ok(())
 }
 
+/// Ends the viewings of a listing that has just become rented or rejected.
+async fn inform_enquirers(
+    connection: &mut PgConnection,
+    listing: &ListingRecord,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    let status = listing.state.status;
+    if matches!(status, ListingStatus::Rented | ListingStatus::Rejected) {
+        viewings::cancel_listing_viewings(connection, listing.id, now).await?;
+    }
+    if status == ListingStatus::Rented {
+        chat::announce_rented_listing(connection, listing.owner_id, listing.id, now).await?;
+    }
+    Ok(())
+}
+
 /// Deletes the listing with its files, saves and queue item.
 pub async fn delete_owned_listing(
     connection: &mut PgConnection,
@@ -120,6 +141,7 @@ pub async fn delete_owned_listing(
     let listing = records::lock_owned_record(connection, owner_id, listing_id).await?;
     replace_files(connection, &listing, &ListingContent::default(), now).await?;
     verifications::withdraw_verification(connection, SubjectType::Listing, listing_id).await?;
+    viewings::cancel_listing_viewings(connection, listing_id, now).await?;
     sqlx::query!("DELETE FROM listings WHERE id = $1", listing_id)
         .execute(connection)
         .await?;

@@ -1,5 +1,7 @@
 //! The full form of a listing, with the fields that its viewer may see.
 
+use std::collections::HashMap;
+
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Serialize;
 use sqlx::PgConnection;
@@ -9,6 +11,7 @@ use uuid::Uuid;
 use super::{
     ListingStatus, ListingType, ReferenceUniversity,
     access::{Access, ViewerRelation, load_viewer_relations},
+    activity::{ListingActivity, load_activities},
     cards::UniversityDistance,
     lifecycle::ListingAction,
     records::{ListingRecord, load_records},
@@ -74,6 +77,10 @@ pub struct Listing {
     created_at: DateTime<Utc>,
     /// What the caller can do with the listing. Empty unless the caller owns it.
     allowed_actions: Vec<ListingAction>,
+    /// For the owner only.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    activity: Option<ListingActivity>,
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     exact_address: Option<String>,
@@ -107,7 +114,7 @@ pub async fn load_listing(
     listings.pop().ok_or_else(|| ApiError::not_found("listing"))
 }
 
-/// Returns the listings that `viewer` may see, in four queries. Distances are measured from
+/// Returns the listings that `viewer` may see, in at most five queries. Distances are measured from
 /// `university_id`, or else from the viewer's university.
 pub async fn present_listings(
     connection: &mut PgConnection,
@@ -118,6 +125,11 @@ pub async fn present_listings(
     let reference_id = university_id.or(viewer.university_id);
     let listing_ids: Vec<Uuid> = records.iter().map(|record| record.id).collect();
     let owner_ids: Vec<Uuid> = records.iter().map(|record| record.owner_id).collect();
+    let owned_ids: Vec<Uuid> = records
+        .iter()
+        .filter(|record| record.owner_id == viewer.id)
+        .map(|record| record.id)
+        .collect();
     let city_ids: Vec<Uuid> = records
         .iter()
         .filter_map(|record| record.content.city_id)
@@ -133,6 +145,7 @@ pub async fn present_listings(
         owners: find_public_users_by_ids(&mut *connection, &owner_ids).await?,
         cities: find_cities_by_ids(&mut *connection, &city_ids).await?,
         universities: find_universities_by_ids(&mut *connection, &university_ids).await?,
+        activities: load_activities(connection, &owned_ids).await?,
         reference_id,
     };
     let listings = records
@@ -145,6 +158,7 @@ struct RelatedRecords {
     owners: Vec<PublicUser>,
     cities: Vec<City>,
     universities: Vec<University>,
+    activities: HashMap<Uuid, ListingActivity>,
     reference_id: Option<Uuid>,
 }
 
@@ -226,6 +240,7 @@ fn present_listing(
         } else {
             Vec::new()
         },
+        activity: related.activities.get(&record.id).copied(),
         exact_address: content.exact_address.filter(|_| is_exact),
         place_ref: content.place_ref.filter(|_| is_full),
         proof_key: content.proof_key.filter(|_| is_full),

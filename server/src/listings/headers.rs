@@ -53,3 +53,32 @@ pub async fn load_listing_headers(
     });
     Ok(headers.collect())
 }
+
+pub struct ListingLocation {
+    pub title: String,
+    /// With the city. It has the house number only if the user may see the exact address.
+    pub address: String,
+}
+
+/// For mail and pushes, which have no session. Returns `None` if the user may not see the listing.
+pub async fn find_listing_location(
+    pool: &PgPool,
+    user_id: Uuid,
+    listing_id: Uuid,
+) -> sqlx::Result<Option<ListingLocation>> {
+    let relations = load_viewer_relations(pool, user_id, &[listing_id]).await?;
+    let relation = relations.get(&listing_id);
+    let Some(access) = relation.and_then(|relation| relation.decide_access(user_id, false)) else {
+        return Ok(None);
+    };
+    sqlx::query_as!(
+        ListingLocation,
+        r#"SELECT title AS "title!",
+                  coalesce(CASE WHEN $2 THEN exact_address END, street) || ', ' || name AS "address!"
+           FROM listings JOIN cities ON cities.id = city_id WHERE listings.id = $1"#,
+        listing_id,
+        access != Access::Public,
+    )
+    .fetch_optional(pool)
+    .await
+}

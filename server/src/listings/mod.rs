@@ -1,6 +1,7 @@
 //! Listings: the lister's editor and tools, search, the map and saved listings.
 
 mod access;
+mod activity;
 mod cards;
 mod commands;
 mod content;
@@ -23,11 +24,12 @@ use utoipa_axum::router::OpenApiRouter;
 
 pub use self::{
     access::can_view_listing,
+    activity::{check_inactive_listings, compose_availability_text},
     cards::{ListingCard, ReferenceUniversity, UniversityDistance, load_cards},
     commands::delete_owned_listing,
     content::ListingType,
     detail::Listing,
-    headers::{ListingHeader, load_listing_headers},
+    headers::{ListingHeader, ListingLocation, find_listing_location, load_listing_headers},
     lifecycle::ListingStatus,
     proofs::delete_expired_proofs,
     review::{ListingReview, decide_listing, load_listing_reviews, remove_listing},
@@ -38,6 +40,7 @@ use crate::state::AppState;
 pub fn create_router() -> OpenApiRouter<AppState> {
     routes::create_router()
         .merge(price_range::create_router())
+        .merge(activity::create_router())
         .merge(saved::create_router())
         .merge(search::create_router())
 }

@@ -16,6 +16,7 @@ use crate::{
     http::{Json, Path, Query},
     pagination::{Page, PageQuery},
     state::AppState,
+    viewings,
 };
 
 const HMAC_PURPOSE: &str = "suspended_address";
@@ -104,6 +105,7 @@ pub async fn suspend_user(
     connection: &mut PgConnection,
     user_id: Uuid,
     reason: &str,
+    now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE users SET suspension_reason = $2 WHERE id = $1 AND NOT deleted",
@@ -112,6 +114,7 @@ pub async fn suspend_user(
     )
     .execute(&mut *connection)
     .await?;
+    viewings::cancel_user_viewings(connection, user_id, None, now).await?;
     chat::announce_closed_conversations(connection, user_id, None).await
 }
 

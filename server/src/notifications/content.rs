@@ -5,7 +5,12 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::Notification;
-use crate::{listings::ListingStatus, locale::Locale, saved_searches::compose_alert_push};
+use crate::{
+    listings::{self, ListingStatus},
+    locale::Locale,
+    saved_searches::compose_alert_push,
+    viewings,
+};
 
 #[derive(Clone, Copy, PartialEq, Eq)]
 pub enum Channel {
@@ -49,6 +54,12 @@ pub async fn compose_content(
         Notification::Match { conversation_id } if user.notify_matches => {
             compose_match(pool, user_id, conversation_id, locale).await?
         }
+        Notification::ViewingReminder { viewing_id, .. } if user.notify_messages => {
+            viewings::compose_reminder(pool, user_id, viewing_id, locale).await?
+        }
+        Notification::ListingAvailability { listing_id } if user.notify_listing_status => {
+            listings::compose_availability_text(pool, listing_id, locale).await?
+        }
         Notification::ListingStatus { listing_id } if user.notify_listing_status => {
             compose_listing_status(pool, listing_id, locale).await?
         }
@@ -78,7 +89,7 @@ async fn compose_message(
     locale: &str,
 ) -> sqlx::Result<Option<Text>> {
     let message = sqlx::query!(
-        "SELECT first_name, body FROM visible_conversations c
+        "SELECT first_name, body, event::text FROM visible_conversations c
          JOIN messages m ON m.conversation_id = c.conversation_id AND sequence = incoming_sequence
          JOIN users ON users.id = sender_id
          WHERE c.conversation_id = $1 AND user_id = $2 AND is_open AND NOT is_deleted
@@ -92,6 +103,10 @@ async fn compose_message(
     Ok(message.map(|message| {
         let name = format_name(message.first_name, locale);
         match channel {
+            Channel::Push if let Some(event) = &message.event => (
+                name,
+                t!(format!("message_events.{event}"), locale = locale).into(),
+            ),
             Channel::Push if message.body.is_empty() => {
                 (name, t!("notifications.photo", locale = locale).into())
             }

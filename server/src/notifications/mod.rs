@@ -23,6 +23,14 @@ pub enum Notification {
     Message { conversation_id: Uuid },
     #[serde(rename_all = "camelCase")]
     Match { conversation_id: Uuid },
+    #[serde(rename_all = "camelCase")]
+    ViewingReminder {
+        conversation_id: Uuid,
+        viewing_id: Uuid,
+    },
+    /// The owner is asked "Still available?", or the listing was paused for lack of an answer.
+    #[serde(rename_all = "camelCase")]
+    ListingAvailability { listing_id: Uuid },
     /// A moderator has approved or rejected the listing.
     #[serde(rename_all = "camelCase")]
     ListingStatus { listing_id: Uuid },

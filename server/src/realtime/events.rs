@@ -88,6 +88,9 @@ pub enum ServerEvent {
     /// The conversation takes no more messages, and may be hidden. Fetch it again.
     #[serde(rename = "conversation.closed", rename_all = "camelCase")]
     ConversationClosed { conversation_id: Uuid },
+    /// A viewing of the user, or the free times in an offer to them, have changed. Fetch them again.
+    #[serde(rename = "viewings.changed")]
+    ViewingsChanged,
     #[serde(rename = "pong")]
     Pong,
     #[serde(rename = "error")]

@@ -148,6 +148,7 @@ async fn copy_profile(
 }
 
 /// Copies from all conversations of the two users, or from the one of `last_message_id` up to it.
+/// Of the event messages it copies only video offers, as their link.
 async fn copy_messages(
     connection: &mut PgConnection,
     reporter_id: Uuid,
@@ -156,13 +157,16 @@ async fn copy_messages(
 ) -> sqlx::Result<Vec<MessageEvidence>> {
     let mut messages = sqlx::query_as!(
         MessageEvidence,
-        r#"SELECT m.id, m.sender_id = $1 AS "is_from_reporter!", m.body,
+        r#"SELECT m.id, m.sender_id = $1 AS "is_from_reporter!",
+                  coalesce(offer.video_url, m.body) AS "body!",
                   CASE WHEN m.sender_id = $2 THEN m.image_key END AS image_key, m.sent_at
            FROM conversation_members member
            JOIN messages m USING (conversation_id)
+           LEFT JOIN viewings offer ON offer.id = m.viewing_id AND m.event = 'viewing_offered'
            LEFT JOIN messages last ON last.id = $3
            WHERE member.user_id = $1 AND member.other_user_id = $2 AND NOT m.is_deleted
              AND (m.sender_id = $2 OR m.body <> '')
+             AND (m.event IS NULL OR offer.video_url IS NOT NULL)
              AND ($3 IS NULL OR (m.conversation_id = last.conversation_id AND m.sequence <= last.sequence))
            ORDER BY m.sent_at DESC, m.sequence DESC LIMIT $4"#,
         reporter_id,

@@ -105,7 +105,7 @@ pub async fn resolve_case(
             Some(reason),
         ),
         Resolution::Suspend { reason } => {
-            suspensions::suspend_user(connection, case.target.author_id, reason).await?;
+            suspensions::suspend_user(connection, case.target.author_id, reason, now).await?;
             (ModerationAction::SuspendAccount, Some(reason))
         }
     };

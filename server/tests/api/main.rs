@@ -32,3 +32,4 @@ mod student_documents;
 mod support;
 mod university_import;
 mod users;
+mod viewings;

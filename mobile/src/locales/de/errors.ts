@@ -30,6 +30,11 @@ export const errors: Messages['errors'] = {
       'Du kannst 10 Suchen speichern. Lösch eine, um eine neue zu speichern.',
     shortlist_full: 'In eine Auswahl passen 30 Inserate. Entferne eins, um ein neues hinzuzufügen.',
     swipe_limit_reached: 'Deine Swipes für heute sind aufgebraucht. Um Mitternacht gibt es neue.',
+    viewing_time_taken:
+      'Dieser Termin überschneidet sich mit einer gebuchten Besichtigung. Wähle einen anderen.',
+    viewing_already_booked:
+      'In diesem Chat ist schon eine Besichtigung gebucht. Sag sie zuerst ab.',
+    viewing_outdated: 'Diese Besichtigung lässt sich nicht mehr vereinbaren oder ändern.',
     payload_too_large:
       'Die Datei ist zu groß. Fotos dürfen bis 5 MB groß sein, Dokumente bis 10 MB.',
     unsupported_media_type:

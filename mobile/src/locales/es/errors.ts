@@ -29,6 +29,9 @@ export const errors: Messages['errors'] = {
     saved_search_limit_reached: 'Puedes guardar 10 búsquedas. Elimina una para guardar otra.',
     shortlist_full: 'En una lista caben 30 anuncios. Quita uno para añadir otro.',
     swipe_limit_reached: 'Has visto todos los perfiles de hoy. Tendrás más a medianoche.',
+    viewing_time_taken: 'Esa hora coincide con una visita reservada. Elige otra.',
+    viewing_already_booked: 'Ya hay una visita reservada en este chat. Cancélala primero.',
+    viewing_outdated: 'Esta visita ya no se puede concertar ni cambiar.',
     payload_too_large:
       'El archivo es demasiado grande. Las fotos pueden ocupar hasta 5 MB y los documentos, hasta 10 MB.',
     unsupported_media_type:

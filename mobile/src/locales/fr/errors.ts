@@ -29,6 +29,10 @@ export const errors: Messages['errors'] = {
     saved_search_limit_reached: 'Tu peux garder 10 recherches. Supprimes-en une pour en ajouter.',
     shortlist_full: 'Une sélection contient 30 annonces. Retires-en une pour en ajouter.',
     swipe_limit_reached: 'Tu as utilisé tes swipes du jour. Tu en auras d’autres à minuit.',
+    viewing_time_taken: 'Cet horaire chevauche une visite réservée. Choisis-en un autre.',
+    viewing_already_booked:
+      'Une visite est déjà réservée dans cette discussion. Annule-la d’abord.',
+    viewing_outdated: 'Cette visite ne peut plus être organisée ni modifiée.',
     payload_too_large:
       'Ce fichier est trop lourd : 5 Mo au maximum pour une photo, 10 Mo pour un document.',
     unsupported_media_type:

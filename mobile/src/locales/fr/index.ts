@@ -15,6 +15,7 @@ import * as shortlist from './shortlist';
 import * as signIn from './signIn';
 import * as students from './students';
 import * as uploads from './uploads';
+import * as viewings from './viewings';
 
 export const fr = {
   ...account,
@@ -34,4 +35,5 @@ export const fr = {
   ...signIn,
   ...students,
   ...uploads,
+  ...viewings,
 };

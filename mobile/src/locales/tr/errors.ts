@@ -28,6 +28,9 @@ export const errors: Messages['errors'] = {
     saved_search_limit_reached: 'En fazla 10 arama kaydedebilirsin. Yenisi için birini sil.',
     shortlist_full: 'Bir listeye 30 ilan sığar. Yenisi için birini çıkar.',
     swipe_limit_reached: 'Bugünkü kaydırma hakların bitti. Gece yarısı yenilenir.',
+    viewing_time_taken: 'Bu saat alınmış bir randevuyla çakışıyor. Başka bir saat seç.',
+    viewing_already_booked: 'Bu sohbette zaten bir randevu var. Önce onu iptal et.',
+    viewing_outdated: 'Bu randevu artık ayarlanamaz veya değiştirilemez.',
     payload_too_large:
       'Dosya çok büyük. Fotoğraflar en fazla 5 MB, belgeler en fazla 10 MB olabilir.',
     unsupported_media_type: 'Bu dosyayı okuyamıyoruz. JPEG ya da PNG, belgeler için PDF kullan.',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../api/types';
@@ -16,9 +16,17 @@ import { usePreview } from './usePreview';
 
 interface ConversationRowProps {
   conversation: Schema<'Conversation'>;
+  /** Shown under the preview. */
+  children?: ReactNode;
+  /** Says what `children` show, because a screen reader reads the row as one label. */
+  childrenLabel?: string;
 }
 
-export function ConversationRow({ conversation }: ConversationRowProps): ReactElement {
+export function ConversationRow({
+  conversation,
+  children,
+  childrenLabel,
+}: ConversationRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { id, otherMember, lastMessage, listing, unreadCount } = conversation;
@@ -29,6 +37,7 @@ export function ConversationRow({ conversation }: ConversationRowProps): ReactEl
   const label = joinFacts([
     name,
     role,
+    childrenLabel,
     age,
     listing?.title,
     preview.text,
@@ -66,6 +75,7 @@ export function ConversationRow({ conversation }: ConversationRowProps): ReactEl
           </Text>
           <CountBadge count={unreadCount} />
         </View>
+        {children}
       </View>
     </Touchable>
   );

@@ -19,6 +19,9 @@ function describeLastMessage({ lastMessage, otherMember }: Schema<'Conversation'
   if (!lastMessage) {
     return '';
   }
+  if (lastMessage.event && !lastMessage.isDeleted) {
+    return translate(`messageEvents.${lastMessage.event}`);
+  }
   const text = getErasedText(lastMessage, otherMember) ?? summarizeBody(lastMessage.body);
   return lastMessage.senderId === otherMember.id ? text : translate('chats.ownPreview', { text });
 }

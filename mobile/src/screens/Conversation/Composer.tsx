@@ -21,7 +21,13 @@ const MAX_PHOTO_COUNT = 5;
 const MAX_VISIBLE_LINE_COUNT = 5;
 const FIELD_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
 
-export function Composer({ conversationId }: { conversationId: string }): ReactElement {
+interface ComposerProps {
+  conversationId: string;
+  /** A further button, which gives its room to the text once the user types. */
+  extraAction: ReactElement;
+}
+
+export function Composer({ conversationId, extraAction }: ComposerProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const client = useChatClient();
@@ -65,6 +71,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
           label={translate('conversation.composer.attach')}
           onPress={openPicker}
         />
+        {draft === '' && extraAction}
         <View style={styles.field}>
           {/* A hidden copy of the text gives the field its height. */}
           <Text

@@ -14,6 +14,7 @@ import { translate } from '../../locales';
 import { spacing, typography } from '../../theme';
 import { getMemberName } from '../../utils/chatText';
 import { Composer } from './Composer';
+import { OfferViewingButton } from './OfferViewingButton';
 
 interface ConversationFooterProps {
   conversation: Schema<'Conversation'>;
@@ -33,7 +34,10 @@ export function ConversationFooter({ conversation }: ConversationFooterProps): R
       {status === 'open' && (
         <>
           <RefusalNotice conversationId={id} />
-          <Composer conversationId={id} />
+          <Composer
+            conversationId={id}
+            extraAction={<OfferViewingButton conversation={conversation} />}
+          />
         </>
       )}
       {status === 'closed' && (

@@ -9,6 +9,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import { translate } from '../../locales';
 import { getErasedText } from '../../utils/chatText';
 import { formatTime } from '../../utils/dates';
+import { EventMessageRow } from './EventMessageRow';
 import { BUBBLE_IMAGE_STYLE, createMenuAction, MessageBubble } from './MessageBubble';
 import { ScamWarning } from './ScamWarning';
 
@@ -35,6 +36,9 @@ export const StoredMessageRow = memo(function StoredMessageRow({
   const erasedText = getErasedText(message, { id: otherMemberId, isDeleted: isOtherMemberDeleted });
   if (erasedText) {
     return <MessageBubble isOwn={isOwn} variant="erased" text={erasedText} caption={time} />;
+  }
+  if (message.event) {
+    return <EventMessageRow event={message.event} viewingId={message.viewingId} isOwn={isOwn} />;
   }
 
   const openMenu = isOwn ? undefined : (): void => onOpenMenu(message);

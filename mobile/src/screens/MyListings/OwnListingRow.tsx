@@ -13,6 +13,7 @@ import { Tag } from '../../components/ui/Tag';
 import { TextButton } from '../../components/ui/TextButton';
 import { translate } from '../../locales';
 import { createStylesHook, sizes, spacing, useColors } from '../../theme';
+import { ListingActivity } from './ListingActivity';
 import { useOwnListingActions } from './useOwnListingActions';
 
 export function OwnListingRow({ listing }: { listing: Schema<'Listing'> }): ReactElement {
@@ -52,6 +53,9 @@ export function OwnListingRow({ listing }: { listing: Schema<'Listing'> }): Reac
             style={styles.noticeButton}
           />
         </RejectionNotice>
+      )}
+      {listing.activity && (
+        <ListingActivity listingId={listing.id} title={title} activity={listing.activity} />
       )}
       <ActionSheet
         isOpen={isMenuOpen}

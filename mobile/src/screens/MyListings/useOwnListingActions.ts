@@ -61,6 +61,21 @@ export function useOwnListingActions(listing: Schema<'Listing'>, title: string):
     );
   }
 
+  /** Asks first if the change sends a notice to enquirers, which cannot be taken back. */
+  async function requestStatusChange(action: ListingAction): Promise<void> {
+    const count = action === 'mark-rented' ? (listing.activity?.enquiryCount ?? 0) : 0;
+    const isConfirmed =
+      count === 0 ||
+      (await requestConfirmation({
+        title: translate('enquiries.rented.title'),
+        message: translate('enquiries.rented.message', { count }),
+        confirmLabel: translate('enquiries.rented.confirm'),
+      }));
+    if (isConfirmed) {
+      changeStatus(action);
+    }
+  }
+
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: translate('myListings.delete.title'),
@@ -84,7 +99,7 @@ export function useOwnListingActions(listing: Schema<'Listing'>, title: string):
     ...listing.allowedActions.map((action) => ({
       label: getActionLabel(action, status),
       icon: ACTION_ICONS[action],
-      onPress: () => changeStatus(action),
+      onPress: () => requestStatusChange(action),
     })),
   ];
   return {

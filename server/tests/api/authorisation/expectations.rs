@@ -92,6 +92,13 @@ pub fn list_expectations() -> Vec<Expectation> {
         expect("get_conversation", 404, 404).with_parameter("<conversation>"),
         expect("list_messages", 404, 404).with_parameter("<conversation>"),
 
+        expect("list_enquiries", 404, 404).with_parameter("<listing>"),
+        expect("confirm_listing_availability", 404, 404).with_parameter("<listing>"),
+        expect("offer_viewing", 404, 404).with_parameter("<enquiry>").with_body(r#"{"mode": "in_person", "times": ["2027-03-04T16:30:00Z"]}"#),
+        expect("get_viewing", 404, 404).with_parameter("<viewing>"),
+        expect("book_viewing", 404, 404).with_parameter("<viewing>").with_body(r#"{"startsAt": "2027-03-04T16:30:00Z"}"#),
+        expect("cancel_viewing", 404, 404).with_parameter("<viewing>"),
+
         expect("list_blocks", 200, 200),
         expect("block_user", 204, 204).with_parameter("<owner>"),
         expect("unblock_user", 204, 204).with_parameter("<owner>"),

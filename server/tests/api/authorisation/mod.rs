@@ -102,6 +102,8 @@ fn collect_ids(account: &PopulatedAccount) -> Vec<(&'static str, Uuid)> {
         ("<match>", account.match_id),
         ("<conversation>", account.conversation_id),
         ("<message>", account.message_id),
+        ("<enquiry>", account.enquiry_id),
+        ("<viewing>", account.viewing_id),
         ("<city>", AACHEN),
         ("<unknown>", Uuid::new_v4()),
     ]

@@ -18,6 +18,7 @@ const TABLES_KEEPING_THE_ID: &[&str] = &[
     "reports",
     "sockets",
     "users",
+    "viewings",
 ];
 
 async fn list_tables_containing(app: &TestApp, text: &str) -> Vec<String> {

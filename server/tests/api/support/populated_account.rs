@@ -11,6 +11,7 @@ const EMAIL: &str = "zofia.private@mail.example";
 const STUDENT_EMAIL: &str = "zofia.student@uni.example";
 const MESSAGE_BODY: &str = "The door code is 4711";
 const HIDDEN_BIO: &str = "I play the theremin";
+const VIDEO_URL: &str = "https://meet.example/private-room";
 const PUSH_TOKEN: &str = "device-token-of-the-owner";
 const REPORT_DETAILS: &str = "They shouted at me";
 const REQUESTED_UNIVERSITY: &str = "Academy of Bees";
@@ -22,6 +23,7 @@ pub const PRIVATE_TEXTS: &[&str] = &[
     "Wisniewska",
     EXACT_ADDRESS,
     MESSAGE_BODY,
+    VIDEO_URL,
     HIDDEN_BIO,
     PUSH_TOKEN,
     REPORT_DETAILS,
@@ -40,6 +42,9 @@ pub struct PopulatedAccount {
     pub match_id: Uuid,
     pub conversation_id: Uuid,
     pub message_id: Uuid,
+    /// Another user's conversation about the listing.
+    pub enquiry_id: Uuid,
+    pub viewing_id: Uuid,
 }
 
 pub async fn spawn_populated_account() -> PopulatedAccount {
@@ -66,6 +71,7 @@ pub async fn spawn_populated_account() -> PopulatedAccount {
         .create_message(&owner, conversation_id, MESSAGE_BODY, Some(image_key))
         .await;
 
+    let (enquiry_id, viewing_id) = add_viewing(&app, &owner, listing_id).await;
     add_safety_records(&app, &owner, &partner).await;
     PopulatedAccount {
         saved_search_id: add_saved_search(&app, &owner).await,
@@ -80,7 +86,24 @@ pub async fn spawn_populated_account() -> PopulatedAccount {
         listing_photo_key,
         conversation_id,
         message_id,
+        enquiry_id,
+        viewing_id,
     }
+}
+
+/// Returns the ids of the conversation and of the viewing.
+async fn add_viewing(app: &TestApp, owner: &TestUser, listing_id: Uuid) -> (Uuid, Uuid) {
+    let enquirer = app.create_user().await;
+    let enquiry_id = enquirer.open_listing_conversation(listing_id).await;
+    app.create_message(&enquirer, enquiry_id, "Hello", None)
+        .await;
+    let offer =
+        json!({ "mode": "video", "videoUrl": VIDEO_URL, "times": ["2027-03-04T16:30:00Z"] });
+    let path = format!("/conversations/{enquiry_id}/viewings");
+    (
+        enquiry_id,
+        get_id(&owner.post(&path).json(&offer).await.expect_json()),
+    )
 }
 
 async fn create_owner(app: &TestApp) -> TestUser {

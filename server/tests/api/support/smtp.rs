@@ -13,6 +13,7 @@ pub struct CapturedMail {
     pub subject: String,
     pub body: String,
     pub unsubscribe_header: Option<String>,
+    pub attachment: Option<String>,
 }
 
 /// An SMTP server on loopback that keeps what it receives.
@@ -97,5 +98,8 @@ fn parse_mail(source: &str) -> CapturedMail {
         unsubscribe_header: message.header_raw("List-Unsubscribe").map(str::to_owned),
         subject: message.subject().unwrap().to_owned(),
         body: message.body_text(0).unwrap().into_owned(),
+        attachment: message
+            .attachment(0)
+            .map(|part| String::from_utf8_lossy(part.contents()).into_owned()),
     }
 }

@@ -1,0 +1,54 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useEnquiries } from '../../api/enquiries';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { NavigationBar } from '../../components/ui/NavigationBar';
+import { QueryList } from '../../components/ui/QueryList';
+import { Screen } from '../../components/ui/Screen';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { Text } from '../../components/ui/Text';
+import { translate } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+import { sizes, spacing } from '../../theme';
+import { EnquiryRow } from './EnquiryRow';
+
+export function EnquiriesScreen({ route }: ScreenProps<'Enquiries'>): ReactElement {
+  const enquiries = useEnquiries(route.params.listingId);
+  return (
+    <Screen header={<NavigationBar title={translate('enquiries.title')} />}>
+      <Text variant="secondary" color="foregroundMuted" numberOfLines={2} style={styles.listing}>
+        {route.params.title}
+      </Text>
+      <QueryList
+        query={enquiries}
+        items={enquiries.data}
+        keyExtractor={(enquiry) => enquiry.id}
+        renderItem={({ item, index }) => (
+          <>
+            {item.isAnswered !== enquiries.data?.[index - 1]?.isAnswered && (
+              <Text role="heading" variant="price" style={styles.heading}>
+                {translate(item.isAnswered ? 'enquiries.answered' : 'enquiries.unanswered')}
+              </Text>
+            )}
+            <EnquiryRow enquiry={item} />
+          </>
+        )}
+        skeleton={<RowsSkeleton leading="avatar" />}
+        emptyView={
+          <EmptyView
+            icon={Inbox}
+            title={translate('enquiries.emptyTitle')}
+            message={translate('enquiries.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listing: { paddingHorizontal: sizes.sideInset },
+  heading: { paddingTop: spacing.lg },
+});

@@ -1,0 +1,118 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Video from 'lucide-react-native/icons/video';
+import { useEffect, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { useOfferViewing } from '../../api/viewings';
+import { Button } from '../../components/ui/Button';
+import { Chip, ChipGroup } from '../../components/ui/Chip';
+import { ControlledTextField } from '../../components/ui/ControlledTextField';
+import { FieldError } from '../../components/ui/FieldError';
+import { Introduction } from '../../components/ui/Introduction';
+import { NavigationBar } from '../../components/ui/NavigationBar';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { SubmitError } from '../../components/ui/SubmitError';
+import { Text } from '../../components/ui/Text';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { translate } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import {
+  describeOfferErrors,
+  offerSchema,
+  suggestTime,
+  VIEWING_MODES,
+  type OfferValues,
+} from './offerForm';
+import { TimeRows } from './TimeRows';
+
+const MODE_ICONS = { in_person: MapPin, video: Video };
+
+export function ViewingOfferScreen({
+  route,
+  navigation,
+}: ScreenProps<'ViewingOffer'>): ReactElement {
+  const offer = useOfferViewing(route.params.conversationId);
+  const { control, handleSubmit, setError, formState } = useForm<OfferValues>({
+    resolver: zodResolver(offerSchema),
+    defaultValues: { mode: 'in_person', videoUrl: '', times: [{ startsAt: suggestTime() }] },
+  });
+  const mode = useController({ control, name: 'mode' }).field;
+  useDiscardGuard(formState.isDirty && !offer.isSuccess);
+
+  // Leaves after the render that has lifted the discard guard.
+  useEffect(() => {
+    if (offer.isSuccess) {
+      navigation.goBack();
+    }
+  }, [offer.isSuccess, navigation]);
+
+  function showLinkError(error: Error): void {
+    const message = describeOfferErrors(error).videoUrl;
+    if (message) {
+      setError('videoUrl', { message }, { shouldFocus: true });
+    }
+  }
+
+  const sendOffer = handleSubmit(({ times, ...values }) =>
+    offer.mutate(
+      { ...values, times: times.map(({ startsAt }) => startsAt.toISOString()) },
+      { onError: showLinkError },
+    ),
+  );
+
+  return (
+    <ScrollScreen
+      header={<NavigationBar />}
+      footer={
+        <>
+          <FieldError message={describeOfferErrors(offer.error).times} />
+          <SubmitError error={offer.error} onRetry={sendOffer} />
+          <Button
+            label={translate('viewingOffer.send')}
+            isLoading={offer.isPending}
+            onPress={sendOffer}
+          />
+        </>
+      }
+    >
+      <Introduction
+        title={translate('viewingOffer.title')}
+        message={translate('viewingOffer.message')}
+      />
+      <View role="radiogroup" aria-label={translate('viewingOffer.modeLabel')} style={styles.mode}>
+        <ChipGroup>
+          {VIEWING_MODES.map((value) => (
+            <Chip
+              key={value}
+              role="radio"
+              icon={MODE_ICONS[value]}
+              label={translate(`viewingOffer.mode.${value}`)}
+              isSelected={value === mode.value}
+              onPress={() => mode.onChange(value)}
+            />
+          ))}
+        </ChipGroup>
+        {mode.value === 'video' && (
+          <ControlledTextField
+            control={control}
+            name="videoUrl"
+            label={translate('viewingOffer.link')}
+            placeholder="https://"
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )}
+        <Text variant="caption" color="foregroundMuted">
+          {translate(`viewingOffer.hint.${mode.value}`)}
+        </Text>
+      </View>
+      <TimeRows control={control} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ mode: { gap: spacing.sm } });
