@@ -24,9 +24,10 @@ scene('risk signals', async ({ page, text, logins, capture }) => {
   await capture('3-signals');
 });
 
-scene('usual range on the detail', async ({ page, logins, capture }) => {
+scene('usual range on the detail', async ({ page, text, logins, capture }) => {
   await openApp(page, logins.seeker);
   await page.getByRole('button', { name: /€/ }).first().click();
+  await page.getByText(text.listing.deposit, { exact: true }).scrollIntoViewIfNeeded();
   await capture('4-detail');
 });
 
