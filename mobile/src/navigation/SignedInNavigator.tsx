@@ -7,6 +7,7 @@ import { QueryFallback } from '../components/ui/QueryFallback';
 import { Screen } from '../components/ui/Screen';
 import { PushHandler } from '../push/PushHandler';
 import { MatchSheetHost } from '../screens/Matches/MatchSheetHost';
+import { ListingLinkHandler } from './listingLinks';
 import { MainNavigator } from './MainNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { SuspendedNavigator } from './SuspendedNavigator';
@@ -43,6 +44,7 @@ function AccountNavigator(): ReactElement {
     <ChatProvider>
       <MainNavigator />
       <PushHandler />
+      <ListingLinkHandler />
       <MatchSheetHost />
     </ChatProvider>
   );

@@ -12,14 +12,12 @@ import { ChatsScreen } from '../screens/Chats/ChatsScreen';
 import { MyListingsScreen } from '../screens/MyListings/MyListingsScreen';
 import { RoommatesScreen } from '../screens/Roommates/RoommatesScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
-import { useListingLinks } from './listingLinks';
 import type { TabRoutes } from './routes';
 import { createTabIcon, TabPill } from './TabPill';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
-  useListingLinks();
   const { roles } = useCurrentUser();
   const unreadCount = useUnreadMessageCount();
   return (

@@ -20,8 +20,8 @@ export function receiveLink(url: string): void {
   }
 }
 
-/** Opens a received link. Call it from a screen of the main navigator. */
-export function useListingLinks(): void {
+/** Opens a received link. Render it after the navigator, which must mount first. */
+export function ListingLinkHandler(): null {
   const navigation = useNavigation();
   const listingId = usePendingLink((link) => link.listingId);
   useEffect(() => {
@@ -30,4 +30,5 @@ export function useListingLinks(): void {
       navigation.navigate('ListingDetail', { listingId });
     }
   }, [listingId, navigation]);
+  return null;
 }
