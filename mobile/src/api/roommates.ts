@@ -63,10 +63,14 @@ export function useSaveRoommateProfile(
   });
 }
 
-export function useResumeRoommateProfile(): UseMutationResult<OwnProfile, Error, OwnProfile> {
+/** Reads the profile first: a cached copy could undo a visibility set on another phone. */
+export function useResumeRoommateProfile(): UseMutationResult<OwnProfile, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (profile) => saveProfile({ ...profile, active: true }),
+    mutationFn: async () => {
+      const profile = await callApi((client) => client.GET('/me/roommate-profile'));
+      return saveProfile({ ...profile, active: true });
+    },
     onSuccess: (profile) => storeProfile(queryClient, profile),
   });
 }

@@ -25,7 +25,7 @@ export function CodeEntry({ submitCode, resendCode }: CodeEntryProps): ReactElem
   const [code, setCode] = useState('');
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<{ error: Error; retry: () => void } | null>(null);
-  const { remainingSeconds, restart: restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const isCodeRefused = isCodeRefusal(failure?.error);
 
   async function runStep(step: () => Promise<unknown>): Promise<void> {

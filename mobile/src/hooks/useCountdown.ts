@@ -7,7 +7,7 @@ function getSecondsUntil(deadline: number): number {
 /** Counts down from `durationSeconds`. It follows the clock, so time in the background counts. */
 export function useCountdown(durationSeconds: number): {
   remainingSeconds: number;
-  restart: () => void;
+  restartCountdown: () => void;
 } {
   const [deadline, setDeadline] = useState(() => Date.now() + durationSeconds * 1000);
   const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
@@ -21,10 +21,10 @@ export function useCountdown(durationSeconds: number): {
     return () => clearInterval(timer);
   }, [deadline, isRunning]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     setDeadline(Date.now() + durationSeconds * 1000);
     setRemainingSeconds(durationSeconds);
   }
 
-  return { remainingSeconds, restart };
+  return { remainingSeconds, restartCountdown };
 }

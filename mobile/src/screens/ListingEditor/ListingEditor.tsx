@@ -71,7 +71,7 @@ function EditorHeader({ editor, status }: EditorHeaderProps): ReactElement {
         <TextButton
           label={isResubmit ? translate('myListings.publishLabel.rejected') : saveLabel}
           isDisabled={editor.isSubmitting}
-          onPress={() => editor.submit(isResubmit)}
+          onPress={() => editor.submitListing(isResubmit)}
           style={styles.save}
         />
         <IconButton icon={X} label={translate('common.close')} onPress={navigation.goBack} />
@@ -116,7 +116,7 @@ function EditorFooter(props: EditorFooterProps): ReactElement {
         <Button
           label={getMainLabel(props)}
           isLoading={editor.isSubmitting}
-          onPress={isPreview ? () => editor.submit(canPublish) : editor.showNextStep}
+          onPress={isPreview ? () => editor.submitListing(canPublish) : editor.showNextStep}
           style={styles.mainButton}
         />
       </View>

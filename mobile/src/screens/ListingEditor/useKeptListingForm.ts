@@ -18,7 +18,7 @@ interface KeptListingForm {
   setStepIndex: (stepIndex: number) => void;
   setListingId: (listingId: string) => void;
   /** Deletes the stored form and its files, and stores nothing afterwards. */
-  release: () => void;
+  releaseForm: () => void;
 }
 
 /** A form that continues from its stored state if it has one, and otherwise from `savedValues`. */
@@ -55,10 +55,10 @@ export function useKeptListingForm(
     }
   }, [files, formId, hasChanges, listingId, stepIndex, values]);
 
-  function release(): void {
+  function releaseForm(): void {
     setIsReleased(true);
     deleteKeptForm(files, formId);
   }
 
-  return { formId, form, values, hasChanges, stepIndex, setStepIndex, setListingId, release };
+  return { formId, form, values, hasChanges, stepIndex, setStepIndex, setListingId, releaseForm };
 }

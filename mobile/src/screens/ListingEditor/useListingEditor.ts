@@ -28,7 +28,7 @@ export interface ListingEditorState {
   submitError: Error | null;
   showStep: (stepIndex: number) => void;
   showNextStep: () => void;
-  submit: (shouldPublish: boolean) => void;
+  submitListing: (shouldPublish: boolean) => void;
   retrySubmit: () => void;
 }
 
@@ -45,7 +45,7 @@ export function useListingEditor(
 ): ListingEditorState {
   const navigation = useNavigation();
   const offerNotifications = useOfferNotifications();
-  const { formId, form, values, hasChanges, stepIndex, setStepIndex, setListingId, release } =
+  const { formId, form, values, hasChanges, stepIndex, setStepIndex, setListingId, releaseForm } =
     useKeptListingForm(listing?.id, savedValues);
   const { errors: shownErrors } = useFormState({ control: form.control });
   const photoUploads = useUploads('listing', 'photoKeys', values.photos);
@@ -60,7 +60,7 @@ export function useListingEditor(
   const formErrors = listFormErrors(values, 'complete');
   const isDraft = !listing || listing.status === 'draft';
 
-  useDiscardGuard(hasChanges, release);
+  useDiscardGuard(hasChanges, releaseForm);
   useHardwareBack(stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined);
 
   // Leaves only after the renders that turn the discard guard off and add the lister's tab.
@@ -99,7 +99,7 @@ export function useListingEditor(
     }
   }
 
-  function submit(shouldPublish: boolean): void {
+  function submitListing(shouldPublish: boolean): void {
     const errors = isDraft && !shouldPublish ? listFormErrors(values, 'draft') : formErrors;
     if (errors.length > 0) {
       showErrors(errors);
@@ -111,7 +111,7 @@ export function useListingEditor(
       {
         onSuccess: (savedListing) => {
           if (savedListing) {
-            release();
+            releaseForm();
             showToast({ message: getSavedMessage(savedListing, shouldPublish) });
             if (shouldPublish) {
               void offerNotifications();
@@ -147,7 +147,7 @@ export function useListingEditor(
     submitError: submission.error,
     showStep,
     showNextStep,
-    submit,
-    retrySubmit: () => submit(submission.variables?.shouldPublish ?? false),
+    submitListing,
+    retrySubmit: () => submitListing(submission.variables?.shouldPublish ?? false),
   };
 }

@@ -52,7 +52,7 @@ function ListingReview({ id, onDone }: ListingReviewProps): ReactElement {
   const item = useVerification(id);
   const decision = useDecision(id);
 
-  function decide(choice: Decision): void {
+  function submitDecision(choice: Decision): void {
     decision.mutate(choice, {
       onSuccess: (nextId) => {
         showToast({ message: translate(`moderation.done.${choice.verdict}`) });
@@ -78,7 +78,7 @@ function ListingReview({ id, onDone }: ListingReviewProps): ReactElement {
         <DecisionBar
           commonReasons={COMMON_REASONS.map((name) => translate(`moderation.reasons.${name}`))}
           decision={decision}
-          onDecide={decide}
+          onDecide={submitDecision}
         />
       }
     >

@@ -55,7 +55,7 @@ function StudentReview({ id, onDone }: StudentReviewProps): ReactElement {
   const nextItem = useNextStudentItem();
   const header = <NavigationBar title={translate('studentReview.title')} />;
 
-  function decide(choice: Decision): void {
+  function submitDecision(choice: Decision): void {
     decision.mutate(choice, {
       onSuccess: (nextId) => {
         showToast({ message: translate(`moderation.done.${choice.verdict}`) });
@@ -95,7 +95,7 @@ function StudentReview({ id, onDone }: StudentReviewProps): ReactElement {
         <DecisionBar
           commonReasons={COMMON_REASONS.map((name) => translate(`studentReview.reasons.${name}`))}
           decision={decision}
-          onDecide={decide}
+          onDecide={submitDecision}
         />
       }
     >

@@ -64,7 +64,7 @@ function UniversityReview({ request, onDone }: UniversityReviewProps): ReactElem
   const { isPending, error, variables } = decision;
   const isDeclining = isPending && variables.verdict === 'decline';
 
-  function decide(choice: UniversityDecision): void {
+  function submitDecision(choice: UniversityDecision): void {
     decision.mutate(choice, {
       onSuccess: (nextRequest) => {
         showToast({ message: translate(`universityReview.done.${choice.verdict}`) });
@@ -81,7 +81,7 @@ function UniversityReview({ request, onDone }: UniversityReviewProps): ReactElem
         <>
           {/* On a small phone the map is out of view when the button is pressed. */}
           <FieldError message={errors.campus?.message} />
-          {variables && <SubmitError error={error} onRetry={() => decide(variables)} />}
+          {variables && <SubmitError error={error} onRetry={() => submitDecision(variables)} />}
           <View style={styles.buttons}>
             <Button
               label={translate('universityReview.decline')}
@@ -95,7 +95,7 @@ function UniversityReview({ request, onDone }: UniversityReviewProps): ReactElem
               isLoading={isPending && !isDeclining}
               isDisabled={isDeclining}
               onPress={handleSubmit((values) =>
-                decide({ verdict: 'add', university: toNewUniversity(values) }),
+                submitDecision({ verdict: 'add', university: toNewUniversity(values) }),
               )}
               style={styles.add}
             />
@@ -115,7 +115,7 @@ function UniversityReview({ request, onDone }: UniversityReviewProps): ReactElem
         title={translate('universityReview.declineTitle')}
         confirmLabel={translate('universityReview.confirmDecline')}
         commonReasons={COMMON_REASONS.map((name) => translate(`universityReview.reasons.${name}`))}
-        onReject={(reason) => decide({ verdict: 'decline', reason })}
+        onReject={(reason) => submitDecision({ verdict: 'decline', reason })}
         onClose={() => setIsSheetOpen(false)}
       />
     </ScrollScreen>

@@ -31,7 +31,7 @@ export function SwipeButtons({ userId, onSwiped }: SwipeButtonsProps): ReactElem
   const { system } = useServices();
   const { mutate, isPending, error, variables } = useSwipe();
 
-  function swipe(liked: boolean): void {
+  function submitSwipe(liked: boolean): void {
     if (liked) {
       system.playHaptic('selection');
     }
@@ -40,7 +40,7 @@ export function SwipeButtons({ userId, onSwiped }: SwipeButtonsProps): ReactElem
 
   return (
     <>
-      {variables && <SubmitError error={error} onRetry={() => swipe(variables.liked)} />}
+      {variables && <SubmitError error={error} onRetry={() => submitSwipe(variables.liked)} />}
       <View style={styles.buttons}>
         {[false, true].map((liked) => (
           <Button
@@ -50,7 +50,7 @@ export function SwipeButtons({ userId, onSwiped }: SwipeButtonsProps): ReactElem
             variant={liked ? 'primary' : 'secondary'}
             isLoading={isPending && variables.liked === liked}
             isDisabled={isPending && variables.liked !== liked}
-            onPress={() => swipe(liked)}
+            onPress={() => submitSwipe(liked)}
             style={styles.button}
           />
         ))}

@@ -41,7 +41,7 @@ export function CardStack({ deck }: { deck: DeckState }): ReactElement {
         profile={profile}
         isTop={profile === topProfile}
         entrySide={returned ? (returned.wasLiked ? 1 : -1) : 0}
-        onSwipe={(liked) => deck.swipe(userId, liked)}
+        onSwipe={(liked) => deck.submitSwipe(userId, liked)}
         onOpen={() => openProfile(profile)}
       />
     );

@@ -38,5 +38,5 @@ function VerifiedContent(): ReactElement {
   if (query.data === null) {
     return <MissingProfileView />;
   }
-  return query.data.active ? <Deck /> : <PausedProfileView profile={query.data} />;
+  return query.data.active ? <Deck /> : <PausedProfileView />;
 }

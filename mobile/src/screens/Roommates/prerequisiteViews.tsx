@@ -10,7 +10,6 @@ import type { ReactElement } from 'react';
 
 import { useResumeRoommateProfile } from '../../api/roommates';
 import { studentVerificationKey, useStudentVerification } from '../../api/students';
-import type { Schema } from '../../api/types';
 import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { QueryFallback } from '../../components/ui/QueryFallback';
@@ -81,11 +80,7 @@ export function MissingProfileView(): ReactElement {
   );
 }
 
-interface PausedProfileViewProps {
-  profile: Schema<'OwnRoommateProfile'>;
-}
-
-export function PausedProfileView({ profile }: PausedProfileViewProps): ReactElement {
+export function PausedProfileView(): ReactElement {
   const navigation = useNavigation();
   const resumption = useResumeRoommateProfile();
   return (
@@ -97,7 +92,7 @@ export function PausedProfileView({ profile }: PausedProfileViewProps): ReactEle
       <Button
         label={translate('deck.paused.action')}
         isLoading={resumption.isPending}
-        onPress={() => resumption.mutate(profile)}
+        onPress={() => resumption.mutate()}
       />
       <TextButton
         label={translate('profileEditor.open')}

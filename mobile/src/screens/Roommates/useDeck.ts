@@ -22,7 +22,7 @@ export interface DeckState {
   cards: Schema<'RoommateProfile'>[];
   returnedCard: ReturnedCard | null;
   isUndoing: boolean;
-  swipe: (userId: string, liked: boolean) => void;
+  submitSwipe: (userId: string, liked: boolean) => void;
   undoPass: () => void;
 }
 
@@ -40,11 +40,11 @@ export function useDeck(): DeckState {
   const { mutateAsync: sendSwipe } = useSwipe();
   const undo = useUndoPass((userId) => returnCard(userId, false));
 
-  function swipe(toId: string, liked: boolean): void {
+  function submitSwipe(toId: string, liked: boolean): void {
     setSwipedIds((ids) => [...ids, toId]);
     sendSwipe({ toId, liked }).catch((error: unknown) => {
       returnCard(toId, liked);
-      showErrorToast(error, () => swipe(toId, liked));
+      showErrorToast(error, () => submitSwipe(toId, liked));
     });
   }
 
@@ -63,7 +63,7 @@ export function useDeck(): DeckState {
     cards,
     returnedCard,
     isUndoing: undo.isPending,
-    swipe,
+    submitSwipe,
     undoPass: () => undo.mutate(),
   };
 }
