@@ -1,4 +1,5 @@
-import { readData } from '../client/api.ts';
+import { readData, type Schemas } from '../client/api.ts';
+import { sendMessages } from '../client/chat.ts';
 import { saveSearch, setShortlistVote, shortlistListing } from '../client/searches.ts';
 import type { SignedInUser } from '../client/users.ts';
 import type { SeedContext } from './context.ts';
@@ -17,9 +18,9 @@ export async function seedSavedSearches({ logins, university }: SeedContext): Pr
 
 /** Fills the shortlist of `partner` and the seeker: one agreed flat, one disputed and one open. */
 export async function seedShortlist(
-  { logins: { seeker }, university }: SeedContext,
+  { stack, logins: { seeker }, university }: SeedContext,
   partner: SignedInUser,
-  matchId: string,
+  { id: matchId, conversationId }: Schemas['Match'],
 ): Promise<void> {
   const params = {
     query: { cityId: university.city.id, type: ['flat' as const], sort: 'cheapest' as const },
@@ -29,4 +30,10 @@ export async function seedShortlist(
   await setShortlistVote(partner, await shortlistListing(seeker, matchId, disputed!), 'no');
   await shortlistListing(partner, matchId, open!);
   await setShortlistVote(seeker, await shortlistListing(partner, matchId, agreed!), 'yes');
+  await sendMessages(
+    stack,
+    partner,
+    conversationId,
+    'I put two flats on our shortlist. Have a look!',
+  );
 }

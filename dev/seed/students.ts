@@ -51,11 +51,11 @@ async function seedStudent(context: SeedContext, sample: StudentSample): Promise
   if (relation === 'likesSeeker') {
     await likeStudent(student, seeker);
   } else if (relation) {
-    const { id } = await createMatch(seeker, student);
+    const match = await createMatch(seeker, student);
     if (relation === 'unmatched') {
-      await student.api.DELETE('/matches/{id}', { params: { path: { id } } });
+      await student.api.DELETE('/matches/{id}', { params: { path: { id: match.id } } });
     } else if (sample.hasShortlist) {
-      await seedShortlist(context, student, id);
+      await seedShortlist(context, student, match);
     }
   }
 }

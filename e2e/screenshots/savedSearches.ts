@@ -51,7 +51,7 @@ scene(
     await page.getByRole('button', { name: university.shortName }).last().click();
     await capture('5-delete');
     await page.getByRole('button', { name: text.common.cancel }).click();
-    await page.getByText(text.savedSearches.anyPlace).click();
+    await page.getByRole('button', { name: text.savedSearches.anyPlace }).click();
     await expect(page.getByText(text.savedSearches.newTag, { exact: true })).toBeVisible();
     await capture('6-new');
 

@@ -1,3 +1,4 @@
+import { sendMessages } from '../../dev/client/chat.ts';
 import { createMatch, createRoommate } from '../../dev/client/roommates.ts';
 import { openApp } from '../support/app.ts';
 import { failRequests } from '../support/network.ts';
@@ -33,7 +34,8 @@ scene('states', async ({ page, text, stack, university, capture }) => {
     { university, displayName: 'Ben Ito' },
     { visibility: { budget: 'hidden' } },
   );
-  const { id } = await createMatch(ana, ben);
+  const { id, conversationId } = await createMatch(ana, ben);
+  await sendMessages(stack, ben, conversationId, 'Shall we look for a flat?');
   const restoreRequests = await failRequests(page, `/matches/${id}/shortlist`);
   await openApp(page, ana);
   await page.getByRole('tab', { name: text.tabs.chats }).click();

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { sendMessages } from '../../dev/client/chat.ts';
 import { createMatch, createRoommate } from '../../dev/client/roommates.ts';
 import type { SignedInUser } from '../../dev/client/users.ts';
 import { openConversation } from '../support/chat.ts';
@@ -19,7 +20,8 @@ test('two matched students find a flat within their budget and agree on it', asy
 }) => {
   const ana = await createRoommate(stack, { university });
   const ben = await createRoommate(stack, { university, displayName: 'Ben Ito' });
-  await createMatch(ana, ben);
+  const { conversationId } = await createMatch(ana, ben);
+  await sendMessages(stack, ben, conversationId, 'Shall we look for a flat?');
   await createActiveListing({ type: 'flat', title: 'Garden flat', priceMonthly: 120_000 });
   await createActiveListing({ type: 'flat', title: 'Penthouse', priceMonthly: 120_100 });
   await openShortlist(otherPage, ben, 'Ana');

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { sendMessages } from '../../dev/client/chat';
 import { createMatch, createRoommate } from '../../dev/client/roommates';
 import { listShortlistEntries, shortlistListing } from '../../dev/client/searches';
 import { showChats } from './support/chat';
@@ -17,6 +18,7 @@ async function createPairWithFlat() {
     createRoommate(stack, { university, displayName: 'Ben Ito' }),
   ]);
   const match = await createMatch(ana, ben);
+  await sendMessages(stack, ben, match.conversationId, 'Shall we look for a flat?');
   return { ana, ben, matchId: match.id, listingId: listings[0]!.id };
 }
 

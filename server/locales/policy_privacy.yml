@@ -22,6 +22,8 @@ policies.privacy.body:
       <dd>Your university email address or your admission letter.</dd>
       <dt>Places</dt>
       <dd>What you list, with its exact address, photos and proof, and what you save.</dd>
+      <dt>Searches and shortlists</dt>
+      <dd>The searches you save and their new places, and the places and votes on a shortlist. A shortlist is shared with that match and deleted when the match ends.</dd>
       <dt>Roommates</dt>
       <dd>Your profile, your swipes and your matches.</dd>
       <dt>Chats</dt>
@@ -74,6 +76,8 @@ policies.privacy.body:
       <dd>Deine Hochschul-E-Mail-Adresse oder dein Zulassungsbescheid.</dd>
       <dt>Inserate</dt>
       <dd>Was du inserierst, mit genauer Adresse, Fotos und Nachweis, und was du dir merkst.</dd>
+      <dt>Suchen und gemeinsame Listen</dt>
+      <dd>Deine gespeicherten Suchen mit ihren neuen Treffern sowie Unterkünfte und Stimmen auf einer gemeinsamen Liste. Die Liste sieht dein Match; sie wird gelöscht, wenn das Match endet.</dd>
       <dt>WG-Suche</dt>
       <dd>Dein Profil, deine Swipes und deine Matches.</dd>
       <dt>Chats</dt>
@@ -126,6 +130,8 @@ policies.privacy.body:
       <dd>Ton adresse e-mail universitaire ou ta lettre d'admission.</dd>
       <dt>Logements</dt>
       <dd>Tes annonces, avec adresse exacte, photos et justificatif, et tes favoris.</dd>
+      <dt>Recherches et sélections</dt>
+      <dd>Tes recherches enregistrées et leurs nouveautés, ainsi que les logements et votes d'une sélection. Elle est partagée avec ton match et supprimée à la fin du match.</dd>
       <dt>Colocation</dt>
       <dd>Ton profil, tes swipes et tes matchs.</dd>
       <dt>Discussions</dt>
@@ -178,6 +184,8 @@ policies.privacy.body:
       <dd>Tu correo universitario o tu carta de admisión.</dd>
       <dt>Alojamientos</dt>
       <dd>Lo que anuncias, con su dirección exacta, fotos y justificante, y lo que guardas.</dd>
+      <dt>Búsquedas y listas compartidas</dt>
+      <dd>Tus búsquedas guardadas y sus novedades, y los alojamientos y votos de una lista compartida. La ve tu match y se borra cuando el match termina.</dd>
       <dt>Compañeros de piso</dt>
       <dd>Tu perfil, tus valoraciones y tus matches.</dd>
       <dt>Chats</dt>
@@ -230,6 +238,8 @@ policies.privacy.body:
       <dd>Üniversite e-posta adresin veya kabul mektubun.</dd>
       <dt>İlanlar</dt>
       <dd>Açık adresi, fotoğrafları ve belgesiyle ilanların ve kaydettiklerin.</dd>
+      <dt>Aramalar ve ortak listeler</dt>
+      <dd>Kayıtlı aramaların ve yeni sonuçları ile ortak listedeki ilanlar ve oylar. Liste eşleştiğin kişiyle paylaşılır ve eşleşme bitince silinir.</dd>
       <dt>Ev arkadaşları</dt>
       <dd>Profilin, kaydırmaların ve eşleşmelerin.</dd>
       <dt>Sohbetler</dt>

@@ -14,7 +14,7 @@ export const shortlist: Messages['shortlist'] = {
     message: 'Eine Auswahl endet mit ihrem Match.',
   },
   find: 'Wohnung für uns finden',
-  budget: 'Zusammen könnt ihr bis zu %{amount} im Monat zahlen',
+  budget: 'Zusammen bis zu %{amount} im Monat',
   noBudget: 'Wir addieren eure Budgets, wenn ihr beide sie in der Währung dieser Stadt teilt.',
   searchingWith: 'Suche mit %{name}',
   add: 'Zur Auswahl hinzufügen',

@@ -9,7 +9,7 @@ export const shortlist = {
   },
   ended: { title: 'This shortlist has ended', message: 'A shortlist lasts as long as its match.' },
   find: 'Find a place for us',
-  budget: 'Together you can pay up to %{amount} a month',
+  budget: 'Together, up to %{amount} a month',
   noBudget: 'We add up your budgets once you both share them, in this city’s currency.',
   searchingWith: 'Searching with %{name}',
   add: 'Add to shortlist',
