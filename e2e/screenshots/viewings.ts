@@ -102,3 +102,21 @@ scene(
     await capture('12-cancelled-and-rented');
   },
 );
+
+scene(
+  'no enquiries',
+  async ({ page, text, stack, seeker, lister, createActiveListing, capture }) => {
+    const { id } = await createActiveListing();
+    await startConversation(stack, seeker, id);
+    const restoreStalled = await stallRequests(page, `/listings/${id}/enquiries`);
+    await openApp(page, lister);
+    await page.getByRole('tab', { name: text.tabs.myListings }).click();
+    await page.getByRole('button', { name: new RegExp(`^1 .*${TITLE}$`) }).click();
+    await capture('13-enquiries-loading');
+
+    await restoreStalled();
+    await lister.api.PUT('/blocks/{userId}', { params: { path: { userId: seeker.id } } });
+    await expect(page.getByText(text.enquiries.emptyTitle)).toBeVisible();
+    await capture('14-enquiries-empty');
+  },
+);

@@ -74,7 +74,7 @@ export const enquiries: Messages['enquiries'] = {
     one: '1 Anfrage',
     other: '%{count} Anfragen',
   },
-  unansweredCount: '%{count} unbeantwortet',
+  unansweredCount: '%{count} offen',
   unanswered: 'Unbeantwortet',
   answered: 'Beantwortet',
   verified: 'Studium verifiziert',
@@ -88,7 +88,7 @@ export const enquiries: Messages['enquiries'] = {
       other:
         'Wir informieren die %{count} Personen, die angefragt haben, und sagen Besichtigungen ab.',
     },
-    confirm: 'Markieren und informieren',
+    confirm: 'Ja, informieren',
   },
 };
 

@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { hasErrorCode } from '../../api/errors';
 import { useOfferViewing } from '../../api/viewings';
 import { Button } from '../../components/ui/Button';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
@@ -69,7 +70,9 @@ export function ViewingOfferScreen({
       footer={
         <>
           <FieldError message={describeOfferErrors(offer.error).times} />
-          <SubmitError error={offer.error} onRetry={sendOffer} />
+          {!hasErrorCode(offer.error, 'validation_failed') && (
+            <SubmitError error={offer.error} onRetry={sendOffer} />
+          )}
           <Button
             label={translate('viewingOffer.send')}
             isLoading={offer.isPending}
