@@ -67,7 +67,7 @@ fn initialize_tracing() {
 async fn run_command(command: Command) -> anyhow::Result<()> {
     let environment = Environment::from_process();
     match command {
-        Command::Serve => server::serve(Config::parse(&environment)?).await?,
+        Command::Serve => server::run_server(Config::parse(&environment)?).await?,
         Command::Migrate => open_database(&environment).await?.close().await,
         Command::GrantModerator { email } => {
             users::grant_moderator_role(&open_database(&environment).await?, &email).await?;

@@ -13,7 +13,7 @@ use crate::{
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 
-pub async fn serve(config: Config) -> anyhow::Result<()> {
+pub async fn run_server(config: Config) -> anyhow::Result<()> {
     let pool = database::connect_and_migrate(&config.database).await?;
     universities::load_starter_catalogue(&pool).await?;
     let state = AppState::new(config, pool, Arc::new(SystemClock))?;

@@ -34,7 +34,7 @@ pub struct UniversityRow {
 }
 
 impl UniversityRow {
-    pub fn point(&self) -> Point {
+    pub fn get_point(&self) -> Point {
         Point::new(self.lat, self.lng)
     }
 }

@@ -92,7 +92,7 @@ fn rank_candidate(normalized: &NormalizedRow, stored: &StoredUniversity) -> Opti
         return None;
     }
     let distance_km = row
-        .point()
+        .get_point()
         .calculate_distance_km(Point::new(stored.lat, stored.lng));
     let is_same_city = distance_km <= SAME_CAMPUS_DISTANCE_KM
         || (distance_km <= SAME_CITY_DISTANCE_KM
@@ -120,7 +120,7 @@ pub fn find_city_id(normalized: &NormalizedRow, cities: &[StoredCity]) -> Option
         .filter(|city| city.country == row.country)
         .filter(|city| city.search_text.contains(&normalized.city_key))
         .find(|city| {
-            row.point()
+            row.get_point()
                 .calculate_distance_km(Point::new(city.lat, city.lng))
                 <= SAME_CITY_DISTANCE_KM
         })
@@ -133,7 +133,7 @@ pub fn group_by_city<'a>(rows: &[&'a NormalizedRow]) -> Vec<Vec<&'a UniversityRo
     for NormalizedRow { row, city_key, .. } in rows {
         let groups = groups_by_name.entry((&row.country, city_key)).or_default();
         let nearby_group = groups.iter_mut().find(|group| {
-            row.point().calculate_distance_km(group[0].point()) <= SAME_CITY_DISTANCE_KM
+            row.get_point().calculate_distance_km(group[0].get_point()) <= SAME_CITY_DISTANCE_KM
         });
         match nearby_group {
             Some(group) => group.push(row),

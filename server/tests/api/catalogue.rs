@@ -12,7 +12,7 @@ async fn spawn_app_with_catalogue() -> TestApp {
     app
 }
 
-async fn search(app: &TestApp, path: &str, query: &str) -> Vec<Value> {
+async fn search_catalogue(app: &TestApp, path: &str, query: &str) -> Vec<Value> {
     let request = app
         .create_user()
         .await
@@ -41,7 +41,7 @@ async fn city_search_ignores_case_accents_and_language(
 ) {
     let app = spawn_app_with_catalogue().await;
 
-    let cities = search(&app, "/cities", query).await;
+    let cities = search_catalogue(&app, "/cities", query).await;
 
     assert_eq!(cities[0]["name"], "Munich");
 }
@@ -56,7 +56,7 @@ async fn city_search_ignores_case_accents_and_language(
 async fn university_search_ranks_best_match_first(#[case] query: &str, #[case] expected: &str) {
     let app = spawn_app_with_catalogue().await;
 
-    let universities = search(&app, "/universities", query).await;
+    let universities = search_catalogue(&app, "/universities", query).await;
 
     assert_eq!(universities[0]["name"], expected);
 }
@@ -69,7 +69,7 @@ async fn wildcard_characters_are_literal(
 ) {
     let app = spawn_app_with_catalogue().await;
 
-    assert_eq!(search(&app, path, query).await, [] as [Value; 0]);
+    assert_eq!(search_catalogue(&app, path, query).await, [] as [Value; 0]);
 }
 
 #[tokio::test]
@@ -84,10 +84,10 @@ async fn nul_character_in_query_is_a_field_error() {
 #[tokio::test]
 async fn city_filter_lists_only_its_universities() {
     let app = spawn_app_with_catalogue().await;
-    let city = search(&app, "/cities", "Aachen").await.remove(0);
+    let city = search_catalogue(&app, "/cities", "Aachen").await.remove(0);
     let path = format!("/universities?cityId={}", city["id"].as_str().unwrap());
 
-    let universities = search(&app, &path, "").await;
+    let universities = search_catalogue(&app, &path, "").await;
 
     let names: Vec<_> = universities.iter().map(|item| &item["shortName"]).collect();
     assert_eq!(names, ["FH Aachen", "RWTH Aachen"]);

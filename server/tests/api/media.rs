@@ -22,7 +22,7 @@ fn create_pdf(byte_count: usize) -> Vec<u8> {
 }
 
 /// Attaches `keys` to a record that has the owner's id.
-async fn attach(
+async fn attach_media(
     app: &TestApp,
     owner: &TestUser,
     category: MediaCategory,
@@ -44,7 +44,7 @@ async fn create_attached_proof(app: &TestApp, owner: &TestUser) -> Uuid {
         .await
         .expect_json();
     let key = upload["key"].as_str().unwrap().parse().unwrap();
-    attach(app, owner, MediaCategory::Proof, &[key])
+    attach_media(app, owner, MediaCategory::Proof, &[key])
         .await
         .unwrap();
     key
@@ -153,7 +153,7 @@ async fn attached_avatar_is_served_to_other_users_and_cached_privately() {
     let app = spawn_test_app().await;
     let owner = app.create_user().await;
     let key = owner.upload_photo("avatar").await;
-    attach(&app, &owner, MediaCategory::Avatar, &[key])
+    attach_media(&app, &owner, MediaCategory::Avatar, &[key])
         .await
         .unwrap();
 
@@ -195,7 +195,7 @@ async fn upload_of_another_user_cannot_be_attached() {
     let app = spawn_test_app().await;
     let key = app.create_user().await.upload_photo("avatar").await;
 
-    let result = attach(
+    let result = attach_media(
         &app,
         &app.create_user().await,
         MediaCategory::Avatar,
@@ -212,7 +212,7 @@ async fn upload_of_another_category_cannot_be_attached() {
     let owner = app.create_user().await;
     let key = owner.upload_photo("proof").await;
 
-    assert_upload_expired(attach(&app, &owner, MediaCategory::Avatar, &[key]).await);
+    assert_upload_expired(attach_media(&app, &owner, MediaCategory::Avatar, &[key]).await);
 }
 
 #[rstest]
@@ -237,7 +237,7 @@ async fn attached_upload_outlasts_a_day() {
     let app = spawn_test_app().await;
     let owner = app.create_user().await;
     let key = owner.upload_photo("avatar").await;
-    attach(&app, &owner, MediaCategory::Avatar, &[key])
+    attach_media(&app, &owner, MediaCategory::Avatar, &[key])
         .await
         .unwrap();
     app.clock.advance(TimeDelta::days(2));
@@ -255,11 +255,11 @@ async fn replaced_attachment_is_removed_from_storage() {
         owner.upload_photo("listing").await,
         owner.upload_photo("listing").await,
     ];
-    attach(&app, &owner, MediaCategory::Listing, &keys)
+    attach_media(&app, &owner, MediaCategory::Listing, &keys)
         .await
         .unwrap();
 
-    attach(&app, &owner, MediaCategory::Listing, &keys[1..])
+    attach_media(&app, &owner, MediaCategory::Listing, &keys[1..])
         .await
         .unwrap();
     app.run_jobs().await;

@@ -35,13 +35,13 @@ async fn create_pending_letter() -> PendingLetter {
 }
 
 impl PendingLetter {
-    async fn approve(&self) -> axum_test::TestResponse {
+    async fn approve_document(&self) -> axum_test::TestResponse {
         self.moderator
             .approve_verification(self.verification_id)
             .await
     }
 
-    async fn reject(&self, reason: &str) {
+    async fn reject_document(&self, reason: &str) {
         let response = self
             .moderator
             .reject_verification(self.verification_id, reason)
@@ -77,7 +77,7 @@ async fn queue_shows_letter_with_name_and_university() {
 async fn approval_verifies_student() {
     let letter = create_pending_letter().await;
 
-    letter.approve().await.assert_status_success();
+    letter.approve_document().await.assert_status_success();
 
     assert_eq!(letter.get_verification().await["status"], "verified");
 }
@@ -86,7 +86,7 @@ async fn approval_verifies_student() {
 async fn rejection_shows_reason() {
     let letter = create_pending_letter().await;
 
-    letter.reject("The name is cut off.").await;
+    letter.reject_document("The name is cut off.").await;
 
     let expected = json!({ "status": "rejected", "rejectReason": "The name is cut off." });
     assert_eq!(letter.get_verification().await, expected);
@@ -95,7 +95,7 @@ async fn rejection_shows_reason() {
 #[tokio::test]
 async fn decision_is_mailed() {
     let letter = create_pending_letter().await;
-    letter.reject("The name is cut off.").await;
+    letter.reject_document("The name is cut off.").await;
 
     letter.app.run_jobs().await;
 
@@ -106,7 +106,7 @@ async fn decision_is_mailed() {
 #[tokio::test]
 async fn new_letter_after_rejection_is_pending() {
     let letter = create_pending_letter().await;
-    letter.reject("The name is cut off.").await;
+    letter.reject_document("The name is cut off.").await;
 
     submit_letter(&letter.student).await;
 
@@ -121,7 +121,7 @@ async fn new_letter_supersedes_queue_item() {
     submit_letter(&letter.student).await;
 
     letter
-        .approve()
+        .approve_document()
         .await
         .assert_error(409, "verification_outdated");
 }
@@ -136,7 +136,7 @@ async fn changing_university_withdraws_letter() {
         .await;
 
     letter
-        .approve()
+        .approve_document()
         .await
         .assert_error(409, "verification_outdated");
 }
@@ -160,7 +160,7 @@ async fn only_moderators_read_letter() {
 #[tokio::test]
 async fn letter_is_deleted_30_days_after_decision() {
     let letter = create_pending_letter().await;
-    letter.approve().await.assert_status_success();
+    letter.approve_document().await.assert_status_success();
 
     letter.app.clock.advance(TimeDelta::days(30));
     letter.app.run_timed_jobs().await;

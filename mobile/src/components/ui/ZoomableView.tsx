@@ -83,7 +83,11 @@ export function ZoomableView({
   });
   const gestures = useSimultaneousGestures(pinch, pan, doubleTap);
   const transform = useAnimatedStyle(() => ({
-    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
+    transform: [
+      { translateX: offsetX.get() },
+      { translateY: offsetY.get() },
+      { scale: scale.get() },
+    ],
   }));
 
   return (
