@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { useServices } from '../services';
 import { getSessionToken } from '../stores/session';
 import { endSession } from '../stores/sessionLifecycle';
@@ -34,7 +34,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
     mutationFn: async () => {
       await callApi((client) => client.DELETE('/me'));
       await endSession(services);
-      showToast({ message: translate('accountData.deletion.done') });
+      showToast({ message: getText('accountData.deletion.done') });
     },
     meta: { handlesError: true },
   });

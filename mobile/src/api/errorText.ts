@@ -1,4 +1,4 @@
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { formatDuration } from '../utils/dates';
 import { ApiError, ConnectionError } from './errors';
 import type { Schema } from './types';
@@ -6,16 +6,16 @@ import type { Schema } from './types';
 /** Returns what to tell the user about any error of a request. */
 export function getErrorText(error: unknown): string {
   if (error instanceof ConnectionError) {
-    return translate(`errors.connection.${error.reason}`);
+    return getText(`errors.connection.${error.reason}`);
   }
   if (!(error instanceof ApiError)) {
-    return translate('errors.api.internal_error');
+    return getText('errors.api.internal_error');
   }
   if (error.code === 'rate_limited') {
     const duration = formatDuration(error.retryAfterSeconds ?? 60);
-    return translate('errors.api.rate_limited', { duration });
+    return getText('errors.api.rate_limited', { duration });
   }
-  return translate(`errors.api.${error.code}`);
+  return getText(`errors.api.${error.code}`);
 }
 
 /** `formatLimit` writes the limit in the field's unit, such as cents as money. */
@@ -23,7 +23,7 @@ export function getFieldErrorText(
   { code, limit = 0 }: Schema<'FieldError'>,
   formatLimit: (limit: number) => string = String,
 ): string {
-  return translate(`errors.field.${code}`, { limit: formatLimit(limit) });
+  return getText(`errors.field.${code}`, { limit: formatLimit(limit) });
 }
 
 /** Returns the text for the server's error at `field`, if `error` has one. */

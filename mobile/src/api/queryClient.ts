@@ -1,6 +1,6 @@
 import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { showToast } from '../stores/toast';
 import { getErrorText } from './errorText';
 import { hasConnectionReason, hasErrorCode, isRetryable } from './errors';
@@ -59,6 +59,6 @@ export async function restartQueries(queryClient: QueryClient, queryKey: QueryKe
 /** Offers `retry` when another attempt may succeed. */
 export function showErrorToast(error: unknown, retry?: () => void): void {
   const action =
-    retry && isRetryable(error) ? { label: translate('common.retry'), onPress: retry } : undefined;
+    retry && isRetryable(error) ? { label: getText('common.retry'), onPress: retry } : undefined;
   showToast({ message: getErrorText(error), tone: 'error', action });
 }

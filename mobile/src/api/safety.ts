@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { showToast } from '../stores/toast';
 import { getMemberName } from '../utils/chatText';
 import { callApi } from './client';
@@ -41,7 +41,7 @@ export function useBlockUser(): UseMutationResult<unknown, Error, PublicUser> {
     mutationFn: ({ id: userId }) =>
       callApi((client) => client.PUT('/blocks/{userId}', { params: { path: { userId } } })),
     onSuccess: (_, user) => {
-      showToast({ message: translate('block.done', { name: getMemberName(user) }) });
+      showToast({ message: getText('block.done', { name: getMemberName(user) }) });
       void queryClient.invalidateQueries();
     },
   });
@@ -53,7 +53,7 @@ export function useUnblockUser(): UseMutationResult<unknown, Error, PublicUser> 
     mutationFn: ({ id: userId }) =>
       callApi((client) => client.DELETE('/blocks/{userId}', { params: { path: { userId } } })),
     onSuccess: (_, user) => {
-      showToast({ message: translate('block.unblock.done', { name: getMemberName(user) }) });
+      showToast({ message: getText('block.unblock.done', { name: getMemberName(user) }) });
       return queryClient.invalidateQueries();
     },
   });

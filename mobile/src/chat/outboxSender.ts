@@ -1,6 +1,6 @@
 import { ApiError } from '../api/errors';
 import type { Schema } from '../api/types';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import type { LocalFile } from '../services/files';
 import { showToast } from '../stores/toast';
 import { formatDuration } from '../utils/dates';
@@ -117,7 +117,7 @@ export function createOutboxSender({ sendEvent, uploadImage }: SenderOptions): O
       const seconds = retryAfterSeconds ?? 60;
       showToast({
         tone: 'error',
-        message: translate('conversation.notice.rateLimited', {
+        message: getText('conversation.notice.rateLimited', {
           duration: formatDuration(seconds),
         }),
       });

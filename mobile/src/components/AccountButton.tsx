@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useCurrentUser } from '../api/currentUser';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { Touchable } from './ui/Touchable';
 import { UserAvatar } from './UserAvatar';
 
@@ -11,10 +11,7 @@ export function AccountButton(): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
   return (
-    <Touchable
-      aria-label={translate('account.title')}
-      onPress={() => navigation.navigate('Account')}
-    >
+    <Touchable aria-label={getText('account.title')} onPress={() => navigation.navigate('Account')}>
       <UserAvatar name={user.displayName} avatarKey={user.avatarKey} />
     </Touchable>
   );

@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { getErrorText } from '../api/errorText';
 import { ApiError } from '../api/errors';
 import { useCountdown } from '../hooks/useCountdown';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { showToast } from '../stores/toast';
 import { sizes, useColors } from '../theme';
 import { CodeField } from './ui/CodeField';
@@ -44,7 +44,7 @@ export function CodeEntry({ submitCode, resendCode }: CodeEntryProps): ReactElem
     await resendCode();
     setCode('');
     restartCountdown();
-    showToast({ message: translate('common.codeResent') });
+    showToast({ message: getText('common.codeResent') });
   }
 
   return (
@@ -58,7 +58,7 @@ export function CodeEntry({ submitCode, resendCode }: CodeEntryProps): ReactElem
       {failure && !isCodeRefused && <SubmitError error={failure.error} onRetry={failure.retry} />}
       <View style={{ minHeight: sizes.touchTarget, justifyContent: 'center' }}>
         {isBusy ? (
-          <ActivityIndicator aria-label={translate('common.loading')} color={colors.brand} />
+          <ActivityIndicator aria-label={getText('common.loading')} color={colors.brand} />
         ) : (
           <ResendButton waitSeconds={remainingSeconds} onPress={() => runStep(requestNewCode)} />
         )}
@@ -74,11 +74,11 @@ interface ResendButtonProps {
 
 function ResendButton({ waitSeconds, onPress }: ResendButtonProps): ReactElement {
   if (waitSeconds === 0) {
-    return <TextButton label={translate('common.resendCode')} onPress={onPress} />;
+    return <TextButton label={getText('common.resendCode')} onPress={onPress} />;
   }
   return (
     <Text variant="secondary" color="foregroundMuted" align="center">
-      {translate('common.resendCodeIn', { seconds: waitSeconds })}
+      {getText('common.resendCodeIn', { seconds: waitSeconds })}
     </Text>
   );
 }

@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { darkColors, spacing, ThemeContext } from '../theme';
 import { MediaImage } from './MediaImage';
 import { IconButton } from './ui/IconButton';
@@ -31,7 +31,7 @@ interface ImageViewerProps {
 export function ImageViewer(props: ImageViewerProps): ReactElement {
   const { openIndex, onClose } = props;
   return (
-    <ModalLayer isOpen={openIndex !== null} label={translate('photos.viewer')} onClose={onClose}>
+    <ModalLayer isOpen={openIndex !== null} label={getText('photos.viewer')} onClose={onClose}>
       <ThemeContext value={VIEWER_THEME}>
         <ViewerContent {...props} />
       </ThemeContext>
@@ -67,16 +67,16 @@ function ViewerContent({
             cachePolicy={isConfidential ? 'memory' : 'memory-disk'}
             contentFit="contain"
             allowDownscaling={false}
-            accessibilityLabel={translate('photos.photoLabel', position)}
+            accessibilityLabel={getText('photos.photoLabel', position)}
             style={styles.image}
           />
         )}
       </ZoomableView>
       <View style={[styles.bar, { top: insets.top + spacing.xs }]}>
-        <IconButton icon={X} label={translate('common.close')} onPress={onClose} />
+        <IconButton icon={X} label={getText('common.close')} onPress={onClose} />
         <IconButton
           icon={isZoomed ? ZoomOut : ZoomIn}
-          label={translate(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
+          label={getText(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
           onPress={() => setIsZoomed(!isZoomed)}
         />
       </View>
@@ -84,14 +84,14 @@ function ViewerContent({
         <View style={[styles.bar, { bottom: insets.bottom + spacing.md }]}>
           <IconButton
             icon={ChevronLeft}
-            label={translate('photos.previous')}
+            label={getText('photos.previous')}
             disabled={index === 0}
             onPress={() => moveBy(-1)}
           />
-          <Text variant="secondaryStrong">{translate('photos.position', position)}</Text>
+          <Text variant="secondaryStrong">{getText('photos.position', position)}</Text>
           <IconButton
             icon={ChevronRight}
-            label={translate('photos.next')}
+            label={getText('photos.next')}
             disabled={index === mediaKeys.length - 1}
             onPress={() => moveBy(1)}
           />

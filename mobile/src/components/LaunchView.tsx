@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { useColors } from '../theme';
 import { Logo } from './ui/Logo';
 
@@ -11,7 +11,7 @@ export function LaunchView(): ReactElement {
   return (
     <View
       role="progressbar"
-      aria-label={translate('common.loading')}
+      aria-label={getText('common.loading')}
       style={{ flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor }}
     >
       <Logo size={96} />

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Schema } from '../api/types';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { createStylesHook, radii, spacing } from '../theme';
 import { formatMoney } from '../utils/money';
 import { joinFacts } from '../utils/text';
@@ -13,7 +13,7 @@ import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
 
 export function getListingTitle(listing: Schema<'Listing'>): string {
-  return listing.title ?? translate('myListings.untitled');
+  return listing.title ?? getText('myListings.untitled');
 }
 
 interface ListingSummaryProps {

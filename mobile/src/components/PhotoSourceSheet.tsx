@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 
 import { usePhotoPicker } from '../hooks/usePhotoPicker';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import type { LocalFile, PhotoSource } from '../services/files';
 import { ActionSheet, type SheetAction } from './ui/ActionSheet';
 
@@ -41,10 +41,10 @@ export function PhotoSourceSheet({
   return (
     <ActionSheet
       isOpen={isOpen}
-      title={translate('photos.addTitle', { count: maxCount })}
+      title={getText('photos.addTitle', { count: maxCount })}
       actions={[
-        { label: translate('photos.library'), icon: Images, onPress: () => pickFrom('library') },
-        { label: translate('photos.camera'), icon: Camera, onPress: () => pickFrom('camera') },
+        { label: getText('photos.library'), icon: Images, onPress: () => pickFrom('library') },
+        { label: getText('photos.camera'), icon: Camera, onPress: () => pickFrom('camera') },
         ...extraActions,
       ]}
       onClose={onClose}

@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { useServices } from '../services';
 import type { Coordinate, MapHandle, MapRegion } from '../services/map';
 import { radii, spacing } from '../theme';
@@ -112,12 +112,12 @@ export function PinMap({ label, pin, cityCenter, onMove }: PinMapProps): ReactEl
           <IconButton
             key={direction.name}
             icon={direction.icon}
-            label={translate(`editor.address.move.${direction.name}`)}
+            label={getText(`editor.address.move.${direction.name}`)}
             onPress={() => movePin(direction)}
           />
         ))}
-        <IconButton icon={Minus} label={translate('photos.zoomOut')} onPress={() => scaleSpan(2)} />
-        <IconButton icon={Plus} label={translate('photos.zoomIn')} onPress={() => scaleSpan(0.5)} />
+        <IconButton icon={Minus} label={getText('photos.zoomOut')} onPress={() => scaleSpan(2)} />
+        <IconButton icon={Plus} label={getText('photos.zoomIn')} onPress={() => scaleSpan(0.5)} />
       </View>
     </View>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
 import { erasePersistedCache } from '../api/cachePersistence';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { setSearchFilters } from '../stores/searchFilters';
 import { Button } from './ui/Button';
 import { EmptyView } from './ui/EmptyView';
@@ -22,10 +22,10 @@ export function RecoveryView({ resetErrorBoundary }: FallbackProps): ReactElemen
     <Screen>
       <EmptyView
         icon={Wrench}
-        title={translate('common.recovery.title')}
-        message={translate('common.recovery.message')}
+        title={getText('common.recovery.title')}
+        message={getText('common.recovery.message')}
       >
-        <Button label={translate('common.recovery.restart')} onPress={restartApp} />
+        <Button label={getText('common.recovery.restart')} onPress={restartApp} />
       </EmptyView>
     </Screen>
   );

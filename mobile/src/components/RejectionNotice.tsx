@@ -1,7 +1,7 @@
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactElement, ReactNode } from 'react';
 
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { Notice } from './ui/Notice';
 
 interface RejectionNoticeProps {
@@ -14,7 +14,7 @@ export function RejectionNotice({ reason, children }: RejectionNoticeProps): Rea
     <Notice
       icon={MessageSquareWarning}
       tone="warning"
-      title={translate('myListings.rejectionTitle')}
+      title={getText('myListings.rejectionTitle')}
       message={reason}
     >
       {children}

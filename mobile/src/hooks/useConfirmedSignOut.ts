@@ -1,5 +1,5 @@
 import { useSignOut } from '../api/auth';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { requestConfirmation } from '../stores/confirmation';
 
 interface ConfirmedSignOut {
@@ -12,9 +12,9 @@ export function useConfirmedSignOut(scope: 'here' | 'everywhere' = 'here'): Conf
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate(`account.signOut.${scope}.title`),
-      message: translate(`account.signOut.${scope}.message`),
-      confirmLabel: translate(`account.signOut.${scope}.label`),
+      title: getText(`account.signOut.${scope}.title`),
+      message: getText(`account.signOut.${scope}.message`),
+      confirmLabel: getText(`account.signOut.${scope}.label`),
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { requestConfirmation } from '../stores/confirmation';
 
 /** Asks before the user leaves a screen while `hasUnsavedChanges` is true. */
@@ -8,10 +8,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => vo
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const isConfirmed = await requestConfirmation({
-      title: translate('common.discard.title'),
-      message: translate('common.discard.message'),
-      confirmLabel: translate('common.discard.confirm'),
-      cancelLabel: translate('common.discard.cancel'),
+      title: getText('common.discard.title'),
+      message: getText('common.discard.message'),
+      confirmLabel: getText('common.discard.confirm'),
+      cancelLabel: getText('common.discard.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -1,4 +1,4 @@
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { useServices } from '../services';
 import type { LocalFile, PhotoSource } from '../services/files';
 import { requestConfirmation } from '../stores/confirmation';
@@ -12,10 +12,10 @@ export function usePhotoPicker(): PickPhotos {
 
   async function offerSettings(source: PhotoSource): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate(`photos.denied.${source}`),
-      message: translate('photos.denied.message'),
-      confirmLabel: translate('common.openSettings'),
-      cancelLabel: translate('common.notNow'),
+      title: getText(`photos.denied.${source}`),
+      message: getText('photos.denied.message'),
+      confirmLabel: getText('common.openSettings'),
+      cancelLabel: getText('common.notNow'),
     });
     if (isConfirmed) {
       await system.openAppSettings();
@@ -25,7 +25,7 @@ export function usePhotoPicker(): PickPhotos {
   return async function pickPhotos(source, maxCount) {
     const result = await files.pickPhotos(source, maxCount).catch(() => null);
     if (!result) {
-      showToast({ message: translate('photos.unreadable'), tone: 'error' });
+      showToast({ message: getText('photos.unreadable'), tone: 'error' });
     } else if (result.status === 'permissionDenied') {
       await offerSettings(source);
     }

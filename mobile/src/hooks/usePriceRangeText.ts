@@ -1,6 +1,6 @@
 import { usePriceRange } from '../api/priceRange';
 import type { Schema } from '../api/types';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { formatMoney } from '../utils/money';
 
 /** Returns a sentence with the usual rent, or null while none is known. */
@@ -12,7 +12,7 @@ export function usePriceRangeText(
   if (!city || !type || !range) {
     return null;
   }
-  return translate(`priceRange.${type}`, {
+  return getText(`priceRange.${type}`, {
     city: city.name,
     min: formatMoney(range.priceMin, range.currency),
     max: formatMoney(range.priceMax, range.currency),

@@ -6,7 +6,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useBlockUser, useUnblockUser } from '../api/safety';
 import type { Schema } from '../api/types';
 import type { SheetAction } from '../components/ui/ActionSheet';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import type { StackRoutes } from '../navigation/routes';
 import { requestConfirmation } from '../stores/confirmation';
 import { getMemberName } from '../utils/chatText';
@@ -18,7 +18,7 @@ type RequestAction = SheetAction & { isPending: boolean };
 export function useReportAction(target: StackRoutes['Report']): SheetAction {
   const navigation = useNavigation();
   return {
-    label: translate(`report.action.${target.targetType}`, { name: getMemberName(target.author) }),
+    label: getText(`report.action.${target.targetType}`, { name: getMemberName(target.author) }),
     icon: Flag,
     onPress: () => navigation.navigate('Report', target),
   };
@@ -31,9 +31,9 @@ export function useBlockAction(user: Schema<'PublicUser'>, onBlocked?: () => voi
 
   async function confirmBlock(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate('block.confirm.title', { name }),
-      message: translate('block.confirm.message'),
-      confirmLabel: translate('block.confirm.action'),
+      title: getText('block.confirm.title', { name }),
+      message: getText('block.confirm.message'),
+      confirmLabel: getText('block.confirm.action'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -42,7 +42,7 @@ export function useBlockAction(user: Schema<'PublicUser'>, onBlocked?: () => voi
   }
 
   return {
-    label: translate('block.action', { name }),
+    label: getText('block.action', { name }),
     icon: Ban,
     isDestructive: true,
     isPending: block.isPending,
@@ -57,9 +57,9 @@ export function useUnblockAction(user: Schema<'PublicUser'>): RequestAction {
 
   async function confirmUnblock(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate('block.unblock.title', { name }),
-      message: translate('block.unblock.message'),
-      confirmLabel: translate('block.unblock.action'),
+      title: getText('block.unblock.title', { name }),
+      message: getText('block.unblock.message'),
+      confirmLabel: getText('block.unblock.action'),
     });
     if (isConfirmed) {
       unblock.mutate(user);
@@ -67,7 +67,7 @@ export function useUnblockAction(user: Schema<'PublicUser'>): RequestAction {
   }
 
   return {
-    label: translate('block.unblock.actionFor', { name }),
+    label: getText('block.unblock.actionFor', { name }),
     icon: Undo2,
     isPending: unblock.isPending,
     onPress: confirmUnblock,

@@ -18,7 +18,7 @@ const i18n = new I18n(
 i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other']);
 
 /** Returns the text for `key` in the current language. Call it while rendering, not at import. */
-export function translate<Key extends TranslationKey>(
+export function getText<Key extends TranslationKey>(
   key: Key,
   ...[parameters]: MessageArguments<MessageAt<typeof en, Key>>
 ): string {

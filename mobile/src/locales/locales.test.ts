@@ -1,4 +1,4 @@
-import { translate, useAppLocale } from '.';
+import { getText, useAppLocale } from '.';
 import { formatCalendarDate, formatDuration } from '../utils/dates';
 import { formatMoney, formatPriceInput, parsePriceInput } from '../utils/money';
 import { getInitial } from '../utils/text';
@@ -58,7 +58,7 @@ describe('formats', () => {
   ])('selects the plural form in %s', (tag, expected) => {
     setPhoneLocale(tag);
 
-    expect([0, 1, 2].map((count) => translate('filters.showCount', { count }))).toEqual(expected);
+    expect([0, 1, 2].map((count) => getText('filters.showCount', { count }))).toEqual(expected);
   });
 
   it.each([

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useCurrentUser } from '../api/currentUser';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { VerificationSteps } from '../screens/StudentVerification/VerificationSteps';
 import { showToast } from '../stores/toast';
@@ -19,7 +19,7 @@ export function OnboardingNavigator({ onFinish }: { onFinish: () => void }): Rea
               university={university}
               isSkippable
               onClose={onFinish}
-              onVerified={() => showToast({ message: translate('student.verified.toast') })}
+              onVerified={() => showToast({ message: getText('student.verified.toast') })}
             />
           )}
         </Stack.Screen>

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 
 import { useUnreadMessageCount } from '../api/conversations';
 import { useCurrentUser } from '../api/currentUser';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { ChatsScreen } from '../screens/Chats/ChatsScreen';
 import { MyListingsScreen } from '../screens/MyListings/MyListingsScreen';
 import { RoommatesScreen } from '../screens/Roommates/RoommatesScreen';
@@ -28,20 +28,20 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Search"
         component={SearchScreen}
-        options={{ title: translate('tabs.search'), tabBarIcon: createTabIcon(Search) }}
+        options={{ title: getText('tabs.search'), tabBarIcon: createTabIcon(Search) }}
       />
       {roles.includes('seeker') && (
         <Tab.Screen
           name="Roommates"
           component={RoommatesScreen}
-          options={{ title: translate('tabs.roommates'), tabBarIcon: createTabIcon(UsersRound) }}
+          options={{ title: getText('tabs.roommates'), tabBarIcon: createTabIcon(UsersRound) }}
         />
       )}
       <Tab.Screen
         name="Chats"
         component={ChatsScreen}
         options={{
-          title: translate('tabs.chats'),
+          title: getText('tabs.chats'),
           tabBarIcon: createTabIcon(MessageCircle),
           tabBarBadge: unreadCount,
         }}
@@ -50,7 +50,7 @@ export function TabNavigator(): ReactElement {
         <Tab.Screen
           name="MyListings"
           component={MyListingsScreen}
-          options={{ title: translate('tabs.myListings'), tabBarIcon: createTabIcon(House) }}
+          options={{ title: getText('tabs.myListings'), tabBarIcon: createTabIcon(House) }}
         />
       )}
     </Tab.Navigator>

@@ -10,7 +10,7 @@ import { Icon } from '../components/ui/Icon';
 import { IconButton } from '../components/ui/IconButton';
 import { Touchable } from '../components/ui/Touchable';
 import { useTabBarOffset } from '../hooks/useBottomClearance';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { contentColumn, createStylesHook, FLOATING_SHADOW, radii, sizes, spacing } from '../theme';
 import { joinFacts } from '../utils/text';
 
@@ -54,7 +54,7 @@ export function TabPill({ state, descriptors, navigation }: BottomTabBarProps): 
         </View>
         <IconButton
           icon={Plus}
-          label={translate('tabs.addListing')}
+          label={getText('tabs.addListing')}
           fill="brand"
           diameter={sizes.tabBar}
           onPress={() => navigation.navigate('ListingEditor')}
@@ -77,7 +77,7 @@ function TabButton({ options, isSelected, onPress }: TabButtonProps): ReactEleme
   return (
     <Touchable
       role="tab"
-      aria-label={joinFacts([options.title, count > 0 && translate('tabs.unread', { count })])}
+      aria-label={joinFacts([options.title, count > 0 && getText('tabs.unread', { count })])}
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.tab, isSelected && styles.selectedTab]}

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { useServices } from '../services';
 import type { PushPermission } from '../services/push';
 import { requestConfirmation } from '../stores/confirmation';
@@ -43,10 +43,10 @@ export function useOfferNotifications(): () => Promise<void> {
     }
     useOfferStore.setState({ wasShown: true });
     const isAccepted = await requestConfirmation({
-      title: translate('notifications.offer.title'),
-      message: translate('notifications.offer.message'),
-      confirmLabel: translate('notifications.turnOn'),
-      cancelLabel: translate('common.notNow'),
+      title: getText('notifications.offer.title'),
+      message: getText('notifications.offer.message'),
+      confirmLabel: getText('notifications.turnOn'),
+      cancelLabel: getText('common.notNow'),
     });
     if (isAccepted) {
       await requestPushPermission();

@@ -2,7 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Schema } from '../api/types';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { createRequiredTextSchema } from './fieldSchemas';
 
 const MAX_NAME_LENGTH = 60;
@@ -16,7 +16,7 @@ export const accountSchema = z.object({
   role: z.enum(ROLE_CHOICES),
   university: z.custom<Schema<'University'> | null>(),
   city: z.custom<Schema<'City'> | null>((city) => city !== null, {
-    error: () => translate('onboarding.location.cityRequired'),
+    error: () => getText('onboarding.location.cityRequired'),
   }),
 });
 

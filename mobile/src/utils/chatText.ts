@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { Schema } from '../api/types';
-import { getFormattingLocale, translate } from '../locales';
+import { getFormattingLocale, getText } from '../locales';
 import { formatDate, formatTime } from './dates';
 
 const DAYS_PER_WEEK = 7;
@@ -17,7 +17,7 @@ function formatWeekdayOrDate(date: Date, style: 'short' | 'long'): string {
 }
 
 export function getMemberName(member: Schema<'PublicUser'>): string {
-  return member.firstName ?? translate('conversation.deletedUser');
+  return member.firstName ?? getText('conversation.deletedUser');
 }
 
 /** Returns the text that stands for an erased message, or null if it is intact. */
@@ -26,9 +26,9 @@ export function getErasedText(
   otherMember: Pick<Schema<'OtherMember'>, 'id' | 'isDeleted'>,
 ): string | null {
   if (otherMember.isDeleted && message.senderId === otherMember.id) {
-    return translate('conversation.deletedUserMessage');
+    return getText('conversation.deletedUserMessage');
   }
-  return message.isDeleted ? translate('conversation.removedMessage') : null;
+  return message.isDeleted ? getText('conversation.removedMessage') : null;
 }
 
 /** Formats as "14:02", "Mon" or "4 Jan". */
@@ -40,17 +40,17 @@ export function formatMessageAge(date: Date): string {
 export function formatDayHeading(date: Date): string {
   const dayCount = countDaysSince(date);
   if (dayCount <= 0) {
-    return translate('conversation.today');
+    return getText('conversation.today');
   }
-  return dayCount === 1 ? translate('conversation.yesterday') : formatWeekdayOrDate(date, 'long');
+  return dayCount === 1 ? getText('conversation.yesterday') : formatWeekdayOrDate(date, 'long');
 }
 
 export function formatLastSeen(date: Date): string {
   const dayCount = countDaysSince(date);
   if (dayCount <= 0) {
-    return translate('conversation.lastSeenToday', { time: formatTime(date) });
+    return getText('conversation.lastSeenToday', { time: formatTime(date) });
   }
   return dayCount === 1
-    ? translate('conversation.lastSeenYesterday')
-    : translate('conversation.lastSeenOn', { date: formatDate(date, 'short') });
+    ? getText('conversation.lastSeenYesterday')
+    : getText('conversation.lastSeenOn', { date: formatDate(date, 'short') });
 }

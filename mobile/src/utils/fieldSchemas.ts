@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { parsePriceInput } from './money';
 import { countCodePoints } from './text';
 
@@ -10,13 +10,13 @@ export function createOptionalTextSchema(limit: number): z.ZodString {
     .string()
     .trim()
     .refine((text) => countCodePoints(text) <= limit, {
-      error: () => translate('errors.field.too_long', { limit }),
+      error: () => getText('errors.field.too_long', { limit }),
     });
 }
 
 export function createRequiredTextSchema(limit: number): z.ZodString {
   return createOptionalTextSchema(limit).min(1, {
-    error: () => translate('errors.field.required'),
+    error: () => getText('errors.field.required'),
   });
 }
 
@@ -24,7 +24,7 @@ export function createRequiredTextSchema(limit: number): z.ZodString {
 export const optionalPriceSchema = z.string().transform((input, context) => {
   const cents = parsePriceInput(input);
   if (cents === null && input.trim() !== '') {
-    context.addIssue({ code: 'custom', message: translate('errors.priceFormat') });
+    context.addIssue({ code: 'custom', message: getText('errors.priceFormat') });
   }
   return cents;
 });
@@ -33,4 +33,4 @@ export const optionalPriceSchema = z.string().transform((input, context) => {
 export const emailSchema = z
   .string()
   .trim()
-  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, { error: () => translate('errors.emailFormat') });
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, { error: () => getText('errors.emailFormat') });

@@ -1,16 +1,16 @@
 import type { Schema } from '../api/types';
-import { getFormattingLocale, translate } from '../locales';
+import { getFormattingLocale, getText } from '../locales';
 import { formatCalendarDate, toCalendarDate } from './dates';
 import { formatMoney, formatPriceInput } from './money';
 
 export function formatRentPeriod(areBillsIncluded: boolean): string {
-  return translate(areBillsIncluded ? 'listing.perMonthWithBills' : 'listing.perMonth');
+  return getText(areBillsIncluded ? 'listing.perMonthWithBills' : 'listing.perMonth');
 }
 
 export function formatDistance(distance: Schema<'UniversityDistance'> | null): string | null {
   return (
     distance &&
-    translate('listing.distance', {
+    getText('listing.distance', {
       km: distance.km.toLocaleString(getFormattingLocale()),
       university: distance.universityName,
     })
@@ -27,12 +27,12 @@ export function formatAvailability(availableFrom: string, availableUntil: string
   const until = availableUntil && formatCalendarDate(availableUntil, 'short');
   if (isAvailableNow(availableFrom)) {
     return until
-      ? translate('listing.availability.nowUntil', { until })
-      : translate('listing.availability.now');
+      ? getText('listing.availability.nowUntil', { until })
+      : getText('listing.availability.now');
   }
   return until
-    ? translate('listing.availability.between', { from, until })
-    : translate('listing.availability.from', { from });
+    ? getText('listing.availability.between', { from, until })
+    : getText('listing.availability.from', { from });
 }
 
 /** Formats as "Up to €600", "From €300" or "€300 to €600". Returns null without a bound. */
@@ -44,10 +44,10 @@ export function formatPriceRange(
     cents !== null && currency ? formatMoney(cents, currency) : formatPriceInput(cents),
   );
   if (min && max) {
-    return translate('filters.priceRange.between', { min, max });
+    return getText('filters.priceRange.between', { min, max });
   }
   if (max) {
-    return translate('filters.priceRange.upTo', { max });
+    return getText('filters.priceRange.upTo', { max });
   }
-  return min ? translate('filters.priceRange.from', { min }) : null;
+  return min ? getText('filters.priceRange.from', { min }) : null;
 }

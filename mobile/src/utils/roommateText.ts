@@ -1,7 +1,7 @@
 import { isThisYear } from 'date-fns/isThisYear';
 
 import type { Schema } from '../api/types';
-import { getFormattingLocale, translate } from '../locales';
+import { getFormattingLocale, getText } from '../locales';
 import { parseCalendarDate } from './dates';
 import { formatMoney } from './money';
 
@@ -13,7 +13,7 @@ export const HABIT_LEVELS = [1, 2, 3, 4, 5] as const;
 export type Habit = (typeof HABITS)[number];
 
 export function getFirstName(user: Schema<'PublicUser'>): string {
-  return user.firstName ?? translate('roommateProfile.unnamed');
+  return user.firstName ?? getText('roommateProfile.unnamed');
 }
 
 /** Formats `2027-04` as "April", with the year unless it is the current one. */
@@ -31,8 +31,8 @@ export function formatBudget({ budgetMin, budgetMax, currency }: Profile): strin
   }
   const [min, max] = [formatMoney(budgetMin, currency), formatMoney(budgetMax, currency)];
   return min === max
-    ? translate('roommateProfile.budgetAmount', { amount: min })
-    : translate('roommateProfile.budgetRange', { min, max });
+    ? getText('roommateProfile.budgetAmount', { amount: min })
+    : getText('roommateProfile.budgetRange', { min, max });
 }
 
 export function formatStudyPlan({ universityName, moveIn }: Profile): string | undefined {
@@ -41,8 +41,8 @@ export function formatStudyPlan({ universityName, moveIn }: Profile): string | u
   }
   const month = formatMonth(moveIn);
   return universityName
-    ? translate('roommateProfile.universityAndMonth', { university: universityName, month })
-    : translate('roommateProfile.fromMonth', { month });
+    ? getText('roommateProfile.universityAndMonth', { university: universityName, month })
+    : getText('roommateProfile.fromMonth', { month });
 }
 
 /** Returns undefined for an answer that the viewer may not see. */
@@ -50,14 +50,14 @@ export function formatHabit(habit: Habit, answers: Pick<Profile, Habit>): string
   const { schedule, smoking, pets } = answers;
   switch (habit) {
     case 'schedule':
-      return schedule && translate(`roommateProfile.habits.schedule.${schedule}`);
+      return schedule && getText(`roommateProfile.habits.schedule.${schedule}`);
     case 'smoking':
-      return smoking && translate(`roommateProfile.habits.smoking.${smoking}`);
+      return smoking && getText(`roommateProfile.habits.smoking.${smoking}`);
     case 'pets':
-      return pets && translate(`roommateProfile.habits.pets.${pets}`);
+      return pets && getText(`roommateProfile.habits.pets.${pets}`);
     default: {
       const level = HABIT_LEVELS.find((value) => value === answers[habit]);
-      return level && translate(`roommateProfile.habits.${habit}.level${level}`);
+      return level && getText(`roommateProfile.habits.${habit}.level${level}`);
     }
   }
 }

@@ -1,5 +1,5 @@
 import type { Schema } from '../api/types';
-import { translate } from '../locales';
+import { getText } from '../locales';
 import { formatCalendarDate } from './dates';
 import { formatPriceRange } from './listingText';
 import { toSearchParameters, type SearchFilters } from './searchFilters';
@@ -36,7 +36,7 @@ export function hasLocation(filters: SearchFilters): boolean {
 
 export function formatSearchTitle({ city, university }: SavedSearch): string {
   return university
-    ? translate('savedSearches.near', { university: university.shortName })
+    ? getText('savedSearches.near', { university: university.shortName })
     : (city?.name ?? '');
 }
 
@@ -45,14 +45,14 @@ export function formatSearchFilters(search: SavedSearch): string {
   const filters = toSearchFilters(search);
   const { moveInDate, moveOutDate } = filters;
   const facts = joinFacts([
-    ...filters.types.map((type) => translate(`listing.type.${type}`)),
+    ...filters.types.map((type) => getText(`listing.type.${type}`)),
     formatPriceRange(filters, (search.city ?? search.university?.city)?.currency),
-    filters.isFurnished && translate('listing.furnished'),
-    filters.areBillsIncluded && translate('listing.billsIncluded'),
+    filters.isFurnished && getText('listing.furnished'),
+    filters.areBillsIncluded && getText('listing.billsIncluded'),
     moveInDate &&
-      translate('listing.availability.from', { from: formatCalendarDate(moveInDate, 'short') }),
+      getText('listing.availability.from', { from: formatCalendarDate(moveInDate, 'short') }),
     moveOutDate &&
-      translate('savedSearches.until', { until: formatCalendarDate(moveOutDate, 'short') }),
+      getText('savedSearches.until', { until: formatCalendarDate(moveOutDate, 'short') }),
   ]);
-  return facts || translate('savedSearches.anyPlace');
+  return facts || getText('savedSearches.anyPlace');
 }

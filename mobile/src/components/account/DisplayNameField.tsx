@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { AccountForm } from '../../utils/accountForm';
 import { ControlledTextField } from '../ui/ControlledTextField';
 import type { TextFieldProps } from '../ui/TextField';
@@ -13,7 +13,7 @@ export function DisplayNameField(fieldProps: DisplayNameFieldProps): ReactElemen
     <ControlledTextField
       {...fieldProps}
       name="displayName"
-      label={translate('onboarding.name.label')}
+      label={getText('onboarding.name.label')}
       autoComplete="name"
       autoCapitalize="words"
       autoCorrect={false}

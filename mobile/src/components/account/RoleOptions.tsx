@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { ROLE_CHOICES, type AccountForm } from '../../utils/accountForm';
 import { OptionRow } from '../ui/OptionRow';
 
@@ -14,13 +14,13 @@ const ROLE_ICONS = { seeker: Search, lister: KeyRound, both: UsersRound };
 export function RoleOptions({ control }: Pick<AccountForm, 'control'>): ReactElement {
   const { field } = useController({ control, name: 'role' });
   return (
-    <View role="radiogroup" aria-label={translate('onboarding.role.title')}>
+    <View role="radiogroup" aria-label={getText('onboarding.role.title')}>
       {ROLE_CHOICES.map((choice) => (
         <OptionRow
           key={choice}
           icon={ROLE_ICONS[choice]}
-          label={translate(`account.roles.${choice}.label`)}
-          description={translate(`account.roles.${choice}.description`)}
+          label={getText(`account.roles.${choice}.label`)}
+          description={getText(`account.roles.${choice}.description`)}
           isSelected={field.value === choice}
           onPress={() => field.onChange(choice)}
         />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { Schema } from '../../api/types';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { Row, type RowProps } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { CitySearch } from './CitySearch';
@@ -14,13 +14,13 @@ interface CityRowProps extends Pick<RowProps, 'error' | 'icon' | 'hasSeparator'>
 /** Shows a city and opens the sheet that changes it. */
 export function CityRow({ city, onChange, ...rowProps }: CityRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const label = translate('catalogue.city.label');
+  const label = getText('catalogue.city.label');
   return (
     <>
       <Row
         {...rowProps}
         label={label}
-        value={city?.name ?? translate('catalogue.choose')}
+        value={city?.name ?? getText('catalogue.choose')}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={label} isFullHeight onClose={() => setIsOpen(false)}>

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useCitySearch } from '../../api/catalogue';
 import type { Schema } from '../../api/types';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { EmptyView } from '../ui/EmptyView';
 import { QueryList } from '../ui/QueryList';
 import { Row } from '../ui/Row';
@@ -22,7 +22,7 @@ export function CitySearch({ onSelect }: CitySearchProps): ReactElement {
   return (
     <>
       <CatalogueSearchField
-        label={translate('catalogue.city.search')}
+        label={getText('catalogue.city.search')}
         value={text}
         onChange={setText}
       />
@@ -42,8 +42,8 @@ export function CitySearch({ onSelect }: CitySearchProps): ReactElement {
         emptyView={
           <EmptyView
             icon={SearchX}
-            title={translate('catalogue.city.emptyTitle')}
-            message={translate('catalogue.city.emptyMessage')}
+            title={getText('catalogue.city.emptyTitle')}
+            message={getText('catalogue.city.emptyMessage')}
           />
         }
       />

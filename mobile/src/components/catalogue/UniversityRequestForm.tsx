@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { findFieldErrorText } from '../../api/errorText';
 import type { Schema } from '../../api/types';
 import { useRequestUniversity } from '../../api/universityRequests';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { sizes, spacing } from '../../theme';
 import { createRequiredTextSchema } from '../../utils/fieldSchemas';
 import { ActionBar } from '../ui/ActionBar';
@@ -24,7 +24,7 @@ export const MAX_UNIVERSITY_NAME_LENGTH = 120;
 const requestSchema = z.object({
   name: createRequiredTextSchema(MAX_UNIVERSITY_NAME_LENGTH),
   city: z.custom<Schema<'City'>>(Boolean, {
-    error: () => translate('universityRequest.cityRequired'),
+    error: () => getText('universityRequest.cityRequired'),
   }),
   website: z.string(),
 });
@@ -53,7 +53,7 @@ export function UniversityRequestForm({
   function showWebsiteError(error: Error): void {
     if (findFieldErrorText(error, 'website')) {
       request.reset();
-      setError('website', { message: translate('universityRequest.websiteFormat') });
+      setError('website', { message: getText('universityRequest.websiteFormat') });
     }
   }
 
@@ -78,25 +78,25 @@ export function UniversityRequestForm({
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Text variant="secondary" color="foregroundMuted">
-          {translate('universityRequest.message')}
+          {getText('universityRequest.message')}
         </Text>
         <ControlledTextField
           control={control}
           name="name"
-          label={translate('universityRequest.name')}
+          label={getText('universityRequest.name')}
           autoCapitalize="words"
         />
         <Row
           icon={MapPin}
-          label={translate('catalogue.city.label')}
-          value={city.field.value?.name ?? translate('catalogue.choose')}
+          label={getText('catalogue.city.label')}
+          value={city.field.value?.name ?? getText('catalogue.choose')}
           error={city.fieldState.error?.message}
           onPress={() => setIsChoosingCity(true)}
         />
         <ControlledTextField
           control={control}
           name="website"
-          label={translate('universityRequest.website')}
+          label={getText('universityRequest.website')}
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
@@ -105,7 +105,7 @@ export function UniversityRequestForm({
       <ActionBar>
         <SubmitError error={request.error} onRetry={sendRequest} />
         <Button
-          label={translate('universityRequest.send')}
+          label={getText('universityRequest.send')}
           isLoading={request.isPending}
           onPress={sendRequest}
         />

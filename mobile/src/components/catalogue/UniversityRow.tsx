@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { Schema } from '../../api/types';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { showToast } from '../../stores/toast';
 import { Row, type RowProps } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
@@ -27,12 +27,12 @@ export function UniversityRow({
   /** The search text while the sheet shows the request form. */
   const [missingName, setMissingName] = useState<string | null>(null);
   const [requestedName, setRequestedName] = useState<string>();
-  const label = translate('catalogue.university.label');
+  const label = getText('catalogue.university.label');
 
   function finishRequest({ name, city }: RequestedUniversity): void {
     setIsOpen(false);
     setRequestedName(name);
-    showToast({ message: translate('universityRequest.sent') });
+    showToast({ message: getText('universityRequest.sent') });
     onRequest(city);
   }
 
@@ -41,10 +41,8 @@ export function UniversityRow({
       <Row
         {...rowProps}
         label={label}
-        description={
-          requestedName && translate('universityRequest.pending', { name: requestedName })
-        }
-        value={university?.shortName ?? translate('catalogue.choose')}
+        description={requestedName && getText('universityRequest.pending', { name: requestedName })}
+        value={university?.shortName ?? getText('catalogue.choose')}
         onPress={() => setIsOpen(true)}
       />
       <Sheet
@@ -52,7 +50,7 @@ export function UniversityRow({
         title={label}
         headerAction={
           missingName !== null && (
-            <TextButton label={translate('common.back')} onPress={() => setMissingName(null)} />
+            <TextButton label={getText('common.back')} onPress={() => setMissingName(null)} />
           )
         }
         isFullHeight

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useUniversitySearch } from '../../api/catalogue';
 import type { Schema } from '../../api/types';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { joinFacts } from '../../utils/text';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
@@ -34,7 +34,7 @@ export function UniversitySearch({
   return (
     <>
       <CatalogueSearchField
-        label={translate('catalogue.university.search')}
+        label={getText('catalogue.university.search')}
         value={text}
         onChange={setText}
       />
@@ -54,15 +54,15 @@ export function UniversitySearch({
         emptyView={
           <EmptyView
             icon={SearchX}
-            title={translate('catalogue.university.emptyTitle')}
-            message={translate('catalogue.university.emptyMessage')}
+            title={getText('catalogue.university.emptyTitle')}
+            message={getText('catalogue.university.emptyMessage')}
           />
         }
       />
       {onMissing && (
         <ActionBar hasSeparator>
           <Button
-            label={translate('universityRequest.action')}
+            label={getText('universityRequest.action')}
             variant="secondary"
             size="small"
             onPress={() => onMissing(text.trim())}

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../api/currentUser';
 import type { Schema } from '../../api/types';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { radii, sizes, spacing } from '../../theme';
 import { formatAvailability, formatDistance, formatRentPeriod } from '../../utils/listingText';
 import { formatMoney } from '../../utils/money';
@@ -61,15 +61,13 @@ export function ListingCard({ listing, onOpen, isNew, children }: ListingCardPro
         <Text numberOfLines={2}>{listing.title}</Text>
         <Text variant="caption" color="foregroundMuted">
           {joinFacts([
-            translate(`listing.typeInCity.${listing.type}`, { city: listing.cityName }),
+            getText(`listing.typeInCity.${listing.type}`, { city: listing.cityName }),
             formatDistance(listing.distance),
           ])}
         </Text>
         <View style={styles.tags}>
           <View style={styles.statusTags}>
-            {isNew && (
-              <Tag label={translate('savedSearches.newTag')} icon={Sparkles} tone="brand" />
-            )}
+            {isNew && <Tag label={getText('savedSearches.newTag')} icon={Sparkles} tone="brand" />}
             <StatusTag listing={listing} />
           </View>
           {isActive && (
@@ -92,14 +90,14 @@ function StatusTag({ listing }: { listing: Schema<'ListingCard'> }): ReactElemen
   if (listing.status === 'rented' || listing.status === 'paused') {
     return (
       <Tag
-        label={translate(`listing.unavailable.${listing.status}.tag`)}
+        label={getText(`listing.unavailable.${listing.status}.tag`)}
         icon={listing.status === 'rented' ? KeyRound : Pause}
         tone="warning"
       />
     );
   }
   if (listing.verified) {
-    return <Tag label={translate('listing.verified')} icon={BadgeCheck} />;
+    return <Tag label={getText('listing.verified')} icon={BadgeCheck} />;
   }
   return null;
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../api/types';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { formatCalendarDate } from '../../utils/dates';
 import { formatDistance, isAvailableNow } from '../../utils/listingText';
@@ -37,7 +37,7 @@ export function ListingFacts({ listing, children }: ListingFactsProps): ReactEle
         </Text>
         <Text variant="secondary" color="foregroundMuted">
           {joinFacts([
-            type && street && translate(`listing.typeOnStreet.${type}`, { street }),
+            type && street && getText(`listing.typeOnStreet.${type}`, { street }),
             formatDistance(listing.distance) ?? listing.city?.name,
           ])}
         </Text>
@@ -47,10 +47,8 @@ export function ListingFacts({ listing, children }: ListingFactsProps): ReactEle
         <TermRows listing={listing} />
         <Row
           leading={<UserAvatar name={owner.firstName} avatarKey={owner.avatarKey} diameter={40} />}
-          label={owner.firstName ?? translate('listing.lister')}
-          description={translate(
-            owner.studentVerified ? 'listing.studentLister' : 'listing.lister',
-          )}
+          label={owner.firstName ?? getText('listing.lister')}
+          description={getText(owner.studentVerified ? 'listing.studentLister' : 'listing.lister')}
         />
       </View>
       {listing.description !== null && <Text selectable>{listing.description}</Text>}
@@ -65,33 +63,30 @@ function TermRows({ listing }: { listing: ListingTerms }): ReactElement {
     <>
       {availableFrom && (
         <Row
-          label={translate('listing.availableFrom')}
+          label={getText('listing.availableFrom')}
           value={
             isAvailableNow(availableFrom)
-              ? translate('listing.now')
+              ? getText('listing.now')
               : formatCalendarDate(availableFrom)
           }
         />
       )}
       {availableUntil && (
-        <Row
-          label={translate('listing.availableUntil')}
-          value={formatCalendarDate(availableUntil)}
-        />
+        <Row label={getText('listing.availableUntil')} value={formatCalendarDate(availableUntil)} />
       )}
       <Row
-        label={translate('listing.deposit')}
+        label={getText('listing.deposit')}
         value={
-          deposit > 0 && currency ? formatMoney(deposit, currency) : translate('listing.noDeposit')
+          deposit > 0 && currency ? formatMoney(deposit, currency) : getText('listing.noDeposit')
         }
       />
       <Row
-        label={translate('listing.furnished')}
-        value={translate(listing.furnished ? 'common.yes' : 'common.no')}
+        label={getText('listing.furnished')}
+        value={getText(listing.furnished ? 'common.yes' : 'common.no')}
       />
       <Row
-        label={translate('listing.billsIncluded')}
-        value={translate(listing.billsIncluded ? 'common.yes' : 'common.no')}
+        label={getText('listing.billsIncluded')}
+        value={getText(listing.billsIncluded ? 'common.yes' : 'common.no')}
       />
     </>
   );

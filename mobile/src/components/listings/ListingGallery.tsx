@@ -2,7 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, spacing } from '../../theme';
 import { ImageViewer } from '../ImageViewer';
 import { MediaImage } from '../MediaImage';
@@ -41,7 +41,7 @@ export function ListingGallery({ photoKeys, style }: ListingGalleryProps): React
         keyExtractor={(photoKey) => photoKey}
         renderItem={({ item: photoKey, index }) => (
           <Touchable
-            aria-label={translate('photos.photoLabel', { position: index + 1, total })}
+            aria-label={getText('photos.photoLabel', { position: index + 1, total })}
             onPress={() => setOpenIndex(index)}
           >
             <MediaImage mediaKey={photoKey} size="card" style={{ width, height }} />
@@ -51,7 +51,7 @@ export function ListingGallery({ photoKeys, style }: ListingGalleryProps): React
       />
       {total > 1 && (
         <Tag
-          label={translate('photos.position', { position: visibleIndex + 1, total })}
+          label={getText('photos.position', { position: visibleIndex + 1, total })}
           style={styles.position}
         />
       )}

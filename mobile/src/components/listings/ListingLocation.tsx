@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../api/types';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { radii, spacing } from '../../theme';
 import { createRegion, toCoordinate } from '../../utils/mapRegions';
@@ -47,20 +47,20 @@ export function ListingLocation({ listing }: { listing: LocatedListing }): React
   return (
     <View style={styles.section}>
       <Section
-        title={translate('listing.location.title')}
-        footnote={isLocationExact ? undefined : translate(`listing.location.${addressRule}`)}
+        title={getText('listing.location.title')}
+        footnote={isLocationExact ? undefined : getText(`listing.location.${addressRule}`)}
       >
         <Text selectable>{address}</Text>
         {universities.length > 0 && (
           <Text variant="secondary" color="foregroundMuted">
-            {translate('listing.location.near', {
+            {getText('listing.location.near', {
               universities: joinFacts(universities.map((university) => university.shortName)),
             })}
           </Text>
         )}
         <MapView
           key={`${lat},${lng}`}
-          accessibilityLabel={translate('listing.location.map')}
+          accessibilityLabel={getText('listing.location.map')}
           initialRegion={createRegion(center, MAP_SPAN_METERS)}
           isInteractive={false}
           markers={isLocationExact ? [pin] : []}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useSetListingSaved } from '../../api/savedListings';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { IconButton } from '../ui/IconButton';
 
@@ -26,7 +26,7 @@ export function SaveButton({ listingId, isSaved, style }: SaveButtonProps): Reac
   return (
     <IconButton
       icon={Heart}
-      label={translate(isSaved ? 'listing.unsave' : 'listing.save')}
+      label={getText(isSaved ? 'listing.unsave' : 'listing.save')}
       fill="background"
       color={isSaved ? 'brand' : 'foreground'}
       isIconFilled={isSaved}

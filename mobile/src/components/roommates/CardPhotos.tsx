@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { spacing } from '../../theme';
 import { MediaImage } from '../MediaImage';
@@ -35,7 +35,7 @@ export function CardPhotos({ photos }: { photos: FormFile[] }): ReactElement {
         ))}
         {total > 1 && (
           <Tag
-            label={translate('photos.position', { position: index + 1, total })}
+            label={getText('photos.position', { position: index + 1, total })}
             style={styles.position}
           />
         )}

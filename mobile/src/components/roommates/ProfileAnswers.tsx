@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schema } from '../../api/types';
-import { getFormattingLocale, translate } from '../../locales';
+import { getFormattingLocale, getText } from '../../locales';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { formatAnswer, HABITS } from '../../utils/roommateText';
 import { Row } from '../ui/Row';
@@ -23,9 +23,9 @@ export function ProfileAnswers({ profile }: { profile: Schema<'RoommateProfile'>
           <Row
             key={field}
             icon={answer ? getAnswerIcon(field, profile) : Lock}
-            label={answer ?? translate('roommateProfile.private')}
+            label={answer ?? getText('roommateProfile.private')}
             color={answer ? 'foreground' : 'foregroundMuted'}
-            description={translate(`roommateProfile.fields.${field}`)}
+            description={getText(`roommateProfile.fields.${field}`)}
             trailing={part && <PartPoints part={part} />}
           />
         );
@@ -41,7 +41,7 @@ function PartPoints({ part }: { part: Schema<'ScorePart'> }): ReactElement {
   return (
     <View style={styles.points}>
       <Text variant="captionStrong" color={part.isPrivate ? 'foregroundMuted' : 'foreground'}>
-        {translate('roommateProfile.score.points', { points, max: part.maxPoints })}
+        {getText('roommateProfile.score.points', { points, max: part.maxPoints })}
       </Text>
       <View style={styles.track}>
         <View style={[styles.bar, part.isPrivate && styles.privateBar, { width }]} />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../api/types';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import {
   formatBudget,
@@ -24,7 +24,7 @@ interface ProfileSummaryProps {
 /** The name, the university, the budget and the score. */
 export function ProfileSummary({ profile, isCompact = false }: ProfileSummaryProps): ReactElement {
   const facts = [formatStudyPlan(profile), formatBudget(profile)].filter(Boolean);
-  const verifiedLabel = translate('roommateProfile.verified');
+  const verifiedLabel = getText('roommateProfile.verified');
   return (
     <View style={styles.summary}>
       <View style={styles.text}>
@@ -52,7 +52,7 @@ export function ProfileSummary({ profile, isCompact = false }: ProfileSummaryPro
           <View style={styles.line}>
             <Icon icon={Lock} size={12} color="foregroundMuted" />
             <Text variant="caption" color="foregroundMuted" style={styles.lineText}>
-              {translate('roommateProfile.somePrivate')}
+              {getText('roommateProfile.somePrivate')}
             </Text>
           </View>
         )}

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useUnmatch } from '../../api/matches';
 import type { Schema } from '../../api/types';
 import { useBlockAction, useReportAction } from '../../hooks/useSafetyActions';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { requestConfirmation } from '../../stores/confirmation';
 import { showToast } from '../../stores/toast';
 import { getFirstName } from '../../utils/roommateText';
@@ -33,15 +33,15 @@ export function RoommateMenu(props: RoommateMenuProps): ReactElement {
 
   async function confirmUnmatch(id: string): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate('matches.unmatch.title', { name }),
-      message: translate('matches.unmatch.message'),
-      confirmLabel: translate('matches.unmatch.action'),
+      title: getText('matches.unmatch.title', { name }),
+      message: getText('matches.unmatch.message'),
+      confirmLabel: getText('matches.unmatch.action'),
       isDestructive: true,
     });
     if (isConfirmed) {
       unmatch.mutate(id, {
         onSuccess: () => {
-          showToast({ message: translate('matches.unmatch.done', { name }) });
+          showToast({ message: getText('matches.unmatch.done', { name }) });
           onRemoved?.();
         },
       });
@@ -51,7 +51,7 @@ export function RoommateMenu(props: RoommateMenuProps): ReactElement {
   const allActions = [...actions, reportAction];
   if (matchId) {
     allActions.push({
-      label: translate('matches.unmatch.action'),
+      label: getText('matches.unmatch.action'),
       icon: UserRoundX,
       isDestructive: true,
       onPress: () => confirmUnmatch(matchId),
@@ -62,7 +62,7 @@ export function RoommateMenu(props: RoommateMenuProps): ReactElement {
     <>
       <IconButton
         icon={Ellipsis}
-        label={translate('matches.actionsFor', { name })}
+        label={getText('matches.actionsFor', { name })}
         disabled={unmatch.isPending || blockAction.isPending}
         onPress={() => setIsOpen(true)}
       />

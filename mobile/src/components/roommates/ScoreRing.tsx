@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useColors } from '../../theme';
 import { Text } from '../ui/Text';
 
@@ -22,7 +22,7 @@ export function ScoreRing({ score, diameter = 68 }: ScoreRingProps): ReactElemen
     <View
       accessible
       role="img"
-      aria-label={translate('roommateProfile.score.label', { score })}
+      aria-label={getText('roommateProfile.score.label', { score })}
       style={[styles.ring, { width: diameter, height: diameter }]}
     >
       <Svg width={diameter} height={diameter} style={styles.track}>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '../../api/currentUser';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { setSearchFilters, useSearchFilters } from '../../stores/searchFilters';
 import { sizes, spacing } from '../../theme';
 import { formatPriceRange } from '../../utils/listingText';
@@ -38,8 +38,8 @@ export function FilterBar(): ReactElement {
           icon={SlidersHorizontal}
           label={
             activeCount > 0
-              ? translate('filters.titleWithCount', { count: activeCount })
-              : translate('filters.title')
+              ? getText('filters.titleWithCount', { count: activeCount })
+              : getText('filters.title')
           }
           isSelected={activeCount > 0}
           onPress={() => setIsSheetOpen(true)}
@@ -55,7 +55,7 @@ export function FilterBar(): ReactElement {
           />
         )}
         <Chip
-          label={priceRange ?? translate('filters.rent')}
+          label={priceRange ?? getText('filters.rent')}
           isSelected={priceRange !== null}
           onPress={() => setIsSheetOpen(true)}
         />
@@ -63,7 +63,7 @@ export function FilterBar(): ReactElement {
           <Chip
             key={type}
             role="checkbox"
-            label={translate(`listing.type.${type}`)}
+            label={getText(`listing.type.${type}`)}
             isSelected={filters.types.includes(type)}
             onPress={() => setSearchFilters({ ...filters, types: toggleType(filters.types, type) })}
           />

@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../api/currentUser';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { toCalendarDate } from '../../utils/dates';
 import { getCurrencySymbol } from '../../utils/money';
@@ -35,22 +35,22 @@ export function FilterFields({ form: { control }, onOpenList }: FilterFieldsProp
             key={name}
             control={control}
             name={name}
-            label={translate(`filters.${name}`)}
+            label={getText(`filters.${name}`)}
             prefix={currency && getCurrencySymbol(currency)}
-            placeholder={translate('filters.any')}
+            placeholder={getText('filters.any')}
             inputMode="decimal"
             style={styles.price}
           />
         ))}
       </View>
       <View style={styles.types}>
-        <FieldLabel text={translate('filters.type')} />
+        <FieldLabel text={getText('filters.type')} />
         <ChipGroup>
           {LISTING_TYPES.map((type) => (
             <Chip
               key={type}
               role="checkbox"
-              label={translate(`listing.type.${type}`)}
+              label={getText(`listing.type.${type}`)}
               isSelected={types.value.includes(type)}
               onPress={() => types.onChange(toggleType(types.value, type))}
             />
@@ -58,23 +58,23 @@ export function FilterFields({ form: { control }, onOpenList }: FilterFieldsProp
         </ChipGroup>
       </View>
       <Row
-        label={translate('catalogue.city.label')}
-        value={city?.name ?? translate('search.allCities')}
+        label={getText('catalogue.city.label')}
+        value={city?.name ?? getText('search.allCities')}
         onPress={() => onOpenList('city')}
       />
       <Row
-        label={translate('catalogue.university.label')}
-        value={university?.shortName ?? translate('filters.any')}
+        label={getText('catalogue.university.label')}
+        value={university?.shortName ?? getText('filters.any')}
         onPress={() => onOpenList('university')}
       />
       <StayRows control={control} />
       <SwitchRow
-        label={translate('listing.furnished')}
+        label={getText('listing.furnished')}
         value={furnished.value}
         onChange={furnished.onChange}
       />
       <SwitchRow
-        label={translate('listing.billsIncluded')}
+        label={getText('listing.billsIncluded')}
         value={bills.value}
         hasSeparator={false}
         onChange={bills.onChange}
@@ -90,18 +90,18 @@ function StayRows({ control }: Pick<FilterForm, 'control'>): ReactElement {
   return (
     <>
       <DateRow
-        label={translate('filters.moveIn')}
+        label={getText('filters.moveIn')}
         value={moveIn.value}
         minimumDate={today}
-        placeholder={translate('filters.any')}
+        placeholder={getText('filters.any')}
         onChange={moveIn.onChange}
         onClear={() => moveIn.onChange(null)}
       />
       <DateRow
-        label={translate('filters.moveOut')}
+        label={getText('filters.moveOut')}
         value={moveOut.value}
         minimumDate={moveIn.value ?? today}
-        placeholder={translate('filters.any')}
+        placeholder={getText('filters.any')}
         error={fieldState.error?.message}
         onChange={moveOut.onChange}
         onClear={() => moveOut.onChange(null)}

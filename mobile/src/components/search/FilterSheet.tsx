@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import type { Schema } from '../../api/types';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { setSearchFilters, useSearchFilters } from '../../stores/searchFilters';
 import { NO_FILTERS } from '../../utils/searchFilters';
 import { CitySearch } from '../catalogue/CitySearch';
@@ -53,9 +53,9 @@ export function FilterSheet({ isOpen, onClose }: FilterSheetProps): ReactElement
     return (
       <Sheet
         isOpen={isOpen}
-        title={translate('catalogue.city.label')}
+        title={getText('catalogue.city.label')}
         headerAction={
-          <TextButton label={translate('search.allCities')} onPress={() => selectCity(null)} />
+          <TextButton label={getText('search.allCities')} onPress={() => selectCity(null)} />
         }
         isFullHeight
         onClose={() => setOpenList(null)}
@@ -68,9 +68,9 @@ export function FilterSheet({ isOpen, onClose }: FilterSheetProps): ReactElement
     return (
       <Sheet
         isOpen={isOpen}
-        title={translate('catalogue.university.label')}
+        title={getText('catalogue.university.label')}
         headerAction={
-          <TextButton label={translate('filters.any')} onPress={() => selectUniversity(null)} />
+          <TextButton label={getText('filters.any')} onPress={() => selectUniversity(null)} />
         }
         isFullHeight
         onClose={() => setOpenList(null)}
@@ -82,8 +82,8 @@ export function FilterSheet({ isOpen, onClose }: FilterSheetProps): ReactElement
   return (
     <Sheet
       isOpen={isOpen}
-      title={translate('filters.title')}
-      headerAction={<TextButton label={translate('filters.reset')} onPress={clearFields} />}
+      title={getText('filters.title')}
+      headerAction={<TextButton label={getText('filters.reset')} onPress={clearFields} />}
       footer={<ShowResultsButton control={form.control} onPress={applyFilters} />}
       onClose={onClose}
       onDismissed={() => form.reset(toFilterValues(filters))}

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useListingCount } from '../../api/listings';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useSearchSort } from '../../stores/searchFilters';
 import { toSearchParameters } from '../../utils/searchFilters';
 import { Button } from '../ui/Button';
@@ -22,7 +22,7 @@ export function ShowResultsButton({ control, onPress }: ShowResultsButtonProps):
   return (
     <Button
       label={
-        count === undefined ? translate('filters.show') : translate('filters.showCount', { count })
+        count === undefined ? getText('filters.show') : getText('filters.showCount', { count })
       }
       onPress={onPress}
     />

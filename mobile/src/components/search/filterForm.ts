@@ -2,7 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Schema } from '../../api/types';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { optionalPriceSchema } from '../../utils/fieldSchemas';
 import { formatPriceInput } from '../../utils/money';
 import type { SearchFilters } from '../../utils/searchFilters';
@@ -21,11 +21,11 @@ export const filterSchema = z
   })
   .refine(({ priceMin, priceMax }) => isAscending(priceMin, priceMax), {
     path: ['priceMax'],
-    error: () => translate('filters.priceOrder'),
+    error: () => getText('filters.priceOrder'),
   })
   .refine(({ moveInDate, moveOutDate }) => isAscending(moveInDate, moveOutDate), {
     path: ['moveOutDate'],
-    error: () => translate('filters.dateOrder'),
+    error: () => getText('filters.dateOrder'),
   });
 
 export type FilterValues = z.input<typeof filterSchema>;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useColors } from '../../theme';
 import { Row, type RowProps } from './Row';
 
@@ -14,7 +14,7 @@ interface ActionRowProps extends Pick<RowProps, 'label' | 'description' | 'icon'
 /** A row that runs a request instead of opening something. */
 export function ActionRow({ isLoading, onPress, ...rowProps }: ActionRowProps): ReactElement {
   const { brand } = useColors();
-  const spinner = <ActivityIndicator aria-label={translate('common.loading')} color={brand} />;
+  const spinner = <ActivityIndicator aria-label={getText('common.loading')} color={brand} />;
   return (
     <Row
       {...rowProps}

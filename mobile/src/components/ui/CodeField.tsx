@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
@@ -47,7 +47,7 @@ export function CodeField({ value, error, onChange, onComplete }: CodeFieldProps
           ))}
         </View>
         <TextInput
-          aria-label={translate('common.codeLabel')}
+          aria-label={getText('common.codeLabel')}
           value={value}
           onChangeText={handleTextChange}
           onFocus={() => setIsFocused(true)}

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import {
   answerConfirmation,
   cancelConfirmations,
@@ -58,7 +58,7 @@ function Dialog({ confirmation, onAnswer }: DialogProps): ReactElement {
           onPress={() => onAnswer(true)}
         />
         <Button
-          label={confirmation.cancelLabel ?? translate('common.cancel')}
+          label={confirmation.cancelLabel ?? getText('common.cancel')}
           variant="secondary"
           onPress={() => onAnswer(false)}
         />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -26,7 +26,7 @@ export function ConnectivityBanner({
     <View role="status" style={[styles.banner, style]}>
       <Icon icon={WifiOff} size={16} color="warning" />
       <Text variant="captionStrong" color="warning" style={styles.text}>
-        {message ?? translate('common.offlineBanner')}
+        {message ?? getText('common.offlineBanner')}
       </Text>
     </View>
   );

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { parseCalendarDate, toCalendarDate } from '../../utils/dates';
 import { IconButton } from './IconButton';
@@ -47,7 +47,7 @@ export function DateRow({
           {onClear && (
             <IconButton
               icon={X}
-              label={translate('common.clearField', { field: rowProps.label })}
+              label={getText('common.clearField', { field: rowProps.label })}
               fill="background"
               color="foregroundMuted"
               onPress={onClear}

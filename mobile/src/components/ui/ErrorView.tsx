@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { getErrorText } from '../../api/errorText';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { Button } from './Button';
 import { EmptyView } from './EmptyView';
 
@@ -19,18 +19,18 @@ export function ErrorView({ error, onRetry }: ErrorViewProps): ReactElement {
     return (
       <EmptyView
         icon={WifiOff}
-        title={translate('common.notCachedTitle')}
-        message={translate('common.notCachedMessage')}
+        title={getText('common.notCachedTitle')}
+        message={getText('common.notCachedMessage')}
       />
     );
   }
   return (
     <EmptyView
       icon={CloudAlert}
-      title={translate('common.loadErrorTitle')}
+      title={getText('common.loadErrorTitle')}
       message={getErrorText(error)}
     >
-      <Button label={translate('common.retry')} onPress={onRetry} />
+      <Button label={getText('common.retry')} onPress={onRetry} />
     </EmptyView>
   );
 }

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -24,7 +24,7 @@ export function NavigationBar({ title, onBack, children }: NavigationBarProps): 
     <View style={styles.bar}>
       <IconButton
         icon={ChevronLeft}
-        label={translate('common.back')}
+        label={getText('common.back')}
         onPress={onBack ?? navigation.goBack}
       />
       <View style={styles.title}>

@@ -6,7 +6,7 @@ import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 
 import { getErrorText } from '../../api/errorText';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { sizes, spacing, useColors } from '../../theme';
 import { Notice } from './Notice';
 import { QueryFallback } from './QueryFallback';
@@ -90,14 +90,14 @@ function NextPageStatus({ query }: { query: ListQuery }): ReactElement | null {
   if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator
-        aria-label={translate('common.loading')}
+        aria-label={getText('common.loading')}
         color={colors.brand}
         style={styles.spinner}
       />
     );
   }
   if (query.isFetchNextPageError) {
-    return <TextButton label={translate('common.retryNextPage')} onPress={query.fetchNextPage} />;
+    return <TextButton label={getText('common.retryNextPage')} onPress={query.fetchNextPage} />;
   }
   return null;
 }
@@ -111,7 +111,7 @@ export function RetryNotice({
 }): ReactElement {
   return (
     <Notice icon={CloudAlert} tone="warning" message={getErrorText(error)} style={styles.notice}>
-      <TextButton label={translate('common.retry')} onPress={onRetry} style={styles.retry} />
+      <TextButton label={getText('common.retry')} onPress={onRetry} style={styles.retry} />
     </Notice>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useColors } from '../../theme';
 
 /** Dims the screen behind a modal, and closes the modal when pressed. */
@@ -9,7 +9,7 @@ export function Scrim({ onPress }: { onPress: () => void }): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={translate('common.close')}
+      aria-label={getText('common.close')}
       onPress={onPress}
       style={[StyleSheet.absoluteFill, { backgroundColor: useColors().scrim }]}
     />

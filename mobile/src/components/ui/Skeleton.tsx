@@ -13,7 +13,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { radii, sizes, spacing, useColors } from '../../theme';
 
 interface SkeletonProps {
@@ -32,7 +32,7 @@ export function Skeleton({ children, style }: SkeletonProps): ReactElement {
     <Animated.View
       accessible
       role="progressbar"
-      aria-label={translate('common.loading')}
+      aria-label={getText('common.loading')}
       style={[styles.skeleton, style, pulse]}
     >
       {children}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { getErrorText } from '../../api/errorText';
 import { hasConnectionReason, isRetryable } from '../../api/errors';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { Notice } from './Notice';
 import { TextButton } from './TextButton';
 
@@ -24,7 +24,7 @@ export function SubmitError({ error, onRetry }: SubmitErrorProps): ReactElement 
     <Notice icon={CircleAlert} tone="error" message={message}>
       {isRetryable(error) && (
         <TextButton
-          label={translate('common.retry')}
+          label={getText('common.retry')}
           color="error"
           onPress={onRetry}
           style={{ marginVertical: -10 }}

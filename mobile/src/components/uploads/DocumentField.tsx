@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { FieldError } from '../ui/FieldError';
@@ -41,10 +41,10 @@ export function DocumentField(props: DocumentFieldProps): ReactElement {
     setPickError(undefined);
     const localFile = await files
       .pickDocument()
-      .catch(() => setPickError(translate('uploads.documentUnreadable')));
+      .catch(() => setPickError(getText('uploads.documentUnreadable')));
     if (localFile && localFile.byteCount > MAX_DOCUMENT_BYTES) {
       files.deleteFile(localFile);
-      setPickError(translate('uploads.documentTooLarge'));
+      setPickError(getText('uploads.documentTooLarge'));
     } else if (localFile) {
       onChange([{ localFile }]);
     }
@@ -62,15 +62,15 @@ export function DocumentField(props: DocumentFieldProps): ReactElement {
       ) : (
         <AddFileButton
           icon={FileUp}
-          label={translate('uploads.addDocument')}
-          hint={translate('uploads.documentHint')}
+          label={getText('uploads.addDocument')}
+          hint={getText('uploads.documentHint')}
           onPress={pickDocument}
           style={styles.addButton}
         />
       )}
       {uploadState?.status === 'failed' && (
         <UploadFailure
-          title={translate('uploads.documentFailed')}
+          title={getText('uploads.documentFailed')}
           error={uploadState.error}
           onRetry={uploads.retryFailed}
         />
@@ -94,16 +94,16 @@ function DocumentSummary({ formFile, uploadState, onRemove }: DocumentSummaryPro
       <Icon icon={isUploaded ? FileCheck : FileText} size={28} color="brand" />
       <View style={styles.labels}>
         <Text variant="secondaryStrong" numberOfLines={2}>
-          {'localFile' in formFile ? formFile.localFile.displayName : translate('uploads.document')}
+          {'localFile' in formFile ? formFile.localFile.displayName : getText('uploads.document')}
         </Text>
         {uploadState.status === 'uploading' && <UploadProgress progress={uploadState.progress} />}
         {isUploaded && (
           <Text variant="caption" color="foregroundMuted">
-            {translate('uploads.uploaded')}
+            {getText('uploads.uploaded')}
           </Text>
         )}
       </View>
-      <IconButton icon={X} label={translate('uploads.removeDocument')} onPress={onRemove} />
+      <IconButton icon={X} label={getText('uploads.removeDocument')} onPress={onRemove} />
     </View>
   );
 }

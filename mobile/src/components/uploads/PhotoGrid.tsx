@@ -2,7 +2,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { spacing } from '../../theme';
 import { PhotoSourceSheet } from '../PhotoSourceSheet';
@@ -51,7 +51,7 @@ export function PhotoGrid(props: PhotoGridProps): ReactElement {
     <View style={styles.field}>
       {failures[0] && (
         <UploadFailure
-          title={translate('uploads.photosFailed', { count: failures.length })}
+          title={getText('uploads.photosFailed', { count: failures.length })}
           error={failures[0].error}
           onRetry={uploads.retryFailed}
         />
@@ -62,7 +62,7 @@ export function PhotoGrid(props: PhotoGridProps): ReactElement {
           <View key={getFormFileId(photo)} style={[styles.cell, styles[orientation]]}>
             <PhotoTile
               photo={photo}
-              label={translate('photos.photoLabel', { position: index + 1, total: photos.length })}
+              label={getText('photos.photoLabel', { position: index + 1, total: photos.length })}
               isCover={index === 0}
               uploadState={uploads.getState(photo)}
               onOpenMenu={() => !isPicking && setMenu({ isOpen: true, index })}
@@ -74,8 +74,8 @@ export function PhotoGrid(props: PhotoGridProps): ReactElement {
           <View style={[styles.cell, isEmpty ? styles.fullWidth : styles[orientation]]}>
             <AddFileButton
               icon={ImagePlus}
-              label={translate('photos.addTitle', { count: maxCount - photos.length })}
-              hint={isEmpty ? translate('uploads.photoLimit', { limit: maxCount }) : undefined}
+              label={getText('photos.addTitle', { count: maxCount - photos.length })}
+              hint={isEmpty ? getText('uploads.photoLimit', { limit: maxCount }) : undefined}
               isLoading={isPicking}
               onPress={() => setIsSourceOpen(true)}
               style={styles.addButton}

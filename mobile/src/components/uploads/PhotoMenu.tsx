@@ -4,7 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 
 interface PhotoMenuProps {
@@ -19,19 +19,19 @@ interface PhotoMenuProps {
 export function PhotoMenu(props: PhotoMenuProps): ReactElement {
   const { isOpen, index, photoCount, onMove, onRemove, onClose } = props;
   const actions: (SheetAction | false)[] = [
-    index > 0 && { label: translate('uploads.makeCover'), icon: Star, onPress: () => onMove(0) },
+    index > 0 && { label: getText('uploads.makeCover'), icon: Star, onPress: () => onMove(0) },
     index > 1 && {
-      label: translate('uploads.moveEarlier'),
+      label: getText('uploads.moveEarlier'),
       icon: ArrowLeft,
       onPress: () => onMove(index - 1),
     },
     index < photoCount - 1 && {
-      label: translate('uploads.moveLater'),
+      label: getText('uploads.moveLater'),
       icon: ArrowRight,
       onPress: () => onMove(index + 1),
     },
     {
-      label: translate('uploads.removePhoto'),
+      label: getText('uploads.removePhoto'),
       icon: Trash2,
       isDestructive: true,
       onPress: onRemove,
@@ -40,7 +40,7 @@ export function PhotoMenu(props: PhotoMenuProps): ReactElement {
   return (
     <ActionSheet
       isOpen={isOpen}
-      title={translate('photos.photoLabel', { position: index + 1, total: photoCount })}
+      title={getText('photos.photoLabel', { position: index + 1, total: photoCount })}
       actions={actions.filter((action) => action !== false)}
       onClose={onClose}
     />

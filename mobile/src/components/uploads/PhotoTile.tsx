@@ -4,7 +4,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { MediaImage } from '../MediaImage';
@@ -47,14 +47,14 @@ export function PhotoTile(props: PhotoTileProps): ReactElement {
           <Icon icon={Ellipsis} size={16} />
         </View>
       </Touchable>
-      {isCover && isUploaded && <Tag label={translate('uploads.cover')} style={styles.cover} />}
+      {isCover && isUploaded && <Tag label={getText('uploads.cover')} style={styles.cover} />}
       {uploadState.status === 'uploading' && (
         <UploadProgress progress={uploadState.progress} style={styles.progress} />
       )}
       {uploadState.status === 'failed' && (
         <IconButton
           icon={RotateCw}
-          label={translate('uploads.retryPhoto', { photo: label })}
+          label={getText('uploads.retryPhoto', { photo: label })}
           fill="background"
           color="error"
           onPress={onRetry}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { getErrorText } from '../../api/errorText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { Notice } from '../ui/Notice';
 import { TextButton } from '../ui/TextButton';
 
@@ -18,7 +18,7 @@ export function UploadFailure({ title, error, onRetry }: UploadFailureProps): Re
   return (
     <Notice icon={CloudAlert} tone="error" title={title} message={getErrorText(error)}>
       <TextButton
-        label={translate('uploads.retry')}
+        label={getText('uploads.retry')}
         color="error"
         onPress={onRetry}
         style={{ marginVertical: -10 }}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii } from '../../theme';
 
 /** Keeps the bar visible while an upload waits for its turn. */
@@ -20,7 +20,7 @@ export function UploadProgress({ progress, style }: UploadProgressProps): ReactE
     <View
       accessible
       role="progressbar"
-      aria-label={translate('uploads.uploading')}
+      aria-label={getText('uploads.uploading')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}

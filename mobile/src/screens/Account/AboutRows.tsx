@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { buildPolicyUrl } from '../../api/policies';
 import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Row';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 
 const PAGES = [
@@ -24,7 +24,7 @@ export function AboutRows(): ReactElement {
         <Row
           key={page}
           icon={icon}
-          label={translate(`account.policies.${page}`)}
+          label={getText(`account.policies.${page}`)}
           trailing={<Icon icon={ArrowUpRight} size={18} color="foregroundMuted" />}
           onPress={() => system.openWebPage(buildPolicyUrl(page))}
         />

@@ -6,15 +6,15 @@ import type { ReactElement } from 'react';
 import { useDataExport } from '../../api/accountData';
 import { ActionRow } from '../../components/ui/ActionRow';
 import { Row } from '../../components/ui/Row';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 export function DataExportRow(): ReactElement {
   const dataExport = useDataExport();
   return (
     <ActionRow
       icon={Download}
-      label={translate('accountData.download.label')}
-      description={translate('accountData.download.description')}
+      label={getText('accountData.download.label')}
+      description={getText('accountData.download.description')}
       isLoading={dataExport.isPending}
       onPress={() => dataExport.mutate()}
     />
@@ -27,7 +27,7 @@ export function AccountDeletionRow(): ReactElement {
     <Row
       icon={UserRoundX}
       color="error"
-      label={translate('accountData.deletion.label')}
+      label={getText('accountData.deletion.label')}
       onPress={() => navigation.navigate('AccountDeletion')}
     />
   );

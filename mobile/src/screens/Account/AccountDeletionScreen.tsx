@@ -16,7 +16,7 @@ import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Section } from '../../components/ui/Section';
 import { SubmitError } from '../../components/ui/SubmitError';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { requestConfirmation } from '../../stores/confirmation';
 
 const ERASED_DATA = [
@@ -32,9 +32,9 @@ export function AccountDeletionScreen(): ReactElement {
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate('accountData.deletion.confirm.title'),
-      message: translate('accountData.deletion.confirm.message', { email }),
-      confirmLabel: translate('accountData.deletion.confirm.action'),
+      title: getText('accountData.deletion.confirm.title'),
+      message: getText('accountData.deletion.confirm.message', { email }),
+      confirmLabel: getText('accountData.deletion.confirm.action'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -49,7 +49,7 @@ export function AccountDeletionScreen(): ReactElement {
         <>
           <SubmitError error={deletion.error} onRetry={() => deletion.mutate()} />
           <Button
-            label={translate('accountData.deletion.action')}
+            label={getText('accountData.deletion.action')}
             variant="destructive"
             isLoading={deletion.isPending}
             onPress={confirmDeletion}
@@ -58,24 +58,24 @@ export function AccountDeletionScreen(): ReactElement {
       }
     >
       <Introduction
-        title={translate('accountData.deletion.title')}
-        message={translate('accountData.deletion.message')}
+        title={getText('accountData.deletion.title')}
+        message={getText('accountData.deletion.message')}
       />
       {suspensionReason !== null && (
         <Notice
           icon={TriangleAlert}
           tone="warning"
-          message={translate('accountData.deletion.keptSuspended')}
+          message={getText('accountData.deletion.keptSuspended')}
         />
       )}
-      <Section title={translate('accountData.deletion.erasedTitle')}>
+      <Section title={getText('accountData.deletion.erasedTitle')}>
         {ERASED_DATA.map(({ name, icon }) => (
-          <Row key={name} icon={icon} label={translate(`accountData.deletion.erased.${name}`)} />
+          <Row key={name} icon={icon} label={getText(`accountData.deletion.erased.${name}`)} />
         ))}
       </Section>
-      <Section title={translate('accountData.deletion.keptTitle')}>
+      <Section title={getText('accountData.deletion.keptTitle')}>
         <Text variant="secondary" color="foregroundMuted">
-          {translate('accountData.deletion.kept')}
+          {getText('accountData.deletion.kept')}
         </Text>
       </Section>
     </ScrollScreen>

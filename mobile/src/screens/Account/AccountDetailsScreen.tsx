@@ -13,7 +13,7 @@ import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Section } from '../../components/ui/Section';
 import { SubmitError } from '../../components/ui/SubmitError';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { requestConfirmation } from '../../stores/confirmation';
 import { accountSchema, toAccountValues, toUserPatch } from '../../utils/accountForm';
@@ -53,23 +53,23 @@ export function AccountDetailsScreen({ navigation }: ScreenProps<'AccountDetails
 
   return (
     <ScrollScreen
-      header={<NavigationBar title={translate('account.details.title')} />}
+      header={<NavigationBar title={getText('account.details.title')} />}
       footer={
         <>
           <SubmitError error={userUpdate.error} onRetry={saveDetails} />
           <Button
-            label={translate('common.save')}
+            label={getText('common.save')}
             isLoading={userUpdate.isPending}
             onPress={saveDetails}
           />
         </>
       }
     >
-      <DisplayNameField control={control} hint={translate('onboarding.name.message')} />
-      <Section title={translate('onboarding.role.title')}>
+      <DisplayNameField control={control} hint={getText('onboarding.name.message')} />
+      <Section title={getText('onboarding.role.title')}>
         <RoleOptions control={control} />
       </Section>
-      <Section title={translate('account.details.location')}>
+      <Section title={getText('account.details.location')}>
         <LocationRows control={control} />
       </Section>
     </ScrollScreen>
@@ -78,9 +78,9 @@ export function AccountDetailsScreen({ navigation }: ScreenProps<'AccountDetails
 
 function confirmUniversityChange(): Promise<boolean> {
   return requestConfirmation({
-    title: translate('account.details.universityChange.title'),
-    message: translate('account.details.universityChange.message'),
-    confirmLabel: translate('account.details.universityChange.confirm'),
+    title: getText('account.details.universityChange.title'),
+    message: getText('account.details.universityChange.message'),
+    confirmLabel: getText('account.details.universityChange.confirm'),
     isDestructive: true,
   });
 }

@@ -9,7 +9,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { UserAvatar } from '../../components/UserAvatar';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii, spacing, useColors } from '../../theme';
 
 /** The user's name and address, and their photo, which a press changes. */
@@ -20,7 +20,7 @@ export function AccountIdentity(): ReactElement {
   const avatarChange = useChangeAvatar();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const removeAction = {
-    label: translate('account.avatar.remove'),
+    label: getText('account.avatar.remove'),
     icon: Trash,
     isDestructive: true,
     onPress: () => avatarChange.mutate(null),
@@ -28,7 +28,7 @@ export function AccountIdentity(): ReactElement {
   return (
     <View style={styles.identity}>
       <Touchable
-        aria-label={translate('account.avatar.change')}
+        aria-label={getText('account.avatar.change')}
         disabled={avatarChange.isPending}
         onPress={() => setIsSheetOpen(true)}
       >

@@ -8,7 +8,7 @@ import { NavigationBar } from '../../components/ui/NavigationBar';
 import { Row } from '../../components/ui/Row';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Section } from '../../components/ui/Section';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { ModerationRow } from '../Moderation/ModerationRow';
 import { AboutRows } from './AboutRows';
@@ -23,42 +23,42 @@ import { StudentRows } from './StudentRows';
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const user = useCurrentUser();
   return (
-    <ScrollScreen header={<NavigationBar title={translate('account.title')} />}>
+    <ScrollScreen header={<NavigationBar title={getText('account.title')} />}>
       <Section>
         <AccountIdentity />
         <Row
           icon={UserRoundPen}
-          label={translate('account.details.title')}
+          label={getText('account.details.title')}
           onPress={() => navigation.navigate('AccountDetails')}
         />
         {user.roles.includes('seeker') && <StudentRows />}
         {user.roles.includes('moderator') && <ModerationRow />}
       </Section>
 
-      <Section title={translate('account.sections.settings')}>
+      <Section title={getText('account.sections.settings')}>
         <Row
           icon={Bell}
-          label={translate('notifications.title')}
+          label={getText('notifications.title')}
           onPress={() => navigation.navigate('Notifications')}
         />
         <AppearanceRow />
         <LanguageRow />
       </Section>
 
-      <Section title={translate('account.sections.privacy')}>
+      <Section title={getText('account.sections.privacy')}>
         <PrivacyRows />
         <Row
           icon={Ban}
-          label={translate('block.list.title')}
+          label={getText('block.list.title')}
           onPress={() => navigation.navigate('BlockedUsers')}
         />
       </Section>
 
-      <Section title={translate('account.sections.about')}>
+      <Section title={getText('account.sections.about')}>
         <AboutRows />
       </Section>
 
-      <Section title={translate('account.sections.account')}>
+      <Section title={getText('account.sections.account')}>
         <DataExportRow />
         <SignOutRows />
         <AccountDeletionRow />

@@ -2,7 +2,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
 
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { usePreferences } from '../../stores/preferences';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -11,10 +11,10 @@ export function AppearanceRow(): ReactElement {
   return (
     <ChoiceRow
       icon={SunMoon}
-      label={translate('account.appearance.label')}
+      label={getText('account.appearance.label')}
       choices={APPEARANCES.map((value) => ({
         value,
-        label: translate(`account.appearance.${value}`),
+        label: getText(`account.appearance.${value}`),
       }))}
       value={usePreferences((preferences) => preferences.appearance)}
       onChange={(appearance) => usePreferences.setState({ appearance })}

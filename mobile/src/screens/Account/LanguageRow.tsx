@@ -2,7 +2,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { LANGUAGES, type Language, type LanguagePreference } from '../../locales/languages';
 import { usePreferences } from '../../stores/preferences';
 
@@ -11,9 +11,9 @@ export function LanguageRow(): ReactElement {
   return (
     <ChoiceRow<LanguagePreference>
       icon={Languages}
-      label={translate('account.language.label')}
+      label={getText('account.language.label')}
       choices={[
-        { value: 'system', label: translate('account.language.system') },
+        { value: 'system', label: getText('account.language.system') },
         ...languages.map((value) => ({ value, label: LANGUAGES[value].name })),
       ]}
       value={usePreferences((preferences) => preferences.language)}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useCurrentUser, useUpdateCurrentUser } from '../../api/currentUser';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 export function PrivacyRows(): ReactElement {
   const user = useCurrentUser();
@@ -12,8 +12,8 @@ export function PrivacyRows(): ReactElement {
   return (
     <SwitchRow
       icon={Eye}
-      label={translate('account.lastSeen.label')}
-      description={translate('account.lastSeen.description')}
+      label={getText('account.lastSeen.label')}
+      description={getText('account.lastSeen.description')}
       value={pendingValue ?? user.showLastSeen}
       onChange={(showLastSeen) => userUpdate.mutate({ showLastSeen })}
     />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { ActionRow } from '../../components/ui/ActionRow';
 import { useConfirmedSignOut } from '../../hooks/useConfirmedSignOut';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 export function SignOutRows(): ReactElement {
   const here = useConfirmedSignOut('here');
@@ -13,13 +13,13 @@ export function SignOutRows(): ReactElement {
     <>
       <ActionRow
         icon={LogOut}
-        label={translate('account.signOut.here.label')}
+        label={getText('account.signOut.here.label')}
         isLoading={here.isPending}
         onPress={here.confirmSignOut}
       />
       <ActionRow
         icon={MonitorSmartphone}
-        label={translate('account.signOut.everywhere.label')}
+        label={getText('account.signOut.everywhere.label')}
         isLoading={everywhere.isPending}
         onPress={everywhere.confirmSignOut}
       />

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '../../api/currentUser';
 import { useStudentVerification } from '../../api/students';
 import { Row } from '../../components/ui/Row';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 export function StudentRows(): ReactElement {
   const navigation = useNavigation();
@@ -17,13 +17,13 @@ export function StudentRows(): ReactElement {
     <>
       <Row
         icon={GraduationCap}
-        label={translate('student.title')}
-        value={translate(`student.status.${status}`)}
+        label={getText('student.title')}
+        value={getText(`student.status.${status}`)}
         onPress={() => navigation.navigate('StudentVerification')}
       />
       <Row
         icon={UsersRound}
-        label={translate('roommateProfile.title')}
+        label={getText('roommateProfile.title')}
         onPress={() => navigation.navigate('RoommateProfileEditor')}
       />
     </>

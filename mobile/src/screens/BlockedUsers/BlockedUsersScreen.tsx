@@ -12,14 +12,14 @@ import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { UserAvatar } from '../../components/UserAvatar';
 import { useUnblockAction } from '../../hooks/useSafetyActions';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { getMemberName } from '../../utils/chatText';
 import { formatDate } from '../../utils/dates';
 
 export function BlockedUsersScreen(): ReactElement {
   const users = useBlockedUsers();
   return (
-    <Screen header={<NavigationBar title={translate('block.list.title')} />}>
+    <Screen header={<NavigationBar title={getText('block.list.title')} />}>
       <QueryList
         query={users}
         items={users.data}
@@ -29,8 +29,8 @@ export function BlockedUsersScreen(): ReactElement {
         emptyView={
           <EmptyView
             icon={ShieldCheck}
-            title={translate('block.list.emptyTitle')}
-            message={translate('block.list.emptyMessage')}
+            title={getText('block.list.emptyTitle')}
+            message={getText('block.list.emptyMessage')}
           />
         }
       />
@@ -44,12 +44,12 @@ function BlockedUserRow({ user }: { user: Schema<'BlockedUser'> }): ReactElement
     <Row
       leading={<UserAvatar name={user.firstName} avatarKey={user.avatarKey} />}
       label={getMemberName(user)}
-      description={translate('block.list.since', {
+      description={getText('block.list.since', {
         date: formatDate(new Date(user.blockedAt), 'short'),
       })}
       trailing={
         <Button
-          label={translate('block.unblock.action')}
+          label={getText('block.unblock.action')}
           accessibilityLabel={unblockAction.label}
           variant="secondary"
           size="small"

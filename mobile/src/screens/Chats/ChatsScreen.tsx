@@ -16,7 +16,7 @@ import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { TitleBar } from '../../components/ui/TitleBar';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { sizes } from '../../theme';
 import { ConversationRow } from './ConversationRow';
 import { useUnstartedConversations } from './useUnstartedConversations';
@@ -42,7 +42,7 @@ export function ChatsScreen(): ReactElement {
   return (
     <Screen
       header={
-        <TitleBar title={translate('tabs.chats')}>
+        <TitleBar title={getText('tabs.chats')}>
           <AccountButton />
         </TitleBar>
       }
@@ -54,7 +54,7 @@ export function ChatsScreen(): ReactElement {
               <Chip
                 key={option}
                 role="radio"
-                label={translate(`chats.filter.${option}`)}
+                label={getText(`chats.filter.${option}`)}
                 isSelected={option === filter}
                 onPress={() => setFilter(option)}
               />
@@ -86,12 +86,12 @@ function NoChatsView({ filter, offersSearch }: NoChatsViewProps): ReactElement {
   return (
     <EmptyView
       icon={MessageCircle}
-      title={translate(`chats.empty.${filter}.title`)}
-      message={translate(`chats.empty.${filter}.message`)}
+      title={getText(`chats.empty.${filter}.title`)}
+      message={getText(`chats.empty.${filter}.message`)}
     >
       {offersSearch && (
         <Button
-          label={translate('chats.findPlace')}
+          label={getText('chats.findPlace')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Search' })}
         />
       )}

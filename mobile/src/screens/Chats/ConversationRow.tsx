@@ -8,7 +8,7 @@ import { MemberAvatar } from '../../components/MemberAvatar';
 import { CountBadge } from '../../components/ui/CountBadge';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, spacing } from '../../theme';
 import { formatMessageAge, getMemberName } from '../../utils/chatText';
 import { joinFacts } from '../../utils/text';
@@ -32,7 +32,7 @@ export function ConversationRow({
   const { id, otherMember, lastMessage, listing, unreadCount } = conversation;
   const preview = usePreview(conversation);
   const name = getMemberName(otherMember);
-  const role = translate(`chats.role.${otherMember.role}`);
+  const role = getText(`chats.role.${otherMember.role}`);
   const age = lastMessage && formatMessageAge(new Date(lastMessage.sentAt));
   const label = joinFacts([
     name,
@@ -41,8 +41,8 @@ export function ConversationRow({
     age,
     listing?.title,
     preview.text,
-    unreadCount > 0 && translate('tabs.unread', { count: unreadCount }),
-    usePresence(otherMember)?.isOnline && translate('conversation.online'),
+    unreadCount > 0 && getText('tabs.unread', { count: unreadCount }),
+    usePresence(otherMember)?.isOnline && getText('conversation.online'),
   ]);
 
   return (

@@ -2,7 +2,7 @@ import type { Schema } from '../../api/types';
 import { useDraft } from '../../chat/drafts';
 import { useOutbox } from '../../chat/outbox';
 import { useIsTyping } from '../../chat/typing';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ColorName } from '../../theme';
 import { getErasedText } from '../../utils/chatText';
 
@@ -12,7 +12,7 @@ interface Preview {
 }
 
 function summarizeBody(body: string): string {
-  return body.trim().replace(/\s+/g, ' ') || translate('conversation.photo');
+  return body.trim().replace(/\s+/g, ' ') || getText('conversation.photo');
 }
 
 function describeLastMessage({ lastMessage, otherMember }: Schema<'Conversation'>): string {
@@ -20,10 +20,10 @@ function describeLastMessage({ lastMessage, otherMember }: Schema<'Conversation'
     return '';
   }
   if (lastMessage.event && !lastMessage.isDeleted) {
-    return translate(`messageEvents.${lastMessage.event}`);
+    return getText(`messageEvents.${lastMessage.event}`);
   }
   const text = getErasedText(lastMessage, otherMember) ?? summarizeBody(lastMessage.body);
-  return lastMessage.senderId === otherMember.id ? text : translate('chats.ownPreview', { text });
+  return lastMessage.senderId === otherMember.id ? text : getText('chats.ownPreview', { text });
 }
 
 /** Returns the second line of a conversation's row: whatever most needs the user's attention. */
@@ -35,7 +35,7 @@ export function usePreview(conversation: Schema<'Conversation'>): Preview {
   );
 
   if (isTyping) {
-    return { text: translate('chats.typing'), color: 'brand' };
+    return { text: getText('chats.typing'), color: 'brand' };
   }
   if (conversation.unreadCount > 0) {
     return { text: describeLastMessage(conversation), color: 'foreground' };
@@ -43,12 +43,12 @@ export function usePreview(conversation: Schema<'Conversation'>): Preview {
   if (outgoing) {
     const text = summarizeBody(outgoing.body);
     return outgoing.failure
-      ? { text: translate('chats.failedPreview', { text }), color: 'error' }
-      : { text: translate('chats.queuedPreview', { text }), color: 'foregroundMuted' };
+      ? { text: getText('chats.failedPreview', { text }), color: 'error' }
+      : { text: getText('chats.queuedPreview', { text }), color: 'foregroundMuted' };
   }
   const text =
     draft && conversation.status === 'open'
-      ? translate('chats.draftPreview', { text: summarizeBody(draft) })
+      ? getText('chats.draftPreview', { text: summarizeBody(draft) })
       : describeLastMessage(conversation);
   return { text, color: 'foregroundMuted' };
 }

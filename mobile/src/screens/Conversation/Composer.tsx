@@ -10,7 +10,7 @@ import { PhotoSourceSheet } from '../../components/PhotoSourceSheet';
 import { FieldError } from '../../components/ui/FieldError';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useOfferNotifications } from '../../push/permission';
 import type { LocalFile } from '../../services/files';
 import { createStylesHook, sizes, spacing, typography, useColors } from '../../theme';
@@ -63,12 +63,12 @@ export function Composer({ conversationId, extraAction }: ComposerProps): ReactE
   return (
     <>
       {excessLength > 0 && (
-        <FieldError message={translate('conversation.composer.tooLong', { count: excessLength })} />
+        <FieldError message={getText('conversation.composer.tooLong', { count: excessLength })} />
       )}
       <View style={styles.bar}>
         <IconButton
           icon={ImageIcon}
-          label={translate('conversation.composer.attach')}
+          label={getText('conversation.composer.attach')}
           onPress={openPicker}
         />
         {draft === '' && extraAction}
@@ -83,8 +83,8 @@ export function Composer({ conversationId, extraAction }: ComposerProps): ReactE
           </Text>
           <TextInput
             multiline
-            aria-label={translate('conversation.composer.label')}
-            placeholder={translate('conversation.composer.label')}
+            aria-label={getText('conversation.composer.label')}
+            placeholder={getText('conversation.composer.label')}
             placeholderTextColor={colors.foregroundMuted}
             selectionColor={colors.brand}
             value={draft}
@@ -94,7 +94,7 @@ export function Composer({ conversationId, extraAction }: ComposerProps): ReactE
         </View>
         <IconButton
           icon={ArrowUp}
-          label={translate('conversation.composer.send')}
+          label={getText('conversation.composer.send')}
           fill="brand"
           disabled={body === '' || excessLength > 0}
           onPress={sendText}

@@ -10,7 +10,7 @@ import { useIsTyping } from '../../chat/typing';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing, typography } from '../../theme';
 import { getMemberName } from '../../utils/chatText';
 import { Composer } from './Composer';
@@ -29,7 +29,7 @@ export function ConversationFooter({ conversation }: ConversationFooterProps): R
   return (
     <View style={[styles.footer, { paddingBottom }]}>
       <Text variant="caption" color="foregroundMuted" numberOfLines={1} style={styles.typing}>
-        {isTyping && translate('conversation.typing', { name })}
+        {isTyping && getText('conversation.typing', { name })}
       </Text>
       {status === 'open' && (
         <>
@@ -41,10 +41,10 @@ export function ConversationFooter({ conversation }: ConversationFooterProps): R
         </>
       )}
       {status === 'closed' && (
-        <Notice icon={Lock} message={translate('conversation.notice.closed')} />
+        <Notice icon={Lock} message={getText('conversation.notice.closed')} />
       )}
       {status === 'blocked' && (
-        <Notice icon={Lock} message={translate('conversation.notice.blocked', { name })} />
+        <Notice icon={Lock} message={getText('conversation.notice.blocked', { name })} />
       )}
     </View>
   );
@@ -59,7 +59,7 @@ function RefusalNotice({ conversationId }: { conversationId: string }): ReactEle
   );
   const message =
     failure === 'refused' || failure === 'invalid'
-      ? translate(`conversation.notice.${failure}`)
+      ? getText(`conversation.notice.${failure}`)
       : undefined;
   useAnnouncement(message);
   return message ? <Notice icon={Info} message={message} /> : null;

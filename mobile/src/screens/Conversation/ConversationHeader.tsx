@@ -9,7 +9,7 @@ import { MemberAvatar } from '../../components/MemberAvatar';
 import { Icon } from '../../components/ui/Icon';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { formatLastSeen, getMemberName } from '../../utils/chatText';
 import { ConversationMenu } from './ConversationMenu';
@@ -41,11 +41,11 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps): R
 function useStatusText(member: Schema<'OtherMember'>): string {
   const presence = usePresence(member);
   if (presence?.isOnline) {
-    return translate('conversation.online');
+    return getText('conversation.online');
   }
   return presence?.lastSeenAt
     ? formatLastSeen(new Date(presence.lastSeenAt))
-    : translate(`chats.role.${member.role}`);
+    : getText(`chats.role.${member.role}`);
 }
 
 function MemberTitle({ member }: { member: Schema<'OtherMember'> }): ReactElement {
@@ -59,7 +59,7 @@ function MemberTitle({ member }: { member: Schema<'OtherMember'> }): ReactElemen
             {getMemberName(member)}
           </Text>
           {member.studentVerified && (
-            <View accessible role="img" aria-label={translate('conversation.verifiedStudent')}>
+            <View accessible role="img" aria-label={getText('conversation.verifiedStudent')}>
               <Icon icon={BadgeCheck} size={17} color="brand" />
             </View>
           )}

@@ -8,7 +8,7 @@ import type { Schema } from '../../api/types';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { useBlockAction, useReportAction, useUnblockAction } from '../../hooks/useSafetyActions';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { getMemberName } from '../../utils/chatText';
 
 export function ConversationMenu({
@@ -30,7 +30,7 @@ export function ConversationMenu({
   const blockAction = useBlockAction(author);
   const unblockAction = useUnblockAction(author);
   const profileAction = {
-    label: translate('deck.openProfile'),
+    label: getText('deck.openProfile'),
     icon: UserRound,
     onPress: () => navigation.navigate('RoommateProfile', { userId: author.id }),
   };
@@ -39,7 +39,7 @@ export function ConversationMenu({
     <>
       <IconButton
         icon={Ellipsis}
-        label={translate('common.moreActions')}
+        label={getText('common.moreActions')}
         disabled={blockAction.isPending || unblockAction.isPending}
         onPress={() => setIsOpen(true)}
       />

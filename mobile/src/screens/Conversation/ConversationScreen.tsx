@@ -12,7 +12,7 @@ import { EmptyView } from '../../components/ui/EmptyView';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { ConversationFooter } from './ConversationFooter';
@@ -39,7 +39,7 @@ export function ConversationScreen({
         <Screen
           header={<ConversationHeader conversation={query.data} />}
           banner={
-            <ConnectivityBanner message={translate('conversation.offline')} style={styles.banner} />
+            <ConnectivityBanner message={getText('conversation.offline')} style={styles.banner} />
           }
         >
           <MessageHistory conversation={query.data} />
@@ -53,11 +53,11 @@ export function ConversationScreen({
       {isGone ? (
         <EmptyView
           icon={MessageCircleOff}
-          title={translate('conversation.gone.title')}
-          message={translate('conversation.gone.message')}
+          title={getText('conversation.gone.title')}
+          message={getText('conversation.gone.message')}
         >
           <Button
-            label={translate('conversation.gone.action')}
+            label={getText('conversation.gone.action')}
             onPress={() => navigation.popTo('Tabs', { screen: 'Chats' })}
           />
         </EmptyView>

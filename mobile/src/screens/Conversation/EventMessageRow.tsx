@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schema } from '../../api/types';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { ViewingCard } from './ViewingCard';
 
@@ -34,7 +34,7 @@ export function EventMessageRow({ event, viewingId, isOwn }: EventMessageRowProp
     <View style={styles.line}>
       <Icon icon={EVENT_ICONS[event]} size={16} color="foregroundMuted" />
       <Text variant="captionStrong" color="foregroundMuted" style={styles.text}>
-        {translate(`messageEvents.${event}`)}
+        {getText(`messageEvents.${event}`)}
       </Text>
     </View>
   );

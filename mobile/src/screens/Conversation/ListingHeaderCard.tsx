@@ -10,7 +10,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { formatMoney } from '../../utils/money';
 import { joinFacts } from '../../utils/text';
@@ -21,8 +21,8 @@ interface ListingHeaderCardProps {
 
 function describeOffer({ status, priceMonthly, currency }: Schema<'ListingHeader'>): string {
   return status === 'paused' || status === 'rented'
-    ? translate(`conversation.listing.${status}`)
-    : translate('conversation.listing.rent', { price: formatMoney(priceMonthly, currency) });
+    ? getText(`conversation.listing.${status}`)
+    : getText('conversation.listing.rent', { price: formatMoney(priceMonthly, currency) });
 }
 
 export function ListingHeaderCard({ conversation }: ListingHeaderCardProps): ReactElement {
@@ -30,7 +30,7 @@ export function ListingHeaderCard({ conversation }: ListingHeaderCardProps): Rea
   const navigation = useNavigation();
   const { listing, listingId } = conversation;
   if (!listing) {
-    const message = translate(`conversation.listing.${listingId ? 'unavailable' : 'removed'}`);
+    const message = getText(`conversation.listing.${listingId ? 'unavailable' : 'removed'}`);
     return <Notice icon={DoorClosed} message={message} style={styles.frame} />;
   }
   const [photoKey] = listing.photoKeys;

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing, useColors, type ColorName } from '../../theme';
 import { joinFacts } from '../../utils/text';
 
@@ -25,7 +25,7 @@ export function createMenuAction(
 ): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   return onOpenMenu
     ? {
-        accessibilityActions: [{ name: 'menu', label: translate('common.moreActions') }],
+        accessibilityActions: [{ name: 'menu', label: getText('common.moreActions') }],
         onAccessibilityAction: onOpenMenu,
       }
     : {};

@@ -10,7 +10,7 @@ import { ImageViewer } from '../../components/ImageViewer';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { RetryNotice } from '../../components/ui/QueryList';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { getErasedText, getMemberName } from '../../utils/chatText';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
@@ -49,8 +49,8 @@ export function MessageHistory({ conversation }: MessageHistoryProps): ReactElem
     return query.data ? (
       <EmptyView
         icon={MessageCircle}
-        title={translate('conversation.start.title', { name: getMemberName(otherMember) })}
-        message={translate(`conversation.start.${kind}`)}
+        title={getText('conversation.start.title', { name: getMemberName(otherMember) })}
+        message={getText(`conversation.start.${kind}`)}
       />
     ) : (
       <QueryFallback query={query} skeleton={<MessagesSkeleton />} />

@@ -7,7 +7,7 @@ import type { Schema } from '../../api/types';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { FLOATING_SHADOW, spacing, useColors } from '../../theme';
 import { formatDayHeading } from '../../utils/chatText';
 import { parseCalendarDate } from '../../utils/dates';
@@ -107,10 +107,10 @@ export function MessageList({
         ListFooterComponent={
           <View style={styles.olderStatus}>
             {olderMessages.isPending && !olderMessages.isPaused && (
-              <ActivityIndicator aria-label={translate('common.loading')} color={colors.brand} />
+              <ActivityIndicator aria-label={getText('common.loading')} color={colors.brand} />
             )}
             {olderMessages.isError && (
-              <TextButton label={translate('common.retryNextPage')} onPress={loadOlderMessages} />
+              <TextButton label={getText('common.retryNextPage')} onPress={loadOlderMessages} />
             )}
           </View>
         }
@@ -118,7 +118,7 @@ export function MessageList({
       {!isFollowing && (
         <IconButton
           icon={ChevronDown}
-          label={translate('conversation.showLatest')}
+          label={getText('conversation.showLatest')}
           fill="elevatedBackground"
           onPress={scrollToLatest}
           style={styles.latestButton}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Schema } from '../../api/types';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { useReportAction } from '../../hooks/useSafetyActions';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { getMemberName } from '../../utils/chatText';
 
@@ -29,14 +29,14 @@ export function MessageMenu({
     isAuthorBlocked: conversation.status === 'blocked',
   });
   const shareAction = {
-    label: translate('report.messageMenu.share'),
+    label: getText('report.messageMenu.share'),
     icon: Share,
     onPress: () => system.shareText(message.body),
   };
   return (
     <ActionSheet
       {...sheetProps}
-      title={translate('report.messageMenu.title', {
+      title={getText('report.messageMenu.title', {
         name: getMemberName(conversation.otherMember),
       })}
       actions={message.body ? [shareAction, reportAction] : [reportAction]}

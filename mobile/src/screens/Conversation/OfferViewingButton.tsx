@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import type { Schema } from '../../api/types';
 import { IconButton } from '../../components/ui/IconButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 /** Shows only to the lister, while the listing can still be viewed. */
 export function OfferViewingButton({
@@ -20,7 +20,7 @@ export function OfferViewingButton({
   return (
     <IconButton
       icon={CalendarPlus}
-      label={translate('viewingOffer.title')}
+      label={getText('viewingOffer.title')}
       onPress={() => navigation.navigate('ViewingOffer', { conversationId: id })}
     />
   );

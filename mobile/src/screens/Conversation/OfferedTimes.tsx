@@ -5,7 +5,7 @@ import type { Schema } from '../../api/types';
 import { useBookViewing } from '../../api/viewings';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { createStylesHook, sizes, spacing, useColors } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
@@ -37,7 +37,7 @@ export function OfferedTimes({ viewing, canChoose }: OfferedTimesProps): ReactEl
         <View key={startsAt} accessible style={styles.row}>
           {timeText}
           <Text variant="caption" color="foregroundMuted">
-            {translate(isAvailable ? 'viewing.available' : 'viewing.unavailable')}
+            {getText(isAvailable ? 'viewing.available' : 'viewing.unavailable')}
           </Text>
         </View>
       );
@@ -45,7 +45,7 @@ export function OfferedTimes({ viewing, canChoose }: OfferedTimesProps): ReactEl
     return (
       <Touchable
         key={startsAt}
-        aria-label={translate('viewing.chooseTime', { time })}
+        aria-label={getText('viewing.chooseTime', { time })}
         disabled={booking.isPending}
         onPress={() => booking.mutate(startsAt, { onSuccess: () => system.playHaptic('success') })}
         style={styles.row}
@@ -55,7 +55,7 @@ export function OfferedTimes({ viewing, canChoose }: OfferedTimesProps): ReactEl
           <ActivityIndicator color={colors.brand} />
         ) : (
           <Text variant="secondaryStrong" color="brand">
-            {translate('viewing.choose')}
+            {getText('viewing.choose')}
           </Text>
         )}
       </Touchable>

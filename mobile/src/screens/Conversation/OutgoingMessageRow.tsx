@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { removeMessage, retryMessage, type OutgoingMessage } from '../../chat/outbox';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { requestConfirmation } from '../../stores/confirmation';
 import { spacing } from '../../theme';
@@ -19,9 +19,9 @@ export function OutgoingMessageRow({ message }: { message: OutgoingMessage }): R
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate('conversation.discard.title'),
-      message: translate('conversation.discard.message'),
-      confirmLabel: translate('conversation.discard.confirm'),
+      title: getText('conversation.discard.title'),
+      message: getText('conversation.discard.message'),
+      confirmLabel: getText('conversation.discard.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -38,24 +38,24 @@ export function OutgoingMessageRow({ message }: { message: OutgoingMessage }): R
         image && (
           <Image
             accessible
-            accessibilityLabel={translate('conversation.photo')}
+            accessibilityLabel={getText('conversation.photo')}
             source={{ uri: files.getFileUri(image) }}
             style={BUBBLE_IMAGE_STYLE}
           />
         )
       }
-      caption={translate(failure ? 'conversation.state.failed' : 'conversation.state.queued')}
+      caption={getText(failure ? 'conversation.state.failed' : 'conversation.state.queued')}
       markIcon={failure ? CircleAlert : Clock}
     >
       {failure && (
         <View style={styles.actions}>
           <TextButton
-            label={translate('conversation.discard.label')}
+            label={getText('conversation.discard.label')}
             color="foregroundMuted"
             onPress={confirmDiscard}
           />
           <TextButton
-            label={translate('common.retry')}
+            label={getText('common.retry')}
             icon={RotateCw}
             onPress={() => retryMessage(message)}
           />

@@ -8,7 +8,7 @@ import { useConversation } from '../../api/conversations';
 import type { Schema } from '../../api/types';
 import { Notice } from '../../components/ui/Notice';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 
 interface ScamWarningProps {
@@ -24,15 +24,15 @@ export function ScamWarning({ message, category }: ScamWarningProps): ReactEleme
     <Notice
       tone="warning"
       icon={ShieldAlert}
-      title={translate(`scamWarning.title.${category}`)}
-      message={translate('scamWarning.advice')}
+      title={getText(`scamWarning.title.${category}`)}
+      message={getText('scamWarning.advice')}
       style={styles.notice}
     >
       {conversation && (
         <TextButton
           icon={Flag}
           color="warning"
-          label={translate('scamWarning.report')}
+          label={getText('scamWarning.report')}
           style={styles.button}
           onPress={() =>
             navigation.navigate('Report', {

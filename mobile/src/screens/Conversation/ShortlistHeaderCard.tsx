@@ -8,18 +8,18 @@ import type { Schema } from '../../api/types';
 import { Notice } from '../../components/ui/Notice';
 import { Touchable } from '../../components/ui/Touchable';
 import { useLiveShortlist } from '../../hooks/useLiveShortlist';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { joinFacts } from '../../utils/text';
 
 function describeEntries(entries: Schema<'ShortlistEntry'>[]): string {
   if (entries.length === 0) {
-    return translate('shortlist.invitation');
+    return getText('shortlist.invitation');
   }
   const unvotedCount = entries.filter((entry) => entry.own.vote === null).length;
   return joinFacts([
-    translate('shortlist.entryCount', { count: entries.length }),
-    unvotedCount > 0 && translate('shortlist.unvotedCount', { count: unvotedCount }),
+    getText('shortlist.entryCount', { count: entries.length }),
+    unvotedCount > 0 && getText('shortlist.unvotedCount', { count: unvotedCount }),
   ]);
 }
 
@@ -34,7 +34,7 @@ export function ShortlistHeaderCard({ matchId }: { matchId: string }): ReactElem
       <Notice
         icon={ListChecks}
         tone="brand"
-        title={translate('shortlist.title')}
+        title={getText('shortlist.title')}
         message={describeEntries(shortlist?.entries ?? [])}
         hasChevron
       />

@@ -6,7 +6,7 @@ import type { Schema } from '../../api/types';
 import { useMessageState } from '../../chat/receipts';
 import { MediaImage } from '../../components/MediaImage';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { getErasedText } from '../../utils/chatText';
 import { formatTime } from '../../utils/dates';
 import { EventMessageRow } from './EventMessageRow';
@@ -44,7 +44,7 @@ export const StoredMessageRow = memo(function StoredMessageRow({
   const openMenu = isOwn ? undefined : (): void => onOpenMenu(message);
   const image = imageKey && (
     <Touchable
-      aria-label={translate('conversation.openPhoto')}
+      aria-label={getText('conversation.openPhoto')}
       onPress={() => onOpenImage(imageKey)}
       onLongPress={openMenu}
       {...createMenuAction(openMenu)}
@@ -66,9 +66,9 @@ export const StoredMessageRow = memo(function StoredMessageRow({
       isOwn
       text={body}
       image={image}
-      caption={isRead ? translate('conversation.readCaption', { time }) : time}
+      caption={isRead ? getText('conversation.readCaption', { time }) : time}
       markIcon={state === 'sent' ? Check : CheckCheck}
-      markLabel={isRead ? undefined : translate(`conversation.state.${state}`)}
+      markLabel={isRead ? undefined : getText(`conversation.state.${state}`)}
     />
   );
 });

@@ -9,7 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { requestConfirmation } from '../../stores/confirmation';
 import { createStylesHook, spacing, useColors } from '../../theme';
@@ -43,20 +43,20 @@ export function ViewingCard({
           color={viewing?.status === 'cancelled' ? 'foregroundMuted' : 'brand'}
         />
         <Text role="heading" variant="bodyStrong" style={styles.title}>
-          {translate(`viewing.title.${mode}`)}
+          {getText(`viewing.title.${mode}`)}
         </Text>
       </View>
       {viewing && <ViewingState viewing={viewing} isLister={isLister} />}
       {viewing?.canCancel && <CancelButton viewing={viewing} isLister={isLister} />}
       {!viewing && isFetching && (
         <ActivityIndicator
-          aria-label={translate('common.loading')}
+          aria-label={getText('common.loading')}
           color={colors.brand}
           style={styles.details}
         />
       )}
       {!viewing && !isFetching && (
-        <TextButton label={translate('common.retry')} onPress={refetch} style={styles.action} />
+        <TextButton label={getText('common.retry')} onPress={refetch} style={styles.action} />
       )}
     </View>
   );
@@ -72,7 +72,7 @@ function ViewingState({ viewing, isLister }: ViewingProps): ReactElement {
   if (!startsAt) {
     return (
       <Text variant="secondary" color="foregroundMuted" style={styles.details}>
-        {translate('viewing.offerClosed')}
+        {getText('viewing.offerClosed')}
       </Text>
     );
   }
@@ -87,12 +87,12 @@ function ViewingState({ viewing, isLister }: ViewingProps): ReactElement {
         {formatDateTime(new Date(startsAt))}
       </Text>
       <Text variant="caption" color="foregroundMuted">
-        {translate(`viewing.status.${status}`)}
+        {getText(`viewing.status.${status}`)}
       </Text>
       {isBooked && videoUrl && (
         <>
           <Button
-            label={translate('viewing.join')}
+            label={getText('viewing.join')}
             size="small"
             onPress={() => system.openWebPage(videoUrl)}
             style={styles.join}
@@ -114,10 +114,10 @@ function CancelButton({ viewing, isLister }: ViewingProps): ReactElement {
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate(`viewing.${action}.title`),
-      message: translate(`viewing.${action}.message`),
-      confirmLabel: translate(`viewing.${action}.confirm`),
-      cancelLabel: translate('viewing.keep'),
+      title: getText(`viewing.${action}.title`),
+      message: getText(`viewing.${action}.message`),
+      confirmLabel: getText(`viewing.${action}.confirm`),
+      cancelLabel: getText('viewing.keep'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -127,7 +127,7 @@ function CancelButton({ viewing, isLister }: ViewingProps): ReactElement {
 
   return (
     <TextButton
-      label={translate(`viewing.${action}.label`)}
+      label={getText(`viewing.${action}.label`)}
       color="foregroundMuted"
       isDisabled={cancellation.isPending}
       onPress={confirmCancellation}

@@ -9,7 +9,7 @@ import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { sizes, spacing } from '../../theme';
 import { EnquiryRow } from './EnquiryRow';
@@ -17,7 +17,7 @@ import { EnquiryRow } from './EnquiryRow';
 export function EnquiriesScreen({ route }: ScreenProps<'Enquiries'>): ReactElement {
   const enquiries = useEnquiries(route.params.listingId);
   return (
-    <Screen header={<NavigationBar title={translate('enquiries.title')} />}>
+    <Screen header={<NavigationBar title={getText('enquiries.title')} />}>
       <Text variant="secondary" color="foregroundMuted" numberOfLines={2} style={styles.listing}>
         {route.params.title}
       </Text>
@@ -29,7 +29,7 @@ export function EnquiriesScreen({ route }: ScreenProps<'Enquiries'>): ReactEleme
           <>
             {item.isAnswered !== enquiries.data?.[index - 1]?.isAnswered && (
               <Text role="heading" variant="price" style={styles.heading}>
-                {translate(item.isAnswered ? 'enquiries.answered' : 'enquiries.unanswered')}
+                {getText(item.isAnswered ? 'enquiries.answered' : 'enquiries.unanswered')}
               </Text>
             )}
             <EnquiryRow enquiry={item} />
@@ -39,8 +39,8 @@ export function EnquiriesScreen({ route }: ScreenProps<'Enquiries'>): ReactEleme
         emptyView={
           <EmptyView
             icon={Inbox}
-            title={translate('enquiries.emptyTitle')}
-            message={translate('enquiries.emptyMessage')}
+            title={getText('enquiries.emptyTitle')}
+            message={getText('enquiries.emptyMessage')}
           />
         }
       />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../api/types';
 import { Tag } from '../../components/ui/Tag';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
@@ -13,13 +13,13 @@ import { ConversationRow } from '../Chats/ConversationRow';
 
 export function EnquiryRow({ enquiry }: { enquiry: Schema<'Enquiry'> }): ReactElement {
   const { otherMember, viewingStartsAt } = enquiry;
-  const verified = otherMember.studentVerified && translate('enquiries.verified');
+  const verified = otherMember.studentVerified && getText('enquiries.verified');
   const time = viewingStartsAt && formatDateTime(new Date(viewingStartsAt));
   return (
     // The screen names the listing once.
     <ConversationRow
       conversation={{ ...enquiry, listing: null }}
-      childrenLabel={joinFacts([verified, time && translate('enquiries.viewingAt', { time })])}
+      childrenLabel={joinFacts([verified, time && getText('enquiries.viewingAt', { time })])}
     >
       {(verified || time) && (
         <View style={styles.tags}>

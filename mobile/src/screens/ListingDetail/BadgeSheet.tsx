@@ -9,7 +9,7 @@ import type { Schema } from '../../api/types';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Row';
 import { Sheet } from '../../components/ui/Sheet';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 const POINT_ICONS = {
   reviewed: BadgeCheck,
@@ -33,16 +33,16 @@ export function BadgeSheet({ listing, isOpen, onClose }: BadgeSheetProps): React
   return (
     <Sheet
       isOpen={isOpen}
-      title={translate('listing.badge.title')}
-      footer={<Button label={translate('common.done')} variant="secondary" onPress={onClose} />}
+      title={getText('listing.badge.title')}
+      footer={<Button label={getText('common.done')} variant="secondary" onPress={onClose} />}
       onClose={onClose}
     >
       {points.map((point) => (
         <Row
           key={point}
           icon={POINT_ICONS[point]}
-          label={translate(`listing.badge.points.${point}.label`)}
-          description={translate(`listing.badge.points.${point}.description`)}
+          label={getText(`listing.badge.points.${point}.label`)}
+          description={getText(`listing.badge.points.${point}.description`)}
           hasSeparator={point !== 'viewing'}
         />
       ))}

@@ -8,7 +8,7 @@ import type { Schema } from '../../api/types';
 import { ListingPrice } from '../../components/listings/ListingPrice';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { Button } from '../../components/ui/Button';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { getMemberName } from '../../utils/chatText';
 
@@ -26,13 +26,13 @@ export function ListingActionBar({ listing }: { listing: Schema<'Listing'> }): R
         <View style={styles.action}>
           {isOwnListing && (
             <Button
-              label={translate('listing.edit')}
+              label={getText('listing.edit')}
               onPress={() => navigation.navigate('ListingEditor', { listingId: listing.id })}
             />
           )}
           {!isOwnListing && listing.status === 'active' && (
             <Button
-              label={translate('conversation.messageLister', {
+              label={getText('conversation.messageLister', {
                 name: getMemberName(listing.owner),
               })}
               isLoading={openConversation.isPending}

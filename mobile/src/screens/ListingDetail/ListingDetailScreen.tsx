@@ -10,7 +10,7 @@ import { NavigationBar } from '../../components/ui/NavigationBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { radii, sizes, spacing } from '../../theme';
 import { ListingDetail } from './ListingDetail';
@@ -29,11 +29,11 @@ export function ListingDetailScreen({
       {isGone ? (
         <EmptyView
           icon={DoorClosed}
-          title={translate('listing.gone.title')}
-          message={translate('listing.gone.message')}
+          title={getText('listing.gone.title')}
+          message={getText('listing.gone.message')}
         >
           <Button
-            label={translate('listing.gone.action')}
+            label={getText('listing.gone.action')}
             onPress={() => navigation.popTo('Tabs', { screen: 'Search' })}
           />
         </EmptyView>

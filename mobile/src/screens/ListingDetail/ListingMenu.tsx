@@ -8,7 +8,7 @@ import type { Schema } from '../../api/types';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { useBlockAction, useReportAction } from '../../hooks/useSafetyActions';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { buildListingLink } from '../../navigation/listingLinks';
 import { useServices } from '../../services';
 import { useShortlistActions } from './useShortlistActions';
@@ -19,7 +19,7 @@ export function ListingMenu({ listing }: { listing: Schema<'Listing'> }): ReactE
   const { system } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const shareAction = {
-    label: translate('listing.share'),
+    label: getText('listing.share'),
     icon: Share,
     onPress: () => system.shareText(`${listing.title}\n${buildListingLink(listing.id)}`),
   };
@@ -41,14 +41,14 @@ export function ListingMenu({ listing }: { listing: Schema<'Listing'> }): ReactE
     <>
       <IconButton
         icon={Ellipsis}
-        label={translate('common.moreActions')}
+        label={getText('common.moreActions')}
         fill="background"
         disabled={blockAction.isPending}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
         isOpen={isOpen}
-        title={translate('listing.menuTitle')}
+        title={getText('listing.menuTitle')}
         actions={actions}
         onClose={() => setIsOpen(false)}
       />

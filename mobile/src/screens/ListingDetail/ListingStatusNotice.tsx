@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import type { Schema } from '../../api/types';
 import { Notice } from '../../components/ui/Notice';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { BadgeSheet } from './BadgeSheet';
 
 /** Says whether the listing is available, and what has been checked. */
@@ -22,8 +22,8 @@ export function ListingStatusNotice({ listing }: { listing: Schema<'Listing'> })
       <Notice
         icon={status === 'rented' ? KeyRound : Pause}
         tone="warning"
-        title={translate(`listing.unavailable.${status}.tag`)}
-        message={translate(`listing.unavailable.${status}.message`)}
+        title={getText(`listing.unavailable.${status}.tag`)}
+        message={getText(`listing.unavailable.${status}.message`)}
       />
     );
   }
@@ -31,8 +31,8 @@ export function ListingStatusNotice({ listing }: { listing: Schema<'Listing'> })
     <Notice
       icon={EyeOff}
       tone={status === 'rejected' ? 'error' : 'warning'}
-      title={translate(`listing.unlisted.${status}`)}
-      message={listing.rejectReason ?? translate('listing.unlisted.message')}
+      title={getText(`listing.unlisted.${status}`)}
+      message={listing.rejectReason ?? getText('listing.unlisted.message')}
     />
   );
 }
@@ -43,14 +43,14 @@ function VerificationNotice({ listing }: { listing: Schema<'Listing'> }): ReactE
   return (
     <>
       <Touchable
-        accessibilityHint={translate('listing.badge.title')}
+        accessibilityHint={getText('listing.badge.title')}
         onPress={() => setIsSheetOpen(true)}
       >
         <Notice
           icon={listing.verified ? BadgeCheck : Clock}
           tone={listing.verified ? 'brand' : 'neutral'}
-          title={translate(listing.verified ? 'listing.badge.verified' : 'listing.badge.edited')}
-          message={translate(`listing.badge.summary.${listing.verified ? checked : 'edited'}`)}
+          title={getText(listing.verified ? 'listing.badge.verified' : 'listing.badge.edited')}
+          message={getText(`listing.badge.summary.${listing.verified ? checked : 'edited'}`)}
           hasChevron
         />
       </Touchable>

@@ -10,7 +10,7 @@ import { SaveButton } from '../../components/listings/SaveButton';
 import { BackgroundFade } from '../../components/ui/BackgroundFade';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, spacing } from '../../theme';
 import { ListingMenu } from './ListingMenu';
 
@@ -36,7 +36,7 @@ export function ListingToolbar({ listing, isOpaque }: ListingToolbarProps): Reac
       />
       <IconButton
         icon={ChevronLeft}
-        label={translate('common.back')}
+        label={getText('common.back')}
         fill="background"
         onPress={navigation.goBack}
       />

@@ -5,7 +5,7 @@ import { useMatches } from '../../api/matches';
 import { useAddShortlistEntry } from '../../api/shortlists';
 import type { Schema } from '../../api/types';
 import type { SheetAction } from '../../components/ui/ActionSheet';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { showToast } from '../../stores/toast';
 import { getMemberName } from '../../utils/chatText';
 
@@ -17,17 +17,17 @@ export function useShortlistActions(listingId: string): SheetAction[] {
 
   function confirmAddition({ id: matchId, user }: Schema<'Match'>): void {
     showToast({
-      message: translate('shortlist.addedToast', { name: getMemberName(user) }),
+      message: getText('shortlist.addedToast', { name: getMemberName(user) }),
       tone: 'success',
       action: {
-        label: translate('shortlist.view'),
+        label: getText('shortlist.view'),
         onPress: () => navigation.navigate('Shortlist', { matchId }),
       },
     });
   }
 
   return matches.map((match) => ({
-    label: translate('shortlist.addWith', { name: getMemberName(match.user) }),
+    label: getText('shortlist.addWith', { name: getMemberName(match.user) }),
     icon: ListPlus,
     onPress: () =>
       addition.mutate(

@@ -10,7 +10,7 @@ import { Icon } from '../../components/ui/Icon';
 import { OptionRow } from '../../components/ui/OptionRow';
 import { Text } from '../../components/ui/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useColors } from '../../theme';
 import { joinFacts } from '../../utils/text';
 import type { Pin } from './listingForm';
@@ -27,7 +27,7 @@ export function LookupStatus({ status, hasPin, error }: LookupStatusProps): Reac
   const colors = useColors();
   const hasFailed = status === 'notFound' || status === 'unavailable' || status === 'rateLimited';
   const color = hasFailed ? 'warning' : 'foregroundMuted';
-  const message = translate(
+  const message = getText(
     `editor.address.status.${status === 'idle' && hasPin ? 'placed' : status}`,
   );
   useAnnouncement(hasFailed || status === 'found' ? message : undefined);
@@ -65,7 +65,7 @@ export function AddressMatches({
   }
   return (
     <View>
-      <FieldLabel text={translate('editor.address.matches')} />
+      <FieldLabel text={getText('editor.address.matches')} />
       {results.map((result) => (
         <OptionRow
           key={`${result.lat},${result.lng}`}

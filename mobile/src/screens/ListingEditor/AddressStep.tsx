@@ -6,7 +6,7 @@ import { CityRow } from '../../components/catalogue/CityRow';
 import { PinMap } from '../../components/PinMap';
 import { ControlledSwitchRow } from '../../components/ui/ControlledSwitchRow';
 import { TextField } from '../../components/ui/TextField';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { toCoordinate } from '../../utils/mapRegions';
 import { AddressMatches, LookupStatus } from './AddressLookupViews';
@@ -50,7 +50,7 @@ export function AddressStep({ form }: EditorStepProps): ReactElement {
       <View style={styles.address}>
         <CityRow city={city.value} error={city.error} onChange={changeCity} />
         <TextField
-          label={translate('editor.address.label')}
+          label={getText('editor.address.label')}
           value={address.value}
           error={address.error}
           onChangeText={changeAddress}
@@ -67,7 +67,7 @@ export function AddressStep({ form }: EditorStepProps): ReactElement {
               error={address.error ? undefined : pin.error}
             />
             <PinMap
-              label={translate('editor.address.map')}
+              label={getText('editor.address.map')}
               key={city.value.id}
               pin={pin.value}
               cityCenter={toCoordinate(city.value)}
@@ -83,8 +83,8 @@ export function AddressStep({ form }: EditorStepProps): ReactElement {
       <ControlledSwitchRow
         control={form.control}
         name="exactAddressAfterReply"
-        label={translate('editor.address.afterReply')}
-        description={translate('editor.address.afterReplyHint')}
+        label={getText('editor.address.afterReply')}
+        description={getText('editor.address.afterReplyHint')}
         hasSeparator={false}
       />
       {city.value && <UniversityChoice form={form} city={city.value} pin={pin.value} />}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { DateRow } from '../../components/ui/DateRow';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { parseCalendarDate, toCalendarDate } from '../../utils/dates';
 import type { EditorStepProps } from './listingForm';
 import { useListingField } from './useListingField';
@@ -25,17 +25,17 @@ export function DatesStep({ form }: EditorStepProps): ReactElement {
   const hasEnd = end.value !== null;
   return (
     <>
-      <Text color="foregroundMuted">{translate('editor.dates.message')}</Text>
+      <Text color="foregroundMuted">{getText('editor.dates.message')}</Text>
       <View>
         <DateRow
           {...start}
-          label={translate('editor.dates.from')}
-          placeholder={translate('catalogue.choose')}
+          label={getText('editor.dates.from')}
+          placeholder={getText('catalogue.choose')}
           minimumDate={today}
         />
         <SwitchRow
-          label={translate('editor.dates.hasEnd')}
-          description={translate('editor.dates.hasEndHint')}
+          label={getText('editor.dates.hasEnd')}
+          description={getText('editor.dates.hasEndHint')}
           value={hasEnd}
           hasSeparator={hasEnd}
           onChange={(isOn) => end.onChange(isOn ? calculateSemesterEnd(earliestEnd) : null)}
@@ -43,8 +43,8 @@ export function DatesStep({ form }: EditorStepProps): ReactElement {
         {hasEnd && (
           <DateRow
             {...end}
-            label={translate('editor.dates.until')}
-            placeholder={translate('catalogue.choose')}
+            label={getText('editor.dates.until')}
+            placeholder={getText('catalogue.choose')}
             minimumDate={earliestEnd}
             hasSeparator={false}
           />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ControlledTextField } from '../../components/ui/ControlledTextField';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, type EditorStepProps } from './listingForm';
 
 export function DescriptionStep({ form }: EditorStepProps): ReactElement {
@@ -10,8 +10,8 @@ export function DescriptionStep({ form }: EditorStepProps): ReactElement {
       <ControlledTextField
         control={form.control}
         name="title"
-        label={translate('editor.description.title')}
-        placeholder={translate('editor.description.titlePlaceholder')}
+        label={getText('editor.description.title')}
+        placeholder={getText('editor.description.titlePlaceholder')}
         lengthLimit={MAX_TITLE_LENGTH}
         enterKeyHint="next"
         submitBehavior="submit"
@@ -20,9 +20,9 @@ export function DescriptionStep({ form }: EditorStepProps): ReactElement {
       <ControlledTextField
         control={form.control}
         name="description"
-        label={translate('editor.description.text')}
-        placeholder={translate('editor.description.textPlaceholder')}
-        hint={translate('editor.description.textHint')}
+        label={getText('editor.description.text')}
+        placeholder={getText('editor.description.textPlaceholder')}
+        hint={getText('editor.description.textHint')}
         lengthLimit={MAX_DESCRIPTION_LENGTH}
         multiline
       />

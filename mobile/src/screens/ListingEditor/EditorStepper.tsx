@@ -6,7 +6,7 @@ import StepIndicator from 'react-native-step-indicator';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { radii, sizes, spacing, useColors, type ColorName } from '../../theme';
 
 export interface StepSummary {
@@ -41,7 +41,7 @@ export function EditorStepper({ steps, currentIndex, onSelect }: EditorStepperPr
     return (
       step && (
         <Touchable
-          aria-label={translate(`editor.stepLabel.${step.status}`, {
+          aria-label={getText(`editor.stepLabel.${step.status}`, {
             position: position + 1,
             title: step.title,
           })}

@@ -12,7 +12,7 @@ import { SubmitError } from '../../components/ui/SubmitError';
 import { TextButton } from '../../components/ui/TextButton';
 import { TitleBar } from '../../components/ui/TitleBar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { EditorStepper } from './EditorStepper';
 import { EDITOR_STEPS, PREVIEW_INDEX } from './editorSteps';
@@ -60,21 +60,21 @@ interface EditorHeaderProps {
 
 function EditorHeader({ editor, status }: EditorHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const title = editor.steps[editor.stepIndex]?.title ?? translate('editor.preview.step');
+  const title = editor.steps[editor.stepIndex]?.title ?? getText('editor.preview.step');
   useAnnouncement(title);
   // A fix that is only saved would stay rejected. The preview offers both.
   const isResubmit = status === 'rejected' && editor.stepIndex < PREVIEW_INDEX;
-  const saveLabel = translate(status === 'draft' ? 'editor.saveDraft' : 'common.save');
+  const saveLabel = getText(status === 'draft' ? 'editor.saveDraft' : 'common.save');
   return (
     <>
       <TitleBar title={title}>
         <TextButton
-          label={isResubmit ? translate('myListings.publishLabel.rejected') : saveLabel}
+          label={isResubmit ? getText('myListings.publishLabel.rejected') : saveLabel}
           isDisabled={editor.isSubmitting}
           onPress={() => editor.submitListing(isResubmit)}
           style={styles.save}
         />
-        <IconButton icon={X} label={translate('common.close')} onPress={navigation.goBack} />
+        <IconButton icon={X} label={getText('common.close')} onPress={navigation.goBack} />
       </TitleBar>
       <EditorStepper
         steps={editor.steps}
@@ -91,12 +91,12 @@ interface EditorFooterProps extends EditorHeaderProps {
 
 function getMainLabel({ editor, status, canPublish }: EditorFooterProps): string {
   if (editor.stepIndex < PREVIEW_INDEX) {
-    return translate(editor.stepIndex + 1 < PREVIEW_INDEX ? 'common.next' : 'editor.preview.step');
+    return getText(editor.stepIndex + 1 < PREVIEW_INDEX ? 'common.next' : 'editor.preview.step');
   }
   if (status === 'rejected' || status === 'rented') {
-    return translate(`myListings.publishLabel.${status}`);
+    return getText(`myListings.publishLabel.${status}`);
   }
-  return translate(canPublish ? 'editor.publish' : 'editor.saveChanges');
+  return getText(canPublish ? 'editor.publish' : 'editor.saveChanges');
 }
 
 function EditorFooter(props: EditorFooterProps): ReactElement {
@@ -108,7 +108,7 @@ function EditorFooter(props: EditorFooterProps): ReactElement {
       <View style={styles.buttons}>
         {editor.stepIndex > 0 && (
           <Button
-            label={translate('common.back')}
+            label={getText('common.back')}
             variant="secondary"
             onPress={() => editor.showStep(editor.stepIndex - 1)}
           />

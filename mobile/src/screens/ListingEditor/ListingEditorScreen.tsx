@@ -6,7 +6,7 @@ import { NavigationBar } from '../../components/ui/NavigationBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { ListingEditor } from './ListingEditor';
 import { createInitialValues, toListingValues } from './listingForm';
@@ -25,7 +25,7 @@ function ExistingListingEditor({ listingId }: { listingId: string }): ReactEleme
   const listing = useEditableListing(listingId);
   if (!listing.data) {
     return (
-      <Screen header={<NavigationBar title={translate('listing.edit')} />}>
+      <Screen header={<NavigationBar title={getText('listing.edit')} />}>
         <QueryFallback query={listing} skeleton={<RowsSkeleton />} />
       </Screen>
     );

@@ -13,7 +13,7 @@ import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import type { FormFile } from '../../components/uploads/formFiles';
 import { UploadFailure } from '../../components/uploads/UploadFailure';
 import type { Uploads } from '../../components/uploads/useUploads';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { radii } from '../../theme';
 import { parsePriceInput } from '../../utils/money';
 import type { ListingValues } from './listingForm';
@@ -33,7 +33,7 @@ export function ListingPreview(props: ListingPreviewProps): ReactElement {
       <Notice
         icon={Eye}
         tone="brand"
-        message={translate(`editor.preview.${hasReviewNotice ? 'reviewNotice' : 'notice'}`)}
+        message={getText(`editor.preview.${hasReviewNotice ? 'reviewNotice' : 'notice'}`)}
       />
       <PreviewGallery photos={values.photos} uploads={photoUploads} />
       <ListingFacts listing={listing}>
@@ -76,7 +76,7 @@ function PreviewGallery({
   if (failures[0]) {
     return (
       <UploadFailure
-        title={translate('uploads.photosFailed', { count: failures.length })}
+        title={getText('uploads.photosFailed', { count: failures.length })}
         error={failures[0].error}
         onRetry={uploads.retryFailed}
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Text } from '../../components/ui/Text';
 import { PhotoGrid } from '../../components/uploads/PhotoGrid';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { MAX_PHOTO_COUNT, type EditorStepProps } from './listingForm';
 import { useListingField } from './useListingField';
 
@@ -11,7 +11,7 @@ export function PhotosStep({ form, photoUploads }: EditorStepProps): ReactElemen
   return (
     <>
       <Text color="foregroundMuted">
-        {translate(value.length === 0 ? 'editor.photos.emptyMessage' : 'editor.photos.message')}
+        {getText(value.length === 0 ? 'editor.photos.emptyMessage' : 'editor.photos.message')}
       </Text>
       <PhotoGrid
         photos={value}

@@ -8,7 +8,7 @@ import { FieldLabel } from '../../components/ui/FieldLabel';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { usePriceRangeText } from '../../hooks/usePriceRangeText';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii, sizes, spacing, typography, useColors } from '../../theme';
 import { getCurrencySymbol } from '../../utils/money';
 import type { EditorStepProps } from './listingForm';
@@ -17,7 +17,7 @@ import { useListingField } from './useListingField';
 export function PriceStep({ form }: EditorStepProps): ReactElement {
   const city = useWatch({ control: form.control, name: 'city' });
   const type = useWatch({ control: form.control, name: 'type' });
-  const hint = usePriceRangeText(city, type) ?? translate('editor.price.rentHint');
+  const hint = usePriceRangeText(city, type) ?? getText('editor.price.rentHint');
   const price = useListingField(form, 'price', 'deposit');
   const deposit = useListingField(form, 'deposit');
   const symbol = city ? getCurrencySymbol(city.currency) : '';
@@ -29,7 +29,7 @@ export function PriceStep({ form }: EditorStepProps): ReactElement {
         <ControlledSwitchRow
           control={form.control}
           name="billsIncluded"
-          label={translate('editor.price.billsIncluded')}
+          label={getText('editor.price.billsIncluded')}
           hasSeparator={false}
         />
       </View>
@@ -57,7 +57,7 @@ function RentInput({
   const styles = useStyles();
   const colors = useColors();
   const [startsEmpty] = useState(value === '');
-  const label = translate('editor.price.rent');
+  const label = getText('editor.price.rent');
   const size = (symbol + value).length > MAX_LARGE_AMOUNT_LENGTH ? styles.small : styles.large;
   return (
     <View style={styles.rent}>
@@ -93,7 +93,7 @@ function DepositRow({ symbol, value, error, onChange }: AmountProps): ReactEleme
   const styles = useStyles();
   const colors = useColors();
   const inputRef = useRef<TextInputInstance>(null);
-  const label = translate('editor.price.deposit');
+  const label = getText('editor.price.deposit');
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
       <Row

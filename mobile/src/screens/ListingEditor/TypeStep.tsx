@@ -8,7 +8,7 @@ import { ControlledSwitchRow } from '../../components/ui/ControlledSwitchRow';
 import { Icon } from '../../components/ui/Icon';
 import { PickerField } from '../../components/ui/PickerField';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii, spacing } from '../../theme';
 import type { EditorStepProps } from './listingForm';
 import { useListingField } from './useListingField';
@@ -22,10 +22,10 @@ export function TypeStep({ form }: EditorStepProps): ReactElement {
   return (
     <>
       <PickerField
-        label={translate('editor.type.label')}
+        label={getText('editor.type.label')}
         options={LISTING_TYPES.map((value) => ({
           value,
-          label: translate(`listing.type.${value}`),
+          label: getText(`listing.type.${value}`),
         }))}
         value={type.value}
         onChange={type.onChange}
@@ -35,14 +35,14 @@ export function TypeStep({ form }: EditorStepProps): ReactElement {
           <Icon icon={TYPE_ICONS[type.value]} size={30} color="brand" />
         </View>
         <Text variant="secondary" color="foregroundMuted" style={styles.text}>
-          {translate(`editor.type.explanation.${type.value}`)}
+          {getText(`editor.type.explanation.${type.value}`)}
         </Text>
       </View>
       <ControlledSwitchRow
         control={form.control}
         name="furnished"
-        label={translate('editor.type.furnished')}
-        description={translate('editor.type.furnishedHint')}
+        label={getText('editor.type.furnished')}
+        description={getText('editor.type.furnishedHint')}
         hasSeparator={false}
       />
     </>

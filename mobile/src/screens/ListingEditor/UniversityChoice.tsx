@@ -9,7 +9,7 @@ import { FieldError } from '../../components/ui/FieldError';
 import { FieldLabel } from '../../components/ui/FieldLabel';
 import { SkeletonBlock } from '../../components/ui/Skeleton';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { Coordinate } from '../../services/map';
 import { radii, sizes, spacing } from '../../theme';
 import { calculateDistanceKm } from '../../utils/distance';
@@ -62,7 +62,7 @@ export function UniversityChoice({ form, city, pin }: UniversityChoiceProps): Re
   function toggleUniversity(id: string): void {
     const otherIds = selectedIds.filter((selectedId) => selectedId !== id);
     if (otherIds.length === MAX_UNIVERSITY_COUNT) {
-      const message = translate('errors.field.too_many', { limit: MAX_UNIVERSITY_COUNT });
+      const message = getText('errors.field.too_many', { limit: MAX_UNIVERSITY_COUNT });
       form.setError('universityIds', { message });
       return;
     }
@@ -79,14 +79,12 @@ export function UniversityChoice({ form, city, pin }: UniversityChoiceProps): Re
   );
   return (
     <View style={styles.field}>
-      <FieldLabel
-        text={translate('editor.address.universities', { limit: MAX_UNIVERSITY_COUNT })}
-      />
+      <FieldLabel text={getText('editor.address.universities', { limit: MAX_UNIVERSITY_COUNT })} />
       {!universities && isFetching && (
         <SkeletonBlock width="60%" height={sizes.chip} borderRadius={radii.pill} />
       )}
       {!universities && !isFetching && (
-        <TextButton label={translate('editor.address.retryUniversities')} onPress={refetch} />
+        <TextButton label={getText('editor.address.retryUniversities')} onPress={refetch} />
       )}
       <ChipGroup>
         {shownUniversities.map(({ id, shortName }) => (
@@ -101,7 +99,7 @@ export function UniversityChoice({ form, city, pin }: UniversityChoiceProps): Re
         ))}
         {universities && shownUniversities.length < universities.length && (
           <TextButton
-            label={translate('editor.address.allUniversities')}
+            label={getText('editor.address.allUniversities')}
             onPress={() => setIsExpanded(true)}
           />
         )}

@@ -1,7 +1,7 @@
 import { ApiError } from '../../api/errors';
 import { getFieldErrorText } from '../../api/errorText';
 import type { Schema } from '../../api/types';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { formatMoney } from '../../utils/money';
 import { draftSchema, listingSchema, type ListingField, type ListingValues } from './listingForm';
 
@@ -37,7 +37,7 @@ export function listFormErrors(
 
 function getMessage(field: ListingField, error: Schema<'FieldError'>, currency?: string): string {
   if (field === 'address' && error.code === 'invalid') {
-    return translate('editor.required.address');
+    return getText('editor.required.address');
   }
   const isAmount = field === 'price' || field === 'deposit';
   return getFieldErrorText(error, (limit) =>

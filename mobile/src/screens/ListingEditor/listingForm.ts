@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Schema } from '../../api/types';
 import { toFormFiles, type FormFile } from '../../components/uploads/formFiles';
 import type { Uploads } from '../../components/uploads/useUploads';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { Coordinate } from '../../services/map';
 import { toCalendarDate } from '../../utils/dates';
 import { createOptionalTextSchema } from '../../utils/fieldSchemas';
@@ -29,7 +29,7 @@ export interface Pin extends Coordinate {
 const amountSchema = z
   .string()
   .refine((input) => input.trim() === '' || parsePriceInput(input) !== null, {
-    error: () => translate('errors.priceFormat'),
+    error: () => getText('errors.priceFormat'),
   });
 
 const fieldsSchema = z.object({
@@ -77,17 +77,17 @@ function checkAmounts({ city, ...values }: ListingValues, context: z.RefinementC
   });
   const maxDeposit = MAX_DEPOSIT_MONTHS * price;
   if (price < MIN_PRICE) {
-    addIssue(context, 'price', translate('errors.field.too_small', toLimit(MIN_PRICE)));
+    addIssue(context, 'price', getText('errors.field.too_small', toLimit(MIN_PRICE)));
   } else if (price > city.priceCap) {
-    addIssue(context, 'price', translate('errors.field.too_large', toLimit(city.priceCap)));
+    addIssue(context, 'price', getText('errors.field.too_large', toLimit(city.priceCap)));
   } else if ((parsePriceInput(values.deposit) ?? 0) > maxDeposit) {
-    addIssue(context, 'deposit', translate('editor.price.depositLimit', toLimit(maxDeposit)));
+    addIssue(context, 'deposit', getText('editor.price.depositLimit', toLimit(maxDeposit)));
   }
 }
 
 function checkDateOrder(values: ListingValues, context: z.RefinementCtx): void {
   if (values.availableUntil !== null && values.availableUntil < values.availableFrom) {
-    addIssue(context, 'availableUntil', translate('errors.field.end_before_start'));
+    addIssue(context, 'availableUntil', getText('errors.field.end_before_start'));
   }
 }
 
@@ -96,7 +96,7 @@ function checkRequiredFields(values: ListingValues, context: z.RefinementCtx): v
     const value = values[field];
     const isEmpty = Array.isArray(value) ? value.length === 0 : !value?.toString().trim();
     if (isEmpty) {
-      addIssue(context, field, translate(`editor.required.${field}`));
+      addIssue(context, field, getText(`editor.required.${field}`));
     }
   }
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { showToast } from '../../stores/toast';
 import { deleteKeptForm, findKeptForm, keepForm } from './keptForms';
@@ -43,7 +43,7 @@ export function useKeptListingForm(
 
   useEffect(() => {
     if (restoredForm) {
-      showToast({ message: translate('editor.restored') });
+      showToast({ message: getText('editor.restored') });
     }
   }, [restoredForm]);
 

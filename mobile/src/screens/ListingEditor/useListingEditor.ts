@@ -8,7 +8,7 @@ import type { Schema } from '../../api/types';
 import { useUploads } from '../../components/uploads/useUploads';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useOfferNotifications } from '../../push/permission';
 import { showToast } from '../../stores/toast';
 import type { StepSummary } from './EditorStepper';
@@ -34,9 +34,9 @@ export interface ListingEditorState {
 
 function getSavedMessage({ status }: Schema<'Listing'>, shouldPublish: boolean): string {
   if (status === 'draft' || status === 'pending') {
-    return translate(`editor.saved.${status}`);
+    return getText(`editor.saved.${status}`);
   }
-  return translate(shouldPublish ? 'myListings.done.active' : 'editor.saved.changes');
+  return getText(shouldPublish ? 'myListings.done.active' : 'editor.saved.changes');
 }
 
 export function useListingEditor(
@@ -139,7 +139,7 @@ export function useListingEditor(
     stepProps: { form, photoUploads, proofUploads },
     values,
     steps: EDITOR_STEPS.map((step) => ({
-      title: translate(`editor.${step.name}.step`),
+      title: getText(`editor.${step.name}.step`),
       status: getStepStatus(step),
     })),
     stepIndex,

@@ -3,7 +3,7 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { checkListingEdit, publishListing, saveListing } from '../../api/ownListings';
 import type { Schema } from '../../api/types';
 import type { Uploads } from '../../components/uploads/useUploads';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { requestConfirmation } from '../../stores/confirmation';
 import { toListingPatch, type ListingValues } from './listingForm';
 
@@ -30,10 +30,10 @@ async function confirmReview(
   return (
     review === 'none' ||
     requestConfirmation({
-      title: translate('editor.review.title'),
-      message: translate(`editor.review.${review}`),
-      confirmLabel: translate('editor.review.confirm'),
-      cancelLabel: translate('common.discard.cancel'),
+      title: getText('editor.review.title'),
+      message: getText(`editor.review.${review}`),
+      confirmLabel: getText('editor.review.confirm'),
+      cancelLabel: getText('common.discard.cancel'),
     })
   );
 }

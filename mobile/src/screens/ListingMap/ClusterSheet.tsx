@@ -6,7 +6,7 @@ import type { Schema } from '../../api/types';
 import { ListingCardList } from '../../components/listings/ListingCardList';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { Sheet } from '../../components/ui/Sheet';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { SearchParameters } from '../../utils/searchFilters';
 
 interface ClusterSheetProps {
@@ -21,7 +21,7 @@ export function ClusterSheet(props: ClusterSheetProps): ReactElement {
   return (
     <Sheet
       isOpen={props.bounds !== null}
-      title={translate('map.clusterTitle')}
+      title={getText('map.clusterTitle')}
       isFullHeight
       onClose={props.onClose}
     >
@@ -37,7 +37,7 @@ function ClusterList({ parameters, bounds, onClose }: ClusterSheetProps): ReactE
   return (
     <ListingCardList
       query={query}
-      emptyView={<EmptyView icon={SearchX} title={translate('map.empty')} />}
+      emptyView={<EmptyView icon={SearchX} title={getText('map.empty')} />}
       onOpen={onClose}
     />
   );

@@ -10,7 +10,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { Screen } from '../../components/ui/Screen';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services';
 import type { MapHandle, MapRegion } from '../../services/map';
@@ -30,7 +30,7 @@ export function ListingMapScreen({ navigation }: ScreenProps<'ListingMap'>): Rea
   const { university, center } = getMapFocus(filters, useCurrentUser());
   const homeRegion = createRegion(toCoordinate(center), CITY_SPAN_METERS);
   return (
-    <Screen header={<NavigationBar title={filters.city?.name ?? translate('map.title')} />}>
+    <Screen header={<NavigationBar title={filters.city?.name ?? getText('map.title')} />}>
       <FilterBar />
       {/* The key moves the map when a filter changes the city or the university. */}
       <ResultsMap
@@ -88,7 +88,7 @@ function ResultsMap({ homeRegion, university, onOpenListing }: ResultsMapProps):
     <View style={styles.frame}>
       <MapView
         ref={mapRef}
-        accessibilityLabel={translate('map.label')}
+        accessibilityLabel={getText('map.label')}
         initialRegion={homeRegion}
         isInteractive
         showsUserLocation={showsUserLocation}
@@ -103,7 +103,7 @@ function ResultsMap({ homeRegion, university, onOpenListing }: ResultsMapProps):
         <MapStatus query={query} />
         <IconButton
           icon={LocateFixed}
-          label={translate('map.locate')}
+          label={getText('map.locate')}
           fill="elevatedBackground"
           diameter={sizes.button}
           onPress={showUserLocation}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Schema } from '../../api/types';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, FLOATING_SHADOW, sizes, spacing } from '../../theme';
 
 type MapQuery = UseQueryResult<Schema<'ListingMap'>>;
@@ -18,23 +18,23 @@ export function MapStatus({ query }: { query: MapQuery }): ReactElement {
       <Text variant="secondaryStrong" style={styles.text}>
         {getStatusText(query)}
       </Text>
-      {query.isError && <TextButton label={translate('common.retry')} onPress={query.refetch} />}
+      {query.isError && <TextButton label={getText('common.retry')} onPress={query.refetch} />}
     </View>
   );
 }
 
 function getStatusText({ data, isError, isPaused }: MapQuery): string {
   if (isPaused) {
-    return translate('map.offline');
+    return getText('map.offline');
   }
   if (isError) {
-    return translate('map.error');
+    return getText('map.error');
   }
   if (!data) {
-    return translate('map.loading');
+    return getText('map.loading');
   }
   const count = data.clusters.reduce((total, cluster) => total + cluster.count, data.pins.length);
-  return count === 0 ? translate('map.empty') : translate('map.count', { count });
+  return count === 0 ? getText('map.empty') : getText('map.count', { count });
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -2,7 +2,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 
 import type { Schema } from '../../api/types';
 import { MapLabel } from '../../components/listings/MapLabel';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { MapMarker } from '../../services/map';
 import { toCoordinate } from '../../utils/mapRegions';
 import { formatMoney } from '../../utils/money';
@@ -45,7 +45,7 @@ export function buildListingMarkers(
     return {
       id: `listing/${pin.id}`,
       coordinate: toCoordinate(pin),
-      accessibilityLabel: translate('map.pin', { price }),
+      accessibilityLabel: getText('map.pin', { price }),
       content: <MapLabel text={price} variant="price" />,
       onPress: () => onOpenListing(pin.id),
     };
@@ -53,7 +53,7 @@ export function buildListingMarkers(
   const clusters = (map?.clusters ?? []).map((cluster) => ({
     id: `cluster/${cluster.lat},${cluster.lng},${cluster.count}`,
     coordinate: toCoordinate(cluster),
-    accessibilityLabel: translate('map.cluster', { count: cluster.count }),
+    accessibilityLabel: getText('map.cluster', { count: cluster.count }),
     content: <MapLabel text={String(cluster.count)} variant="accent" />,
     onPress: () => onOpenCluster(cluster),
   }));

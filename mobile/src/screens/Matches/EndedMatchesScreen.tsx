@@ -9,7 +9,7 @@ import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { formatDate } from '../../utils/dates';
 import { getFirstName } from '../../utils/roommateText';
 import { StudentRow } from './StudentRow';
@@ -17,7 +17,7 @@ import { StudentRow } from './StudentRow';
 export function EndedMatchesScreen(): ReactElement {
   const query = useEndedMatches();
   return (
-    <Screen header={<NavigationBar title={translate('matches.ended.title')} />}>
+    <Screen header={<NavigationBar title={getText('matches.ended.title')} />}>
       <QueryList
         query={query}
         items={query.data}
@@ -27,22 +27,22 @@ export function EndedMatchesScreen(): ReactElement {
             key={id}
             name={getFirstName(user)}
             photoKey={user.avatarKey}
-            facts={[translate('matches.ended.endedOn', { date: formatDate(new Date(endedAt)) })]}
+            facts={[getText('matches.ended.endedOn', { date: formatDate(new Date(endedAt)) })]}
           >
             <RoommateMenu user={user} />
           </StudentRow>
         )}
         ListHeaderComponent={
           <Text variant="secondary" color="foregroundMuted">
-            {translate('matches.ended.explanation')}
+            {getText('matches.ended.explanation')}
           </Text>
         }
         skeleton={<RowsSkeleton leading="avatar" />}
         emptyView={
           <EmptyView
             icon={History}
-            title={translate('matches.ended.emptyTitle')}
-            message={translate('matches.ended.explanation')}
+            title={getText('matches.ended.emptyTitle')}
+            message={getText('matches.ended.explanation')}
           />
         }
       />

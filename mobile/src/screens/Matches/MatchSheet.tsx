@@ -8,7 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useOfferNotifications } from '../../push/permission';
 import { useServices } from '../../services';
 import { spacing } from '../../theme';
@@ -27,7 +27,7 @@ export function MatchSheet({ match, onDone }: MatchSheetProps): ReactElement {
   const offerNotifications = useOfferNotifications();
   const { mutate: markSeen } = useMarkMatchSeen();
   const [isOpen, setIsOpen] = useState(true);
-  const title = translate('matches.sheet.title');
+  const title = getText('matches.sheet.title');
 
   useEffect(() => system.playHaptic('success'), [system]);
 
@@ -48,8 +48,8 @@ export function MatchSheet({ match, onDone }: MatchSheetProps): ReactElement {
       isTitleHidden
       footer={
         <>
-          <Button label={translate('matches.sheet.open')} onPress={openConversation} />
-          <TextButton label={translate('matches.sheet.close')} onPress={closeSheet} />
+          <Button label={getText('matches.sheet.open')} onPress={openConversation} />
+          <TextButton label={getText('matches.sheet.close')} onPress={closeSheet} />
         </>
       }
       onClose={closeSheet}
@@ -64,7 +64,7 @@ export function MatchSheet({ match, onDone }: MatchSheetProps): ReactElement {
           {title}
         </Text>
         <Text color="foregroundMuted" align="center">
-          {translate('matches.sheet.message', { name: getFirstName(match.user) })}
+          {getText('matches.sheet.message', { name: getFirstName(match.user) })}
         </Text>
       </View>
     </Sheet>

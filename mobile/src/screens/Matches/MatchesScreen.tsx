@@ -14,7 +14,7 @@ import { NavigationBar } from '../../components/ui/NavigationBar';
 import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatDate } from '../../utils/dates';
 import { getFirstName } from '../../utils/roommateText';
@@ -26,10 +26,10 @@ export function MatchesScreen({ navigation }: ScreenProps<'Matches'>): ReactElem
   return (
     <Screen
       header={
-        <NavigationBar title={translate('matches.title')}>
+        <NavigationBar title={getText('matches.title')}>
           <IconButton
             icon={History}
-            label={translate('matches.ended.title')}
+            label={getText('matches.ended.title')}
             onPress={() => navigation.navigate('EndedMatches')}
           />
         </NavigationBar>
@@ -45,10 +45,10 @@ export function MatchesScreen({ navigation }: ScreenProps<'Matches'>): ReactElem
         emptyView={
           <EmptyView
             icon={HeartHandshake}
-            title={translate('matches.empty.title')}
-            message={translate('matches.empty.message')}
+            title={getText('matches.empty.title')}
+            message={getText('matches.empty.message')}
           >
-            <Button label={translate('matches.empty.action')} onPress={navigation.goBack} />
+            <Button label={getText('matches.empty.action')} onPress={navigation.goBack} />
           </EmptyView>
         }
       />
@@ -60,7 +60,7 @@ function MatchRow({ match }: { match: Schema<'Match'> }): ReactElement {
   const navigation = useNavigation();
   const { user, profile, conversationId } = match;
   const profileAction = profile && {
-    label: translate('deck.openProfile'),
+    label: getText('deck.openProfile'),
     icon: UserRound,
     onPress: () => navigation.navigate('RoommateProfile', { userId: user.id, profile }),
   };
@@ -70,7 +70,7 @@ function MatchRow({ match }: { match: Schema<'Match'> }): ReactElement {
       photoKey={getMatchPhotoKey(match)}
       facts={[
         profile?.universityName,
-        translate('matches.matchedOn', { date: formatDate(new Date(match.createdAt), 'short') }),
+        getText('matches.matchedOn', { date: formatDate(new Date(match.createdAt), 'short') }),
       ]}
       onPress={() => navigation.navigate('Conversation', { conversationId })}
     >

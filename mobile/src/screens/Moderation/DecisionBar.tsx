@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Decision } from '../../api/moderation';
 import { Button } from '../../components/ui/Button';
 import { SubmitError } from '../../components/ui/SubmitError';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { RejectSheet } from './RejectSheet';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
@@ -28,14 +28,14 @@ export function DecisionBar({ commonReasons, decision, onDecide }: DecisionBarPr
       {variables && <SubmitError error={error} onRetry={() => onDecide(variables)} />}
       <View style={styles.buttons}>
         <Button
-          label={translate('moderation.reject')}
+          label={getText('moderation.reject')}
           variant="destructive"
           isLoading={isRejecting}
           isDisabled={isPending && !isRejecting}
           onPress={() => setIsSheetOpen(true)}
         />
         <Button
-          label={translate('moderation.approve')}
+          label={getText('moderation.approve')}
           isLoading={isPending && !isRejecting}
           isDisabled={isGuarding || isRejecting}
           onPress={() => onDecide({ verdict: 'approve' })}

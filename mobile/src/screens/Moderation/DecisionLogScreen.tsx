@@ -16,7 +16,7 @@ import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, spacing, type ColorName } from '../../theme';
 import { formatDate, formatTime } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
@@ -42,7 +42,7 @@ const ACTION_ICONS: Record<Schema<'ModerationAction'>, { icon: LucideIcon; color
 export function DecisionLogScreen(): ReactElement {
   const log = useDecisionLog();
   return (
-    <Screen header={<NavigationBar title={translate('decisionLog.title')} />}>
+    <Screen header={<NavigationBar title={getText('decisionLog.title')} />}>
       <QueryList
         query={log}
         items={log.data}
@@ -52,8 +52,8 @@ export function DecisionLogScreen(): ReactElement {
         emptyView={
           <EmptyView
             icon={ScrollText}
-            title={translate('decisionLog.emptyTitle')}
-            message={translate('decisionLog.emptyMessage')}
+            title={getText('decisionLog.emptyTitle')}
+            message={getText('decisionLog.emptyMessage')}
           />
         }
       />
@@ -63,13 +63,13 @@ export function DecisionLogScreen(): ReactElement {
 
 function DecisionRow({ decision }: { decision: Schema<'LoggedDecision'> }): ReactElement {
   const styles = useStyles();
-  const deletedUser = translate('conversation.deletedUser');
+  const deletedUser = getText('conversation.deletedUser');
   const decidedAt = new Date(decision.decidedAt);
   return (
     <View accessible style={styles.row}>
       <Icon {...ACTION_ICONS[decision.action]} />
       <View style={styles.labels}>
-        <Text variant="bodyStrong">{translate(`decisionLog.action.${decision.action}`)}</Text>
+        <Text variant="bodyStrong">{getText(`decisionLog.action.${decision.action}`)}</Text>
         <Text variant="secondary">
           {joinFacts([decision.userName ?? deletedUser, decision.subjectName])}
         </Text>
@@ -79,7 +79,7 @@ function DecisionRow({ decision }: { decision: Schema<'LoggedDecision'> }): Reac
           </Text>
         )}
         <Text variant="caption" color="foregroundMuted">
-          {translate('decisionLog.byline', {
+          {getText('decisionLog.byline', {
             moderator: decision.moderatorName ?? deletedUser,
             date: formatDate(decidedAt, 'short'),
             time: formatTime(decidedAt),

@@ -6,7 +6,7 @@ import { ImageViewer } from '../../components/ImageViewer';
 import { MediaImage } from '../../components/MediaImage';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { radii, spacing } from '../../theme';
 import { formatDate, formatTime } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
@@ -16,7 +16,7 @@ import { MessageBubble } from '../Conversation/MessageBubble';
 type Evidence = Schema<'Evidence'>;
 
 export function getAuthorName(evidence: Evidence): string {
-  return evidence.firstName ?? translate('conversation.deletedUser');
+  return evidence.firstName ?? getText('conversation.deletedUser');
 }
 
 interface EvidenceViewProps {
@@ -36,7 +36,7 @@ export function EvidenceView({ evidence, target }: EvidenceViewProps): ReactElem
       {profile?.bio ? <Text selectable>{profile.bio}</Text> : null}
       {!listing && !profile?.bio && messages.length === 0 && (
         <Text variant="secondary" color="foregroundMuted">
-          {translate('reportReview.nothingElse')}
+          {getText('reportReview.nothingElse')}
         </Text>
       )}
       <View>
@@ -60,7 +60,7 @@ function EvidencePhotos({ mediaKeys }: { mediaKeys: string[] }): ReactElement {
       {mediaKeys.map((key, index) => (
         <Touchable
           key={key}
-          aria-label={translate('photos.photoLabel', {
+          aria-label={getText('photos.photoLabel', {
             position: index + 1,
             total: mediaKeys.length,
           })}
@@ -80,7 +80,7 @@ function EvidencePhotos({ mediaKeys }: { mediaKeys: string[] }): ReactElement {
 }
 
 function ListingText({ listing }: { listing: Schema<'ListingEvidence'> }): ReactElement {
-  const amounts = translate('reportReview.amounts', {
+  const amounts = getText('reportReview.amounts', {
     price: formatMoney(listing.priceMonthly, listing.currency),
     deposit: formatMoney(listing.deposit, listing.currency),
   });
@@ -108,7 +108,7 @@ interface CopiedMessageProps {
 
 function CopiedMessage({ message, authorName, isReported }: CopiedMessageProps): ReactElement {
   const sentAt = new Date(message.sentAt);
-  const sender = message.isFromReporter ? translate('reportReview.reporter') : authorName;
+  const sender = message.isFromReporter ? getText('reportReview.reporter') : authorName;
   return (
     <MessageBubble
       isOwn={message.isFromReporter}
@@ -116,7 +116,7 @@ function CopiedMessage({ message, authorName, isReported }: CopiedMessageProps):
       text={message.body}
       image={message.imageKey && <EvidencePhotos mediaKeys={[message.imageKey]} />}
       caption={joinFacts([
-        isReported ? translate('reportReview.reportedMessage') : sender,
+        isReported ? getText('reportReview.reportedMessage') : sender,
         formatDate(sentAt, 'short'),
         formatTime(sentAt),
       ])}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Schema } from '../../api/types';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { formatMoney } from '../../utils/money';
 
@@ -14,12 +14,12 @@ type Content = Schema<'ListingContent'> | Schema<'Listing'>;
 function formatField(field: ReviewedField, content: Content): string | null | undefined {
   switch (field) {
     case 'type':
-      return content.type && translate(`listing.type.${content.type}`);
+      return content.type && getText(`listing.type.${content.type}`);
     case 'address':
       return content.exactAddress ?? content.street;
     case 'title':
     case 'description':
-      return content[field] ?? translate('moderation.changes.empty');
+      return content[field] ?? getText('moderation.changes.empty');
     case 'priceMonthly':
     case 'deposit':
       return content.currency && formatMoney(content[field] ?? 0, content.currency);
@@ -40,13 +40,13 @@ function summarizeChange(
     const added = listing.photoKeys.filter((key) => !approved.photoKeys.includes(key)).length;
     const removed = approved.photoKeys.length + added - listing.photoKeys.length;
     return added + removed > 0
-      ? translate('moderation.changes.photos', { added, removed })
-      : translate('moderation.changes.photoOrder');
+      ? getText('moderation.changes.photos', { added, removed })
+      : getText('moderation.changes.photoOrder');
   }
   if (field === 'city') {
     return listing.city?.name;
   }
-  return translate(field === 'proof' ? 'moderation.changes.proof' : 'moderation.changes.pin');
+  return getText(field === 'proof' ? 'moderation.changes.proof' : 'moderation.changes.pin');
 }
 
 /** What differs from the last approval. Renders nothing for a listing that never had one. */
@@ -63,7 +63,7 @@ export function ListingChanges({
   return (
     <View style={styles.panel}>
       <Text role="heading" variant="secondaryStrong">
-        {translate(`moderation.changes.${changedFields.length > 0 ? 'title' : 'none'}`)}
+        {getText(`moderation.changes.${changedFields.length > 0 ? 'title' : 'none'}`)}
       </Text>
       {changedFields.map((field) => {
         const before = formatField(field, approvedContent);
@@ -72,16 +72,16 @@ export function ListingChanges({
         return (
           <View key={field} accessible style={styles.change}>
             <Text variant="captionStrong" color="warning">
-              {translate(`moderation.changes.field.${field}`)}
+              {getText(`moderation.changes.field.${field}`)}
             </Text>
             {hasTextChange && (
               <Text variant="secondary" color="foregroundMuted">
-                {translate('moderation.changes.before', { value: before })}
+                {getText('moderation.changes.before', { value: before })}
               </Text>
             )}
             <Text variant="secondary">
               {hasTextChange
-                ? translate('moderation.changes.after', { value: after })
+                ? getText('moderation.changes.after', { value: after })
                 : summarizeChange(field, approvedContent, listing)}
             </Text>
           </View>

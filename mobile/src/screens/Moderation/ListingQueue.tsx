@@ -9,7 +9,7 @@ import { ListingSummary } from '../../components/ListingSummary';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, spacing } from '../../theme';
 import { joinFacts } from '../../utils/text';
 import { QueueList } from './QueueList';
@@ -21,8 +21,8 @@ export function ListingQueue(): ReactElement {
   return (
     <QueueList
       queue={queue}
-      countText={count ? translate('moderation.listingCount', { count }) : null}
-      emptyMessage={translate('moderation.emptyMessage')}
+      countText={count ? getText('moderation.listingCount', { count }) : null}
+      emptyMessage={getText('moderation.emptyMessage')}
       skeleton={<RowsSkeleton leading="photo" />}
       renderRow={(item) => <QueueRow item={item} />}
     />
@@ -40,7 +40,7 @@ function QueueRow({ item }: { item: Schema<'VerificationItem'> }): ReactElement 
       >
         <Text variant="captionStrong" color="brand">
           {joinFacts([
-            translate(item.approvedContent ? 'moderation.edited' : 'moderation.new'),
+            getText(item.approvedContent ? 'moderation.edited' : 'moderation.new'),
             formatWaitingTime(item.submittedAt),
           ])}
         </Text>
@@ -48,7 +48,7 @@ function QueueRow({ item }: { item: Schema<'VerificationItem'> }): ReactElement 
           <Tag
             tone="warning"
             icon={ShieldAlert}
-            label={translate('riskSignals.count', { count: item.riskSignals.length })}
+            label={getText('riskSignals.count', { count: item.riskSignals.length })}
           />
         )}
       </ListingSummary>

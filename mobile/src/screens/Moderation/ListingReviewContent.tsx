@@ -8,7 +8,7 @@ import { ListingFacts } from '../../components/listings/ListingFacts';
 import { ListingGallery } from '../../components/listings/ListingGallery';
 import { ListingPrice } from '../../components/listings/ListingPrice';
 import { Row } from '../../components/ui/Row';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { radii, spacing } from '../../theme';
 import { joinFacts } from '../../utils/text';
 import { ListingChanges } from './ListingChanges';
@@ -29,16 +29,16 @@ export function ListingReviewContent({ item }: { item: Schema<'VerificationItem'
           <Row
             icon={MapPin}
             label={joinFacts([listing.exactAddress ?? listing.street, listing.city?.name])}
-            description={translate('moderation.exactAddress')}
+            description={getText('moderation.exactAddress')}
           />
           {listing.proofKey ? (
             <ProofRow
-              label={translate('moderation.proof.label')}
+              label={getText('moderation.proof.label')}
               proofKey={listing.proofKey}
               isPdf={item.isProofPdf}
             />
           ) : (
-            <Row icon={FileX} color="foregroundMuted" label={translate('moderation.proof.none')} />
+            <Row icon={FileX} color="foregroundMuted" label={getText('moderation.proof.none')} />
           )}
         </View>
       </ListingFacts>

@@ -17,7 +17,7 @@ import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Tag } from '../../components/ui/Tag';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../stores/toast';
 import { DecisionBar } from './DecisionBar';
@@ -55,7 +55,7 @@ function ListingReview({ id, onDone }: ListingReviewProps): ReactElement {
   function submitDecision(choice: Decision): void {
     decision.mutate(choice, {
       onSuccess: (nextId) => {
-        showToast({ message: translate(`moderation.done.${choice.verdict}`) });
+        showToast({ message: getText(`moderation.done.${choice.verdict}`) });
         onDone(nextId);
       },
     });
@@ -76,7 +76,7 @@ function ListingReview({ id, onDone }: ListingReviewProps): ReactElement {
       header={<ReviewHeader />}
       footer={
         <DecisionBar
-          commonReasons={COMMON_REASONS.map((name) => translate(`moderation.reasons.${name}`))}
+          commonReasons={COMMON_REASONS.map((name) => getText(`moderation.reasons.${name}`))}
           decision={decision}
           onDecide={submitDecision}
         />
@@ -90,11 +90,11 @@ function ListingReview({ id, onDone }: ListingReviewProps): ReactElement {
 function ReviewHeader(): ReactElement {
   const count = useModerationCounts().data?.listings;
   return (
-    <NavigationBar title={translate('moderation.reviewTitle')}>
+    <NavigationBar title={getText('moderation.reviewTitle')}>
       {count ? (
         <Tag
           tone="neutral"
-          label={translate('moderation.remaining', { count })}
+          label={getText('moderation.remaining', { count })}
           style={{ alignSelf: 'center' }}
         />
       ) : null}
@@ -108,11 +108,11 @@ function OutdatedItem({ id, onDone }: ListingReviewProps): ReactElement {
     <Screen header={<ReviewHeader />}>
       <EmptyView
         icon={RefreshCw}
-        title={translate('moderation.outdated.title')}
-        message={translate('moderation.outdated.message')}
+        title={getText('moderation.outdated.title')}
+        message={getText('moderation.outdated.message')}
       >
         <Button
-          label={translate('common.continue')}
+          label={getText('common.continue')}
           isLoading={skip.isPending}
           onPress={() => skip.mutate(undefined, { onSuccess: onDone })}
         />

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { IconButton } from '../../components/ui/IconButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 /** Leads to what has been decided already. */
 export function ModerationMenu(): ReactElement {
@@ -16,20 +16,20 @@ export function ModerationMenu(): ReactElement {
     <>
       <IconButton
         icon={Ellipsis}
-        label={translate('common.moreActions')}
+        label={getText('common.moreActions')}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
         isOpen={isOpen}
-        title={translate('moderation.pastDecisions')}
+        title={getText('moderation.pastDecisions')}
         actions={[
           {
-            label: translate('decisionLog.title'),
+            label: getText('decisionLog.title'),
             icon: ScrollText,
             onPress: () => navigation.navigate('DecisionLog'),
           },
           {
-            label: translate('suspendedAccounts.title'),
+            label: getText('suspendedAccounts.title'),
             icon: Ban,
             onPress: () => navigation.navigate('SuspendedAccounts'),
           },

@@ -5,7 +5,7 @@ import { useModerationCounts } from '../../api/moderation';
 import { Chip } from '../../components/ui/Chip';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { Screen } from '../../components/ui/Screen';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { sizes, spacing } from '../../theme';
 import { ListingQueue } from './ListingQueue';
 import { ModerationMenu } from './ModerationMenu';
@@ -26,7 +26,7 @@ export function ModerationQueueScreen(): ReactElement {
   return (
     <Screen
       header={
-        <NavigationBar title={translate('moderation.title')}>
+        <NavigationBar title={getText('moderation.title')}>
           <ModerationMenu />
         </NavigationBar>
       }
@@ -41,7 +41,7 @@ export function ModerationQueueScreen(): ReactElement {
             <Chip
               key={queue.kind}
               role="radio"
-              label={[translate(`moderation.kinds.${queue.kind}`), counts?.[queue.kind]]
+              label={[getText(`moderation.kinds.${queue.kind}`), counts?.[queue.kind]]
                 .filter(Boolean)
                 .join(' ')}
               isSelected={queue === shownQueue}

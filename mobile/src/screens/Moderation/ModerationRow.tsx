@@ -8,7 +8,7 @@ import { CountBadge } from '../../components/ui/CountBadge';
 import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Row';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 /** Opens the queue and shows how many items wait in it. Render it for moderators only. */
 export function ModerationRow(): ReactElement {
@@ -18,7 +18,7 @@ export function ModerationRow(): ReactElement {
   return (
     <Row
       icon={ShieldCheck}
-      label={translate('moderation.title')}
+      label={getText('moderation.title')}
       trailing={
         <>
           <CountBadge count={counts.reduce((total, count) => total + count, 0)} />

@@ -5,7 +5,7 @@ import { usePdfPreview } from '../../api/moderation';
 import { ImageViewer } from '../../components/ImageViewer';
 import { MediaImage } from '../../components/MediaImage';
 import { Row } from '../../components/ui/Row';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 interface ProofRowProps {
   label: string;
@@ -22,7 +22,7 @@ export function ProofRow({ label, proofKey, isPdf }: ProofRowProps): ReactElemen
       <Row
         icon={FileText}
         label={label}
-        description={translate(pdfPreview.isPending ? 'common.loading' : 'moderation.proof.pdf')}
+        description={getText(pdfPreview.isPending ? 'common.loading' : 'moderation.proof.pdf')}
         onPress={() => pdfPreview.isPending || pdfPreview.mutate(proofKey)}
       />
     );
@@ -39,7 +39,7 @@ export function ProofRow({ label, proofKey, isPdf }: ProofRowProps): ReactElemen
           />
         }
         label={label}
-        description={translate('moderation.proof.image')}
+        description={getText('moderation.proof.image')}
         onPress={() => setIsViewerOpen(true)}
       />
       <ImageViewer

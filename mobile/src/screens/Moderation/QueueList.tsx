@@ -6,7 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { QueryList } from '../../components/ui/QueryList';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 interface QueueListProps<Item> {
   queue: UseInfiniteQueryResult<Item[]>;
@@ -35,11 +35,11 @@ export function QueueList<Item extends { id: string }>(props: QueueListProps<Ite
       emptyView={
         <EmptyView
           icon={CheckCheck}
-          title={translate('moderation.emptyTitle')}
+          title={getText('moderation.emptyTitle')}
           message={emptyMessage}
         >
           <Button
-            label={translate('moderation.refresh')}
+            label={getText('moderation.refresh')}
             variant="secondary"
             isLoading={queue.isFetching}
             onPress={queue.refetch}

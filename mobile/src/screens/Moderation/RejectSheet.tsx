@@ -9,7 +9,7 @@ import { ControlledTextField } from '../../components/ui/ControlledTextField';
 import { Row } from '../../components/ui/Row';
 import { Sheet } from '../../components/ui/Sheet';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createRequiredTextSchema } from '../../utils/fieldSchemas';
 
 const MAX_REASON_LENGTH = 500;
@@ -48,16 +48,16 @@ export function RejectSheet(props: RejectSheetProps): ReactElement {
   return (
     <Sheet
       isOpen={isOpen}
-      title={title ?? translate('moderation.rejectTitle')}
+      title={title ?? getText('moderation.rejectTitle')}
       headerAction={
         isWriting && (
-          <TextButton label={translate('common.back')} onPress={() => setIsWriting(false)} />
+          <TextButton label={getText('common.back')} onPress={() => setIsWriting(false)} />
         )
       }
       footer={
         isWriting && (
           <Button
-            label={confirmLabel ?? translate('moderation.sendRejection')}
+            label={confirmLabel ?? getText('moderation.sendRejection')}
             onPress={form.handleSubmit(({ reason }) => chooseReason(reason))}
           />
         )
@@ -69,8 +69,8 @@ export function RejectSheet(props: RejectSheetProps): ReactElement {
         <ControlledTextField
           control={form.control}
           name="reason"
-          label={translate('moderation.reason')}
-          hint={translate('moderation.reasonHint')}
+          label={getText('moderation.reason')}
+          hint={getText('moderation.reasonHint')}
           lengthLimit={MAX_REASON_LENGTH}
           multiline
           autoFocus
@@ -83,7 +83,7 @@ export function RejectSheet(props: RejectSheetProps): ReactElement {
           <Row
             icon={Pencil}
             color="brand"
-            label={translate('moderation.otherReason')}
+            label={getText('moderation.otherReason')}
             hasSeparator={false}
             onPress={() => setIsWriting(true)}
           />

@@ -9,7 +9,7 @@ import { Section } from '../../components/ui/Section';
 import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
 import { UserAvatar } from '../../components/UserAvatar';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
@@ -46,7 +46,7 @@ export function ReportCaseContent({ reportCase }: { reportCase: ReportCase }): R
               <ReportNotice key={report.id} report={report} />
             ))}
           </View>
-          <Section title={translate('reportReview.copyTitle')}>
+          <Section title={getText('reportReview.copyTitle')}>
             <EvidenceView evidence={evidence} target={reportCase} />
           </Section>
         </View>
@@ -57,7 +57,7 @@ export function ReportCaseContent({ reportCase }: { reportCase: ReportCase }): R
 
 function AuthorRow({ reportCase }: { reportCase: ReportCase }): ReactElement {
   const { evidence, authorViolationCount: count, isAuthorDeleted, isAuthorSuspended } = reportCase;
-  const status = translate(
+  const status = getText(
     isAuthorDeleted ? 'reportReview.authorDeleted' : 'reportReview.authorSuspended',
   );
   return (
@@ -66,8 +66,8 @@ function AuthorRow({ reportCase }: { reportCase: ReportCase }): ReactElement {
       label={getAuthorName(evidence)}
       description={
         count > 0
-          ? translate('reportReview.violationCount', { count })
-          : translate('reportReview.noViolations')
+          ? getText('reportReview.violationCount', { count })
+          : getText('reportReview.noViolations')
       }
       trailing={
         (isAuthorDeleted || isAuthorSuspended) && (
@@ -80,11 +80,11 @@ function AuthorRow({ reportCase }: { reportCase: ReportCase }): ReactElement {
 
 function ReportNotice({ report }: { report: Report }): ReactElement {
   const byline = joinFacts([
-    report.reporterName ?? translate('conversation.deletedUser'),
+    report.reporterName ?? getText('conversation.deletedUser'),
     formatDate(new Date(report.createdAt), 'short'),
   ]);
   return (
-    <Notice icon={Flag} tone="warning" title={translate(`report.reason.${report.reason}`)}>
+    <Notice icon={Flag} tone="warning" title={getText(`report.reason.${report.reason}`)}>
       {report.details !== null && <Text variant="secondary">{report.details}</Text>}
       <Text variant="caption" color="foregroundMuted">
         {byline}

@@ -10,7 +10,7 @@ import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { UserAvatar } from '../../components/UserAvatar';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { joinFacts } from '../../utils/text';
 import { getAuthorName } from './EvidenceView';
@@ -24,8 +24,8 @@ export function ReportQueue(): ReactElement {
   return (
     <QueueList
       queue={useReportQueue()}
-      countText={count ? translate('reportReview.count', { count }) : null}
-      emptyMessage={translate('reportReview.emptyMessage')}
+      countText={count ? getText('reportReview.count', { count }) : null}
+      emptyMessage={getText('reportReview.emptyMessage')}
       skeleton={<RowsSkeleton leading="avatar" />}
       renderRow={(reportCase) => <CaseRow reportCase={reportCase} />}
     />
@@ -38,7 +38,7 @@ function CaseRow({ reportCase }: { reportCase: Schema<'ReportCase'> }): ReactEle
   const { id, targetType, evidence, reasons, reportCount, openedAt } = reportCase;
   const name = getAuthorName(evidence);
   const photoKey = evidence.listing?.photoKeys[0];
-  const title = targetType === 'message' ? translate('reportReview.messageFrom', { name }) : name;
+  const title = targetType === 'message' ? getText('reportReview.messageFrom', { name }) : name;
   return (
     <Touchable
       onPress={() => navigation.navigate('ReportReview', { caseId: id })}
@@ -63,11 +63,11 @@ function CaseRow({ reportCase }: { reportCase: Schema<'ReportCase'> }): ReactEle
           {evidence.listing?.title ?? title}
         </Text>
         <Text variant="caption" color="foregroundMuted" numberOfLines={2}>
-          {joinFacts(reasons.map((reason) => translate(`report.reason.${reason}`)))}
+          {joinFacts(reasons.map((reason) => getText(`report.reason.${reason}`)))}
         </Text>
         <Text variant="captionStrong" color="brand">
           {joinFacts([
-            translate('reportReview.reportCount', { count: reportCount }),
+            getText('reportReview.reportCount', { count: reportCount }),
             formatWaitingTime(openedAt),
           ])}
         </Text>

@@ -12,7 +12,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Tag } from '../../components/ui/Tag';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../stores/toast';
 import { ReportCaseContent } from './ReportCaseContent';
@@ -45,7 +45,7 @@ function ReportReview({ id, onDone }: ReportReviewProps): ReactElement {
   function resolveCase(request: Schema<'ResolveReportRequest'>): void {
     resolution.mutate(request, {
       onSuccess: (nextId) => {
-        showToast({ message: translate(`reportReview.done.${request.action}`) });
+        showToast({ message: getText(`reportReview.done.${request.action}`) });
         onDone(nextId);
       },
       // The reload shows the new report, or that the case has been decided.
@@ -67,10 +67,10 @@ function ReportReview({ id, onDone }: ReportReviewProps): ReactElement {
   return (
     <ScrollScreen
       header={
-        <NavigationBar title={translate(`reportReview.title.${targetType}`)}>
+        <NavigationBar title={getText(`reportReview.title.${targetType}`)}>
           <Tag
             tone="neutral"
-            label={translate('reportReview.reportCount', { count })}
+            label={getText('reportReview.reportCount', { count })}
             style={{ alignSelf: 'center' }}
           />
         </NavigationBar>
@@ -90,11 +90,11 @@ function DecidedCase({ onDone }: Pick<ReportReviewProps, 'onDone'>): ReactElemen
     <Screen header={<NavigationBar />}>
       <EmptyView
         icon={RefreshCw}
-        title={translate('reportReview.decided.title')}
-        message={translate('reportReview.decided.message')}
+        title={getText('reportReview.decided.title')}
+        message={getText('reportReview.decided.message')}
       >
         <Button
-          label={translate('common.continue')}
+          label={getText('common.continue')}
           isLoading={nextCase.isPending}
           onPress={() => nextCase.mutate(undefined, { onSuccess: onDone })}
         />

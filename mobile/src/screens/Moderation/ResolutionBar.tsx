@@ -8,7 +8,7 @@ import type { Schema } from '../../api/types';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { Button } from '../../components/ui/Button';
 import { SubmitError } from '../../components/ui/SubmitError';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { RejectSheet } from './RejectSheet';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
@@ -44,7 +44,7 @@ export function ResolutionBar({
       {variables && <SubmitError error={error} onRetry={() => onResolve(variables)} />}
       <View style={styles.buttons}>
         <Button
-          label={translate('reportReview.dismiss')}
+          label={getText('reportReview.dismiss')}
           variant="secondary"
           isLoading={isDismissing}
           isDisabled={isGuarding || (isPending && !isDismissing)}
@@ -53,7 +53,7 @@ export function ResolutionBar({
         />
         {!isAuthorDeleted && (
           <Button
-            label={translate('reportReview.act')}
+            label={getText('reportReview.act')}
             isLoading={isPending && !isDismissing}
             isDisabled={isDismissing}
             onPress={() => setOpenSheet('actions')}
@@ -63,15 +63,15 @@ export function ResolutionBar({
       </View>
       <ActionSheet
         isOpen={openSheet === 'actions'}
-        title={translate('reportReview.act')}
+        title={getText('reportReview.act')}
         actions={[
           {
-            label: translate(`reportReview.remove.${targetType}`),
+            label: getText(`reportReview.remove.${targetType}`),
             icon: EyeOff,
             onPress: () => askForReason('remove'),
           },
           {
-            label: translate('reportReview.suspend'),
+            label: getText('reportReview.suspend'),
             icon: Ban,
             isDestructive: true,
             onPress: () => askForReason('suspend'),
@@ -81,9 +81,9 @@ export function ResolutionBar({
       />
       <RejectSheet
         isOpen={openSheet === 'reasons'}
-        title={translate(`reportReview.reasonTitle.${action}`)}
-        confirmLabel={translate(`reportReview.confirmReason.${action}`)}
-        commonReasons={COMMON_REASONS.map((name) => translate(`reportReview.reasons.${name}`))}
+        title={getText(`reportReview.reasonTitle.${action}`)}
+        confirmLabel={getText(`reportReview.confirmReason.${action}`)}
+        commonReasons={COMMON_REASONS.map((name) => getText(`reportReview.reasons.${name}`))}
         onReject={(reason) => onResolve({ action, reason })}
         onClose={() => setOpenSheet(null)}
       />

@@ -11,7 +11,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { radii, spacing } from '../../theme';
 import { formatMoney } from '../../utils/money';
 
@@ -20,7 +20,7 @@ export function RiskSignals({ item }: { item: Schema<'VerificationItem'> }): Rea
     return null;
   }
   return (
-    <Section title={translate('riskSignals.title')} footnote={translate('riskSignals.footnote')}>
+    <Section title={getText('riskSignals.title')} footnote={getText('riskSignals.footnote')}>
       <View style={styles.signals}>
         {item.riskSignals.map((signal, index) => (
           <SignalNotice key={index} signal={signal} listing={item.listing} />
@@ -47,8 +47,8 @@ function SignalNotice({
         <Notice
           tone="warning"
           icon={TrendingDown}
-          title={translate('riskSignals.lowRent.title')}
-          message={translate('riskSignals.lowRent.description', {
+          title={getText('riskSignals.lowRent.title')}
+          message={getText('riskSignals.lowRent.description', {
             price: formatMoney(priceMonthly, currency),
             median: formatMoney(signal.medianPrice, currency),
           })}
@@ -60,8 +60,8 @@ function SignalNotice({
         <Notice
           tone="warning"
           icon={MessageSquareWarning}
-          title={translate(`riskSignals.wording.${signal.category}`)}
-          message={translate('riskSignals.quote', { sentence: signal.sentence })}
+          title={getText(`riskSignals.wording.${signal.category}`)}
+          message={getText('riskSignals.quote', { sentence: signal.sentence })}
           style={styles.notice}
         />
       );
@@ -74,23 +74,23 @@ function ReusedPhotoNotice({ photo }: { photo: Schema<'ReusedPhoto'> }): ReactEl
     <Notice
       tone="warning"
       icon={Images}
-      title={translate('riskSignals.reusedPhoto.title')}
-      message={translate('riskSignals.reusedPhoto.description', { title: photo.otherListingTitle })}
+      title={getText('riskSignals.reusedPhoto.title')}
+      message={getText('riskSignals.reusedPhoto.description', { title: photo.otherListingTitle })}
       style={styles.notice}
     >
       <View style={styles.photos}>
         <CaptionedPhoto
           mediaKey={photo.photoKey}
-          caption={translate('riskSignals.reusedPhoto.thisPhoto')}
+          caption={getText('riskSignals.reusedPhoto.thisPhoto')}
         />
         <CaptionedPhoto
           mediaKey={photo.otherPhotoKey}
-          caption={translate('riskSignals.reusedPhoto.otherPhoto')}
+          caption={getText('riskSignals.reusedPhoto.otherPhoto')}
         />
       </View>
       <TextButton
         color="warning"
-        label={translate('riskSignals.reusedPhoto.open')}
+        label={getText('riskSignals.reusedPhoto.open')}
         onPress={() => navigation.navigate('ListingDetail', { listingId: photo.otherListingId })}
         style={styles.button}
       />

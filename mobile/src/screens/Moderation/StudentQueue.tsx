@@ -6,7 +6,7 @@ import { useStudentQueue } from '../../api/studentModeration';
 import { Row } from '../../components/ui/Row';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { UserAvatar } from '../../components/UserAvatar';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { joinFacts } from '../../utils/text';
 import { QueueList } from './QueueList';
 import { formatWaitingTime } from './waitingTime';
@@ -18,13 +18,13 @@ export function StudentQueue(): ReactElement {
   return (
     <QueueList
       queue={queue}
-      countText={count ? translate('studentReview.count', { count }) : null}
-      emptyMessage={translate('studentReview.emptyMessage')}
+      countText={count ? getText('studentReview.count', { count }) : null}
+      emptyMessage={getText('studentReview.emptyMessage')}
       skeleton={<RowsSkeleton leading="avatar" />}
       renderRow={(item) => (
         <Row
           leading={<UserAvatar name={item.displayName} avatarKey={null} />}
-          label={item.displayName ?? translate('roommateProfile.unnamed')}
+          label={item.displayName ?? getText('roommateProfile.unnamed')}
           description={joinFacts([item.university.shortName, formatWaitingTime(item.submittedAt)])}
           onPress={() => navigation.navigate('StudentReview', { verificationId: item.id })}
         />

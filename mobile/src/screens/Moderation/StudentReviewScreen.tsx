@@ -20,7 +20,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../stores/toast';
 import { radii, spacing } from '../../theme';
@@ -53,12 +53,12 @@ function StudentReview({ id, onDone }: StudentReviewProps): ReactElement {
   const item = useStudentItem(id);
   const decision = useStudentDecision(id);
   const nextItem = useNextStudentItem();
-  const header = <NavigationBar title={translate('studentReview.title')} />;
+  const header = <NavigationBar title={getText('studentReview.title')} />;
 
   function submitDecision(choice: Decision): void {
     decision.mutate(choice, {
       onSuccess: (nextId) => {
-        showToast({ message: translate(`moderation.done.${choice.verdict}`) });
+        showToast({ message: getText(`moderation.done.${choice.verdict}`) });
         onDone(nextId);
       },
     });
@@ -69,11 +69,11 @@ function StudentReview({ id, onDone }: StudentReviewProps): ReactElement {
       <Screen header={header}>
         <EmptyView
           icon={RefreshCw}
-          title={translate('moderation.outdated.title')}
-          message={translate('studentReview.outdatedMessage')}
+          title={getText('moderation.outdated.title')}
+          message={getText('studentReview.outdatedMessage')}
         >
           <Button
-            label={translate('common.continue')}
+            label={getText('common.continue')}
             isLoading={nextItem.isPending}
             onPress={() => nextItem.mutate(undefined, { onSuccess: onDone })}
           />
@@ -93,7 +93,7 @@ function StudentReview({ id, onDone }: StudentReviewProps): ReactElement {
       header={header}
       footer={
         <DecisionBar
-          commonReasons={COMMON_REASONS.map((name) => translate(`studentReview.reasons.${name}`))}
+          commonReasons={COMMON_REASONS.map((name) => getText(`studentReview.reasons.${name}`))}
           decision={decision}
           onDecide={submitDecision}
         />
@@ -105,14 +105,14 @@ function StudentReview({ id, onDone }: StudentReviewProps): ReactElement {
 }
 
 function LetterDetails({ item }: { item: Schema<'StudentVerificationItem'> }): ReactElement {
-  const label = translate('studentReview.title');
+  const label = getText('studentReview.title');
   return (
     <View>
       <Text variant="secondary" color="foregroundMuted">
-        {translate('studentReview.instruction')}
+        {getText('studentReview.instruction')}
       </Text>
-      <Row label={translate('studentReview.name')} value={item.displayName ?? ''} />
-      <Row label={translate('catalogue.university.label')} value={item.university.name} />
+      <Row label={getText('studentReview.name')} value={item.displayName ?? ''} />
+      <Row label={getText('catalogue.university.label')} value={item.university.name} />
       <ProofRow label={label} proofKey={item.documentKey} isPdf={item.isDocumentPdf} />
       {!item.isDocumentPdf && (
         <MediaImage

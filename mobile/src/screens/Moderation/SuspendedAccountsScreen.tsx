@@ -11,7 +11,7 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { UserAvatar } from '../../components/UserAvatar';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { requestConfirmation } from '../../stores/confirmation';
 import { showToast } from '../../stores/toast';
 import { formatDate } from '../../utils/dates';
@@ -22,29 +22,29 @@ export function SuspendedAccountsScreen(): ReactElement {
 
   async function confirmLifting(userId: string, name: string): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate('suspendedAccounts.lift.title'),
-      message: translate('suspendedAccounts.lift.message', { name }),
-      confirmLabel: translate('suspendedAccounts.lift.confirm'),
+      title: getText('suspendedAccounts.lift.title'),
+      message: getText('suspendedAccounts.lift.message', { name }),
+      confirmLabel: getText('suspendedAccounts.lift.confirm'),
     });
     if (isConfirmed) {
       lifting.mutate(userId, {
-        onSuccess: () => showToast({ message: translate('suspendedAccounts.lift.done') }),
+        onSuccess: () => showToast({ message: getText('suspendedAccounts.lift.done') }),
       });
     }
   }
 
   function renderRow({ item }: { item: Schema<'Suspension'> }): ReactElement {
-    const name = item.displayName ?? translate('roommateProfile.unnamed');
+    const name = item.displayName ?? getText('roommateProfile.unnamed');
     const date = formatDate(new Date(item.suspendedAt), 'short');
     return (
       <Row
         leading={<UserAvatar name={item.displayName} avatarKey={item.avatarKey} />}
         label={name}
-        description={translate('suspendedAccounts.since', { date, reason: item.reason })}
+        description={getText('suspendedAccounts.since', { date, reason: item.reason })}
         trailing={
           <Button
-            label={translate('suspendedAccounts.lift.action')}
-            accessibilityLabel={translate('suspendedAccounts.lift.actionFor', { name })}
+            label={getText('suspendedAccounts.lift.action')}
+            accessibilityLabel={getText('suspendedAccounts.lift.actionFor', { name })}
             variant="secondary"
             size="small"
             isLoading={lifting.isPending && lifting.variables === item.userId}
@@ -56,7 +56,7 @@ export function SuspendedAccountsScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<NavigationBar title={translate('suspendedAccounts.title')} />}>
+    <Screen header={<NavigationBar title={getText('suspendedAccounts.title')} />}>
       <QueryList
         query={suspensions}
         items={suspensions.data}
@@ -66,8 +66,8 @@ export function SuspendedAccountsScreen(): ReactElement {
         emptyView={
           <EmptyView
             icon={UserRoundCheck}
-            title={translate('suspendedAccounts.emptyTitle')}
-            message={translate('suspendedAccounts.emptyMessage')}
+            title={getText('suspendedAccounts.emptyTitle')}
+            message={getText('suspendedAccounts.emptyMessage')}
           />
         }
       />

@@ -7,7 +7,7 @@ import { CityRow } from '../../components/catalogue/CityRow';
 import { PinMap } from '../../components/PinMap';
 import { ControlledTextField } from '../../components/ui/ControlledTextField';
 import { FieldLabel } from '../../components/ui/FieldLabel';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import type { UniversityForm } from './universityForm';
 
@@ -19,23 +19,23 @@ export function UniversityFields({ control }: Pick<UniversityForm, 'control'>): 
       <ControlledTextField
         control={control}
         name="name"
-        label={translate('universityReview.name')}
+        label={getText('universityReview.name')}
         autoCapitalize="words"
       />
       <ControlledTextField
         control={control}
         name="emailDomains"
-        label={translate('universityReview.domains')}
-        hint={translate('universityReview.domainsHint')}
+        label={getText('universityReview.domains')}
+        hint={getText('universityReview.domainsHint')}
         autoCapitalize="none"
         autoCorrect={false}
       />
       <CityRow icon={MapPin} city={city.value} onChange={city.onChange} />
       <View style={styles.campus}>
-        <FieldLabel text={translate('universityReview.campus')} />
+        <FieldLabel text={getText('universityReview.campus')} />
         <PinMap
           key={city.value.id}
-          label={translate('universityReview.map')}
+          label={getText('universityReview.map')}
           pin={campus.field.value ?? null}
           cityCenter={{ latitude: city.value.lat, longitude: city.value.lng }}
           onMove={campus.field.onChange}
@@ -44,7 +44,7 @@ export function UniversityFields({ control }: Pick<UniversityForm, 'control'>): 
       <ControlledTextField
         control={control}
         name="shortName"
-        label={translate('universityReview.shortName')}
+        label={getText('universityReview.shortName')}
       />
     </View>
   );

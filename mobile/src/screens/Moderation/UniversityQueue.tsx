@@ -6,7 +6,7 @@ import { useModerationCounts } from '../../api/moderation';
 import { useUniversityQueue } from '../../api/universityRequests';
 import { Row } from '../../components/ui/Row';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { joinFacts } from '../../utils/text';
 import { QueueList } from './QueueList';
 import { formatWaitingTime } from './waitingTime';
@@ -17,8 +17,8 @@ export function UniversityQueue(): ReactElement {
   return (
     <QueueList
       queue={useUniversityQueue()}
-      countText={count ? translate('universityReview.count', { count }) : null}
-      emptyMessage={translate('universityReview.emptyMessage')}
+      countText={count ? getText('universityReview.count', { count }) : null}
+      emptyMessage={getText('universityReview.emptyMessage')}
       skeleton={<RowsSkeleton />}
       renderRow={(request) => (
         <Row

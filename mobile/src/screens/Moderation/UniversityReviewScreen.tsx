@@ -13,7 +13,7 @@ import { Notice } from '../../components/ui/Notice';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SubmitError } from '../../components/ui/SubmitError';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../stores/toast';
 import { spacing } from '../../theme';
@@ -67,7 +67,7 @@ function UniversityReview({ request, onDone }: UniversityReviewProps): ReactElem
   function submitDecision(choice: UniversityDecision): void {
     decision.mutate(choice, {
       onSuccess: (nextRequest) => {
-        showToast({ message: translate(`universityReview.done.${choice.verdict}`) });
+        showToast({ message: getText(`universityReview.done.${choice.verdict}`) });
         onDone(nextRequest);
       },
       onError: (failure) => showFieldErrors(setError, failure),
@@ -76,7 +76,7 @@ function UniversityReview({ request, onDone }: UniversityReviewProps): ReactElem
 
   return (
     <ScrollScreen
-      header={<NavigationBar title={translate('universityReview.title')} />}
+      header={<NavigationBar title={getText('universityReview.title')} />}
       footer={
         <>
           {/* On a small phone the map is out of view when the button is pressed. */}
@@ -84,14 +84,14 @@ function UniversityReview({ request, onDone }: UniversityReviewProps): ReactElem
           {variables && <SubmitError error={error} onRetry={() => submitDecision(variables)} />}
           <View style={styles.buttons}>
             <Button
-              label={translate('universityReview.decline')}
+              label={getText('universityReview.decline')}
               variant="destructive"
               isLoading={isDeclining}
               isDisabled={isPending && !isDeclining}
               onPress={() => setIsSheetOpen(true)}
             />
             <Button
-              label={translate('universityReview.add')}
+              label={getText('universityReview.add')}
               isLoading={isPending && !isDeclining}
               isDisabled={isDeclining}
               onPress={handleSubmit((values) =>
@@ -106,15 +106,15 @@ function UniversityReview({ request, onDone }: UniversityReviewProps): ReactElem
       {request.domain !== null && (
         <Notice
           icon={Globe}
-          message={translate('universityReview.website', { domain: request.domain })}
+          message={getText('universityReview.website', { domain: request.domain })}
         />
       )}
       <UniversityFields control={control} />
       <RejectSheet
         isOpen={isSheetOpen}
-        title={translate('universityReview.declineTitle')}
-        confirmLabel={translate('universityReview.confirmDecline')}
-        commonReasons={COMMON_REASONS.map((name) => translate(`universityReview.reasons.${name}`))}
+        title={getText('universityReview.declineTitle')}
+        confirmLabel={getText('universityReview.confirmDecline')}
+        commonReasons={COMMON_REASONS.map((name) => getText(`universityReview.reasons.${name}`))}
         onReject={(reason) => submitDecision({ verdict: 'decline', reason })}
         onClose={() => setIsSheetOpen(false)}
       />

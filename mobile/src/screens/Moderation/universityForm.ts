@@ -5,7 +5,7 @@ import { ApiError } from '../../api/errors';
 import { getFieldErrorText } from '../../api/errorText';
 import type { Schema } from '../../api/types';
 import { MAX_UNIVERSITY_NAME_LENGTH } from '../../components/catalogue/UniversityRequestForm';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { Coordinate } from '../../services/map';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../../utils/fieldSchemas';
 
@@ -16,7 +16,7 @@ export const universitySchema = z.object({
   shortName: createOptionalTextSchema(MAX_SHORT_NAME_LENGTH),
   emailDomains: z.string(),
   city: z.custom<Schema<'City'>>(),
-  campus: z.custom<Coordinate>(Boolean, { error: () => translate('universityReview.campusHint') }),
+  campus: z.custom<Coordinate>(Boolean, { error: () => getText('universityReview.campusHint') }),
 });
 
 type UniversityValues = z.infer<typeof universitySchema>;
@@ -41,7 +41,7 @@ export function showFieldErrors(setError: UniversityForm['setError'], error: Err
     const isTaken = name.code === 'already_exists';
     setError(
       'name',
-      { message: isTaken ? translate('universityReview.nameTaken') : getFieldErrorText(name) },
+      { message: isTaken ? getText('universityReview.nameTaken') : getFieldErrorText(name) },
       { shouldFocus: true },
     );
   }
@@ -49,7 +49,7 @@ export function showFieldErrors(setError: UniversityForm['setError'], error: Err
     const isMalformed = emailDomains.code === 'invalid';
     setError('emailDomains', {
       message: isMalformed
-        ? translate('universityReview.domainsFormat')
+        ? getText('universityReview.domainsFormat')
         : getFieldErrorText(emailDomains),
     });
   }

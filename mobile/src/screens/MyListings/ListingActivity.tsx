@@ -9,7 +9,7 @@ import type { Schema } from '../../api/types';
 import { Notice } from '../../components/ui/Notice';
 import { TextButton } from '../../components/ui/TextButton';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { showToast } from '../../stores/toast';
 import { formatDate } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
@@ -28,12 +28,12 @@ export function ListingActivity({
 }: ListingActivityProps): ReactElement {
   const navigation = useNavigation();
   const confirmation = useConfirmAvailability(listingId, () =>
-    showToast({ message: translate('availability.done') }),
+    showToast({ message: getText('availability.done') }),
   );
   const { enquiryCount, unansweredEnquiryCount: unansweredCount, pausesAt } = activity;
   const counts = joinFacts([
-    translate('enquiries.count', { count: enquiryCount }),
-    unansweredCount > 0 && translate('enquiries.unansweredCount', { count: unansweredCount }),
+    getText('enquiries.count', { count: enquiryCount }),
+    unansweredCount > 0 && getText('enquiries.unansweredCount', { count: unansweredCount }),
   ]);
   return (
     <>
@@ -54,11 +54,11 @@ export function ListingActivity({
         <Notice
           icon={Hourglass}
           tone="warning"
-          title={translate('availability.title')}
-          message={translate('availability.message', { date: formatDate(new Date(pausesAt)) })}
+          title={getText('availability.title')}
+          message={getText('availability.message', { date: formatDate(new Date(pausesAt)) })}
         >
           <TextButton
-            label={translate('availability.confirm')}
+            label={getText('availability.confirm')}
             color="warning"
             isDisabled={confirmation.isPending}
             onPress={() => confirmation.mutate()}

@@ -17,7 +17,7 @@ import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { TitleBar } from '../../components/ui/TitleBar';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { sizes, spacing } from '../../theme';
 import { useKeptForms } from '../ListingEditor/keptForms';
 import { groupByStatus } from './listingGroups';
@@ -32,7 +32,7 @@ export function MyListingsScreen(): ReactElement {
   return (
     <Screen
       header={
-        <TitleBar title={translate('tabs.myListings')}>
+        <TitleBar title={getText('tabs.myListings')}>
           <AccountButton />
         </TitleBar>
       }
@@ -41,11 +41,11 @@ export function MyListingsScreen(): ReactElement {
         <Notice
           icon={PencilLine}
           tone="brand"
-          title={translate('myListings.unfinishedTitle')}
+          title={getText('myListings.unfinishedTitle')}
           style={styles.unfinished}
         >
           <TextButton
-            label={translate('myListings.continueUnfinished')}
+            label={getText('myListings.continueUnfinished')}
             onPress={startListing}
             style={styles.noticeButton}
           />
@@ -68,10 +68,10 @@ export function MyListingsScreen(): ReactElement {
         emptyView={
           <EmptyView
             icon={HousePlus}
-            title={translate('myListings.emptyTitle')}
-            message={translate('myListings.emptyMessage')}
+            title={getText('myListings.emptyTitle')}
+            message={getText('myListings.emptyMessage')}
           >
-            <Button label={translate('myListings.emptyAction')} onPress={startListing} />
+            <Button label={getText('myListings.emptyAction')} onPress={startListing} />
           </EmptyView>
         }
       />
@@ -83,10 +83,10 @@ function GroupHeading({ status }: { status: Schema<'ListingStatus'> }): ReactEle
   return (
     <View style={styles.heading}>
       <Text role="heading" variant="price">
-        {translate(`myListings.group.${status}.title`)}
+        {getText(`myListings.group.${status}.title`)}
       </Text>
       <Text variant="caption" color="foregroundMuted">
-        {translate(`myListings.group.${status}.hint`)}
+        {getText(`myListings.group.${status}.hint`)}
       </Text>
     </View>
   );

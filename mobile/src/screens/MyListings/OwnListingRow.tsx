@@ -11,7 +11,7 @@ import { ActionSheet } from '../../components/ui/ActionSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { Tag } from '../../components/ui/Tag';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, sizes, spacing, useColors } from '../../theme';
 import { ListingActivity } from './ListingActivity';
 import { useOwnListingActions } from './useOwnListingActions';
@@ -30,14 +30,14 @@ export function OwnListingRow({ listing }: { listing: Schema<'Listing'> }): Reac
         </ListingSummary>
         {isPending ? (
           <ActivityIndicator
-            aria-label={translate('common.loading')}
+            aria-label={getText('common.loading')}
             color={colors.brand}
             style={styles.menuButton}
           />
         ) : (
           <IconButton
             icon={Ellipsis}
-            label={translate('myListings.menuLabel', { title })}
+            label={getText('myListings.menuLabel', { title })}
             fill="background"
             onPress={() => setIsMenuOpen(true)}
             style={styles.menuButton}
@@ -47,7 +47,7 @@ export function OwnListingRow({ listing }: { listing: Schema<'Listing'> }): Reac
       {listing.status === 'rejected' && (
         <RejectionNotice reason={listing.rejectReason}>
           <TextButton
-            label={translate('myListings.fix')}
+            label={getText('myListings.fix')}
             color="warning"
             onPress={openEditor}
             style={styles.noticeButton}
@@ -70,15 +70,13 @@ export function OwnListingRow({ listing }: { listing: Schema<'Listing'> }): Reac
 function ReviewTag({ listing }: { listing: Schema<'Listing'> }): ReactElement | null {
   const style = useStyles().tag;
   if (listing.isInReview) {
-    const label = translate(
+    const label = getText(
       listing.status === 'pending' ? 'myListings.pending' : 'myListings.inReview',
     );
     return <Tag icon={Clock} tone="warning" label={label} style={style} />;
   }
   if (listing.verified && listing.status === 'active') {
-    return (
-      <Tag icon={BadgeCheck} tone="brand" label={translate('listing.verified')} style={style} />
-    );
+    return <Tag icon={BadgeCheck} tone="brand" label={getText('listing.verified')} style={style} />;
   }
   return null;
 }

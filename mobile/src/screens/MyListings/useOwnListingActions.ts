@@ -11,7 +11,7 @@ import { hasErrorCode } from '../../api/errors';
 import { useDeleteListing, useListingAction } from '../../api/ownListings';
 import type { Schema } from '../../api/types';
 import type { SheetAction } from '../../components/ui/ActionSheet';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { requestConfirmation } from '../../stores/confirmation';
 import { showToast } from '../../stores/toast';
@@ -29,14 +29,14 @@ interface OwnListingActions {
 
 function getActionLabel(action: ListingAction, status: Schema<'ListingStatus'>): string {
   return action === 'publish'
-    ? translate(`myListings.publishLabel.${status === 'rented' ? 'rented' : 'rejected'}`)
-    : translate(`myListings.action.${action}`);
+    ? getText(`myListings.publishLabel.${status === 'rented' ? 'rented' : 'rejected'}`)
+    : getText(`myListings.action.${action}`);
 }
 
 function getResultMessage({ status }: Schema<'Listing'>): string {
   return status === 'active' || status === 'paused' || status === 'rented'
-    ? translate(`myListings.done.${status}`)
-    : translate('editor.saved.pending');
+    ? getText(`myListings.done.${status}`)
+    : getText('editor.saved.pending');
 }
 
 export function useOwnListingActions(listing: Schema<'Listing'>, title: string): OwnListingActions {
@@ -49,7 +49,7 @@ export function useOwnListingActions(listing: Schema<'Listing'>, title: string):
     if (keptForm) {
       deleteKeptForm(files, keptForm.formId);
     }
-    showToast({ message: translate('myListings.delete.done') });
+    showToast({ message: getText('myListings.delete.done') });
   });
   const openEditor = (): void => navigation.navigate('ListingEditor', { listingId });
 
@@ -67,9 +67,9 @@ export function useOwnListingActions(listing: Schema<'Listing'>, title: string):
     const isConfirmed =
       count === 0 ||
       (await requestConfirmation({
-        title: translate('enquiries.rented.title'),
-        message: translate('enquiries.rented.message', { count }),
-        confirmLabel: translate('enquiries.rented.confirm'),
+        title: getText('enquiries.rented.title'),
+        message: getText('enquiries.rented.message', { count }),
+        confirmLabel: getText('enquiries.rented.confirm'),
       }));
     if (isConfirmed) {
       changeStatus(action);
@@ -78,9 +78,9 @@ export function useOwnListingActions(listing: Schema<'Listing'>, title: string):
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate('myListings.delete.title'),
-      message: translate('myListings.delete.message', { title }),
-      confirmLabel: translate('myListings.delete.label'),
+      title: getText('myListings.delete.title'),
+      message: getText('myListings.delete.message', { title }),
+      confirmLabel: getText('myListings.delete.label'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -92,7 +92,7 @@ export function useOwnListingActions(listing: Schema<'Listing'>, title: string):
   const isDraft = status === 'draft';
   const publishedActions: SheetAction[] = [
     {
-      label: translate('myListings.view'),
+      label: getText('myListings.view'),
       icon: Eye,
       onPress: () => navigation.navigate('ListingDetail', { listingId }),
     },
@@ -104,10 +104,10 @@ export function useOwnListingActions(listing: Schema<'Listing'>, title: string):
   ];
   return {
     menuActions: [
-      { label: translate('myListings.edit'), icon: Pencil, onPress: openEditor },
+      { label: getText('myListings.edit'), icon: Pencil, onPress: openEditor },
       ...(isDraft ? [] : publishedActions),
       {
-        label: translate('myListings.delete.label'),
+        label: getText('myListings.delete.label'),
         icon: Trash2,
         isDestructive: true,
         onPress: confirmDeletion,

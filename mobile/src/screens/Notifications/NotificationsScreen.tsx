@@ -13,7 +13,7 @@ import { Section } from '../../components/ui/Section';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { usePushPermission, useRequestPushPermission } from '../../push/permission';
 import { useServices } from '../../services';
 
@@ -22,7 +22,7 @@ const SETTING_NAMES = ['messages', 'matches', 'listingStatus'] as const;
 export function NotificationsScreen(): ReactElement {
   const query = useNotificationSettings();
   const settings = query.data;
-  const header = <NavigationBar title={translate('notifications.title')} />;
+  const header = <NavigationBar title={getText('notifications.title')} />;
   if (!settings) {
     return (
       <Screen header={header}>
@@ -34,8 +34,8 @@ export function NotificationsScreen(): ReactElement {
     <ScrollScreen header={header}>
       <PermissionNotice />
       <Section
-        title={translate('notifications.sectionTitle')}
-        footnote={translate('notifications.footnote')}
+        title={getText('notifications.sectionTitle')}
+        footnote={getText('notifications.footnote')}
       >
         {SETTING_NAMES.map((name) => (
           <SettingSwitch key={name} name={name} settings={settings} />
@@ -54,8 +54,8 @@ function SettingSwitch({ name, settings }: SettingSwitchProps): ReactElement {
   const update = useUpdateNotificationSetting(name);
   return (
     <SwitchRow
-      label={translate(`notifications.setting.${name}.label`)}
-      description={translate(`notifications.setting.${name}.description`)}
+      label={getText(`notifications.setting.${name}.label`)}
+      description={getText(`notifications.setting.${name}.description`)}
       value={update.isPending ? update.variables : settings[name]}
       onChange={(isOn) => update.mutate(isOn)}
     />
@@ -74,11 +74,11 @@ function PermissionNotice(): ReactElement | null {
     <Notice
       icon={BellOff}
       tone="warning"
-      title={translate('notifications.off.title')}
-      message={translate(`notifications.off.${permission}`)}
+      title={getText('notifications.off.title')}
+      message={getText(`notifications.off.${permission}`)}
     >
       <TextButton
-        label={translate(isDenied ? 'common.openSettings' : 'notifications.turnOn')}
+        label={getText(isDenied ? 'common.openSettings' : 'notifications.turnOn')}
         onPress={isDenied ? system.openAppSettings : requestPushPermission}
         style={styles.action}
       />

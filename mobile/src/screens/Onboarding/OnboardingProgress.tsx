@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii, spacing } from '../../theme';
 
 interface OnboardingProgressProps {
@@ -18,7 +18,7 @@ export function OnboardingProgress({
     <View
       accessible
       role="img"
-      aria-label={translate('onboarding.progress', { step: stepIndex + 1, total: stepCount })}
+      aria-label={getText('onboarding.progress', { step: stepIndex + 1, total: stepCount })}
       style={styles.track}
     >
       {Array.from({ length: stepCount }, (_, index) => (

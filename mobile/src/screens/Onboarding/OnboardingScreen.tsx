@@ -10,7 +10,7 @@ import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SubmitError } from '../../components/ui/SubmitError';
 import { useConfirmedSignOut } from '../../hooks/useConfirmedSignOut';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { accountSchema, toAccountValues, toUserPatch } from '../../utils/accountForm';
 import { OnboardingProgress } from './OnboardingProgress';
 import { LocationStep, NameStep, RoleStep } from './onboardingSteps';
@@ -60,7 +60,7 @@ export function OnboardingScreen(): ReactElement {
       }
       footer={
         <Button
-          label={translate(isLastStep ? 'onboarding.location.finish' : 'common.continue')}
+          label={getText(isLastStep ? 'onboarding.location.finish' : 'common.continue')}
           isLoading={userUpdate.isPending}
           onPress={submitStep}
         />

@@ -5,7 +5,7 @@ import { DisplayNameField } from '../../components/account/DisplayNameField';
 import { LocationRows } from '../../components/account/LocationRows';
 import { RoleOptions } from '../../components/account/RoleOptions';
 import { Introduction } from '../../components/ui/Introduction';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { AccountForm } from '../../utils/accountForm';
 
 interface StepProps {
@@ -17,8 +17,8 @@ export function NameStep({ control, onSubmit }: StepProps): ReactElement {
   return (
     <>
       <Introduction
-        title={translate('onboarding.name.title')}
-        message={translate('onboarding.name.message')}
+        title={getText('onboarding.name.title')}
+        message={getText('onboarding.name.message')}
       />
       <DisplayNameField control={control} autoFocus onSubmitEditing={() => onSubmit()} />
     </>
@@ -29,8 +29,8 @@ export function RoleStep({ control }: StepProps): ReactElement {
   return (
     <>
       <Introduction
-        title={translate('onboarding.role.title')}
-        message={translate('onboarding.role.message')}
+        title={getText('onboarding.role.title')}
+        message={getText('onboarding.role.message')}
       />
       <RoleOptions control={control} />
     </>
@@ -42,8 +42,8 @@ export function LocationStep({ control }: StepProps): ReactElement {
   return (
     <>
       <Introduction
-        title={translate(`onboarding.location.${audience}Title`)}
-        message={translate(`onboarding.location.${audience}Message`)}
+        title={getText(`onboarding.location.${audience}Title`)}
+        message={getText(`onboarding.location.${audience}Message`)}
       />
       <LocationRows control={control} />
     </>

@@ -16,7 +16,7 @@ import { OptionRow } from '../../components/ui/OptionRow';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SubmitError } from '../../components/ui/SubmitError';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { StackRoutes } from '../../navigation/routes';
 import { getMemberName } from '../../utils/chatText';
 import { createOptionalTextSchema } from '../../utils/fieldSchemas';
@@ -32,7 +32,7 @@ const REASONS: Record<Schema<'ReportTargetType'>, Reason[]> = {
 };
 
 const reportSchema = z.object({
-  reason: z.custom<Reason>(Boolean, { error: () => translate('report.reasonRequired') }),
+  reason: z.custom<Reason>(Boolean, { error: () => getText('report.reasonRequired') }),
   details: createOptionalTextSchema(MAX_DETAILS_LENGTH),
 });
 
@@ -49,7 +49,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
     defaultValues: { reason: target.reason, details: '' },
   });
   const reason = useController({ control, name: 'reason' });
-  const question = translate(`report.question.${targetType}`);
+  const question = getText(`report.question.${targetType}`);
   useDiscardGuard(useWatch({ control, name: 'details' }).trim() !== '');
 
   function showDetailsError(error: Error): void {
@@ -74,7 +74,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
           <FieldError message={reason.fieldState.error?.message} />
           <SubmitError error={report.error} onRetry={sendReport} />
           <Button
-            label={translate('report.send')}
+            label={getText('report.send')}
             isLoading={report.isPending}
             onPress={sendReport}
           />
@@ -83,13 +83,13 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
     >
       <Introduction
         title={question}
-        message={translate(`report.explanation.${targetType}`, { name: getMemberName(author) })}
+        message={getText(`report.explanation.${targetType}`, { name: getMemberName(author) })}
       />
       <View role="radiogroup" aria-label={question}>
         {REASONS[targetType].map((value) => (
           <OptionRow
             key={value}
-            label={translate(`report.reason.${value}`)}
+            label={getText(`report.reason.${value}`)}
             isSelected={value === reason.field.value}
             onPress={() => reason.field.onChange(value)}
           />
@@ -98,7 +98,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactElement {
       <ControlledTextField
         control={control}
         name="details"
-        label={translate('report.details')}
+        label={getText('report.details')}
         lengthLimit={MAX_DETAILS_LENGTH}
         multiline
       />

@@ -6,7 +6,7 @@ import { EmptyView } from '../../components/ui/EmptyView';
 import { Screen } from '../../components/ui/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBlockAction } from '../../hooks/useSafetyActions';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { getMemberName } from '../../utils/chatText';
 import { ReportForm } from './ReportForm';
@@ -15,7 +15,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
   const { author, isAuthorBlocked = false } = route.params;
   const [isSent, setIsSent] = useState(false);
   const blockAction = useBlockAction(author, navigation.goBack);
-  useAnnouncement(isSent ? translate('report.sent.title') : undefined);
+  useAnnouncement(isSent ? getText('report.sent.title') : undefined);
 
   if (!isSent) {
     return <ReportForm target={route.params} onSent={() => setIsSent(true)} />;
@@ -24,12 +24,12 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
     <Screen>
       <EmptyView
         icon={ShieldCheck}
-        title={translate('report.sent.title')}
-        message={translate(isAuthorBlocked ? 'report.sent.message' : 'report.sent.blockOffer', {
+        title={getText('report.sent.title')}
+        message={getText(isAuthorBlocked ? 'report.sent.message' : 'report.sent.blockOffer', {
           name: getMemberName(author),
         })}
       >
-        <Button label={translate('common.done')} onPress={navigation.goBack} />
+        <Button label={getText('common.done')} onPress={navigation.goBack} />
         {!isAuthorBlocked && (
           <Button
             label={blockAction.label}

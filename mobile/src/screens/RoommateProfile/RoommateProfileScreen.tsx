@@ -18,7 +18,7 @@ import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Section } from '../../components/ui/Section';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { radii } from '../../theme';
 import { getFirstName } from '../../utils/roommateText';
@@ -38,10 +38,10 @@ export function RoommateProfileScreen({
       <Screen header={<NavigationBar />}>
         <EmptyView
           icon={UserRoundX}
-          title={translate('roommateProfile.gone.title')}
-          message={translate('roommateProfile.gone.message')}
+          title={getText('roommateProfile.gone.title')}
+          message={getText('roommateProfile.gone.message')}
         >
-          <Button label={translate('common.done')} onPress={navigation.goBack} />
+          <Button label={getText('common.done')} onPress={navigation.goBack} />
         </EmptyView>
       </Screen>
     );
@@ -85,10 +85,8 @@ function ScoreExplanation({ profile }: { profile: Schema<'RoommateProfile'> }): 
   const hasPrivatePart = compatibility.parts.some((part) => part.isPrivate);
   return (
     <Section
-      title={translate('roommateProfile.score.title', { score: compatibility.score })}
-      footnote={translate(
-        `roommateProfile.score.${hasPrivatePart ? 'privateFootnote' : 'footnote'}`,
-      )}
+      title={getText('roommateProfile.score.title', { score: compatibility.score })}
+      footnote={getText(`roommateProfile.score.${hasPrivatePart ? 'privateFootnote' : 'footnote'}`)}
     >
       <ProfileAnswers profile={profile} />
     </Section>

@@ -7,7 +7,7 @@ import { useOpenConversation } from '../../api/conversations';
 import { useSwipe } from '../../api/deck';
 import { Button } from '../../components/ui/Button';
 import { SubmitError } from '../../components/ui/SubmitError';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { spacing } from '../../theme';
 
@@ -15,7 +15,7 @@ export function MessageButton({ matchId, name }: { matchId: string; name: string
   const opening = useOpenConversation();
   return (
     <Button
-      label={translate('roommateProfile.message', { name })}
+      label={getText('roommateProfile.message', { name })}
       isLoading={opening.isPending}
       onPress={() => opening.mutate({ matchId })}
     />
@@ -46,7 +46,7 @@ export function SwipeButtons({ userId, onSwiped }: SwipeButtonsProps): ReactElem
           <Button
             key={String(liked)}
             icon={liked ? Check : X}
-            label={translate(liked ? 'deck.like' : 'deck.pass')}
+            label={getText(liked ? 'deck.like' : 'deck.pass')}
             variant={liked ? 'primary' : 'secondary'}
             isLoading={isPending && variables.liked === liked}
             isDisabled={isPending && variables.liked !== liked}

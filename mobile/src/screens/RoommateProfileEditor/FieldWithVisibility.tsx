@@ -11,7 +11,7 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { sizes, spacing } from '../../theme';
 import type { ProfileControl, ProfileField } from './profileForm';
 
@@ -29,8 +29,8 @@ export function FieldWithVisibility(props: FieldWithVisibilityProps): ReactEleme
   const { control, field, children } = props;
   const { value, onChange } = useController({ control, name: `visibility.${field}` }).field;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = translate(`roommateProfile.fields.${field}`);
-  const visibility = translate(`profileEditor.visibility.${value}.label`);
+  const title = getText(`roommateProfile.fields.${field}`);
+  const visibility = getText(`profileEditor.visibility.${value}.label`);
 
   // `ChoiceSheet` reports a choice only once it has closed, and a quick save would miss it.
   function chooseVisibility(choice: Schema<'Visibility'>): void {
@@ -45,7 +45,7 @@ export function FieldWithVisibility(props: FieldWithVisibilityProps): ReactEleme
           {title}
         </Text>
         <Touchable
-          aria-label={translate('profileEditor.visibility.button', { field: title, visibility })}
+          aria-label={getText('profileEditor.visibility.button', { field: title, visibility })}
           onPress={() => setIsSheetOpen(true)}
           style={styles.button}
         >
@@ -59,15 +59,15 @@ export function FieldWithVisibility(props: FieldWithVisibilityProps): ReactEleme
       {children}
       <Sheet
         isOpen={isSheetOpen}
-        title={translate('profileEditor.visibility.title')}
+        title={getText('profileEditor.visibility.title')}
         onClose={() => setIsSheetOpen(false)}
       >
         {VISIBILITIES.map((choice, index) => (
           <OptionRow
             key={choice}
             icon={VISIBILITY_ICONS[choice]}
-            label={translate(`profileEditor.visibility.${choice}.label`)}
-            description={translate(`profileEditor.visibility.${choice}.description`)}
+            label={getText(`profileEditor.visibility.${choice}.label`)}
+            description={getText(`profileEditor.visibility.${choice}.description`)}
             isSelected={choice === value}
             hasSeparator={index < VISIBILITIES.length - 1}
             onPress={() => chooseVisibility(choice)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { PickerField } from '../../components/ui/PickerField';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { formatHabit, HABIT_LEVELS, HABITS, type Habit } from '../../utils/roommateText';
 import { FieldWithVisibility } from './FieldWithVisibility';
 import type { ProfileControl, ProfileValues } from './profileForm';
@@ -30,7 +30,7 @@ function HabitField({ control, habit }: { control: ProfileControl; habit: Habit 
   return (
     <FieldWithVisibility control={control} field={habit}>
       <PickerField<ProfileValues[Habit]>
-        label={translate(`roommateProfile.fields.${habit}`)}
+        label={getText(`roommateProfile.fields.${habit}`)}
         isLabelHidden
         options={HABIT_ANSWERS[habit].map((answer) => ({
           value: answer,

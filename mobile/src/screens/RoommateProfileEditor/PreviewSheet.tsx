@@ -9,7 +9,7 @@ import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { buildPreviewProfile, type Audience } from './previewProfile';
 import type { ProfileControl, ProfileValues } from './profileForm';
@@ -26,8 +26,8 @@ export function PreviewSheet({ control, isOpen, onClose }: PreviewSheetProps): R
   return (
     <Sheet
       isOpen={isOpen}
-      title={translate('profileEditor.preview.open')}
-      headerAction={<TextButton label={translate('common.done')} onPress={onClose} />}
+      title={getText('profileEditor.preview.open')}
+      headerAction={<TextButton label={getText('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
       <Preview control={control} />
@@ -48,7 +48,7 @@ function Preview({ control }: { control: ProfileControl }): ReactElement {
             <Chip
               key={option}
               role="radio"
-              label={translate(`profileEditor.preview.${option}`)}
+              label={getText(`profileEditor.preview.${option}`)}
               isSelected={option === audience}
               onPress={() => setAudience(option)}
             />

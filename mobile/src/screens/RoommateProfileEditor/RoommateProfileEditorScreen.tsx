@@ -14,7 +14,7 @@ import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { SubmitError } from '../../components/ui/SubmitError';
 import { TitleBar } from '../../components/ui/TitleBar';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { HabitFields } from './HabitFields';
 import { PreviewSheet } from './PreviewSheet';
@@ -42,8 +42,8 @@ export function RoommateProfileEditorScreen(): ReactElement {
 function EditorHeader(): ReactElement {
   const navigation = useNavigation();
   return (
-    <TitleBar title={translate('profileEditor.title')}>
-      <IconButton icon={X} label={translate('common.close')} onPress={navigation.goBack} />
+    <TitleBar title={getText('profileEditor.title')}>
+      <IconButton icon={X} label={getText('common.close')} onPress={navigation.goBack} />
     </TitleBar>
   );
 }
@@ -63,12 +63,12 @@ function ProfileEditor({ profile }: ProfileEditorProps): ReactElement {
           <SubmitError error={error} onRetry={saveProfile} />
           <View style={styles.buttons}>
             <Button
-              label={translate('profileEditor.preview.open')}
+              label={getText('profileEditor.preview.open')}
               variant="secondary"
               onPress={() => setIsPreviewOpen(true)}
             />
             <Button
-              label={translate('common.save')}
+              label={getText('common.save')}
               isLoading={isSaving}
               onPress={saveProfile}
               style={styles.save}
@@ -88,8 +88,8 @@ function ProfileEditor({ profile }: ProfileEditorProps): ReactElement {
           <ControlledSwitchRow
             control={control}
             name="isPaused"
-            label={translate('profileEditor.paused.label')}
-            description={translate('profileEditor.paused.description')}
+            label={getText('profileEditor.paused.label')}
+            description={getText('profileEditor.paused.description')}
           />
         )}
         <PreviewSheet

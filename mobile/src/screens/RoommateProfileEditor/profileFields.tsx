@@ -9,7 +9,7 @@ import { PickerField } from '../../components/ui/PickerField';
 import { Row } from '../../components/ui/Row';
 import { PhotoGrid } from '../../components/uploads/PhotoGrid';
 import type { Uploads } from '../../components/uploads/useUploads';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { getCurrencySymbol } from '../../utils/money';
 import { formatMonth } from '../../utils/roommateText';
@@ -50,7 +50,7 @@ export function BudgetField({ control }: FieldProps): ReactElement {
             key={name}
             control={control}
             name={name}
-            label={translate(`profileEditor.${name}`)}
+            label={getText(`profileEditor.${name}`)}
             prefix={currency && getCurrencySymbol(currency)}
             inputMode="decimal"
             style={styles.amount}
@@ -69,8 +69,8 @@ export function UniversityField({ control }: FieldProps): ReactElement {
   return (
     <FieldWithVisibility control={control} field="university">
       <Row
-        label={university?.name ?? translate('profileEditor.noUniversity')}
-        description={isPublic ? undefined : translate('profileEditor.universityHint')}
+        label={university?.name ?? getText('profileEditor.noUniversity')}
+        description={isPublic ? undefined : getText('profileEditor.universityHint')}
         onPress={() => navigation.navigate('AccountDetails')}
       />
     </FieldWithVisibility>
@@ -82,7 +82,7 @@ export function MoveInField({ control }: FieldProps): ReactElement {
   return (
     <FieldWithVisibility control={control} field="moveIn">
       <PickerField
-        label={translate('roommateProfile.fields.moveIn')}
+        label={getText('roommateProfile.fields.moveIn')}
         isLabelHidden
         options={listMoveInMonths(value).map((month) => ({
           value: month,
@@ -101,9 +101,9 @@ export function BioField({ control }: FieldProps): ReactElement {
       <ControlledTextField
         control={control}
         name="bio"
-        label={translate('roommateProfile.fields.bio')}
+        label={getText('roommateProfile.fields.bio')}
         isLabelHidden
-        placeholder={translate('profileEditor.bioPlaceholder')}
+        placeholder={getText('profileEditor.bioPlaceholder')}
         lengthLimit={MAX_BIO_LENGTH}
         multiline
       />

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import type { Schema } from '../../api/types';
 import { toFormFiles, type FormFile } from '../../components/uploads/formFiles';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createOptionalTextSchema, optionalPriceSchema } from '../../utils/fieldSchemas';
 import { formatPriceInput } from '../../utils/money';
 
@@ -34,7 +34,7 @@ const DEFAULT_VISIBILITY: FieldVisibility = {
 const amountSchema = z
   .string()
   .trim()
-  .min(1, { error: () => translate('errors.field.required') })
+  .min(1, { error: () => getText('errors.field.required') })
   .pipe(optionalPriceSchema)
   .transform((cents) => cents ?? 0);
 
@@ -56,7 +56,7 @@ export const profileSchema = z
   })
   .refine(({ budgetMin, budgetMax }) => budgetMin <= budgetMax, {
     path: ['budgetMax'],
-    error: () => translate('profileEditor.budgetOrder'),
+    error: () => getText('profileEditor.budgetOrder'),
   });
 
 export type ProfileValues = z.input<typeof profileSchema>;

@@ -11,7 +11,7 @@ import type { Schema } from '../../api/types';
 import { deleteLocalFiles } from '../../components/uploads/formFiles';
 import { useUploads, type Uploads } from '../../components/uploads/useUploads';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { showToast } from '../../stores/toast';
 import { formatMoney } from '../../utils/money';
@@ -69,7 +69,7 @@ export function useProfileEditor(profile: Schema<'OwnRoommateProfile'> | null): 
     save.mutate(toProfileRequest(values), {
       onSuccess: () => {
         deleteLocalFiles(files, values.photos);
-        showToast({ message: translate('profileEditor.saved') });
+        showToast({ message: getText('profileEditor.saved') });
       },
       onError: (error) => showFieldErrors(error, values.currency),
     }),

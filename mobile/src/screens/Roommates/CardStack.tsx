@@ -10,7 +10,7 @@ import type { Schema } from '../../api/types';
 import { IconButton } from '../../components/ui/IconButton';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { sizes, spacing } from '../../theme';
 import { SwipeCard, type SwipeCardHandle } from './SwipeCard';
 import type { DeckState } from './useDeck';
@@ -55,26 +55,26 @@ export function CardStack({ deck }: { deck: DeckState }): ReactElement {
       <View style={styles.buttons}>
         <IconButton
           icon={Undo}
-          label={translate('deck.undo')}
+          label={getText('deck.undo')}
           disabled={!deck.query.data?.allowance?.canUndo || deck.isUndoing}
           onPress={deck.undoPass}
         />
         <IconButton
           icon={X}
-          label={translate('deck.pass')}
+          label={getText('deck.pass')}
           diameter={mainDiameter}
           onPress={() => topCard.current?.swipeAway(false)}
         />
         <IconButton
           icon={Check}
-          label={translate('deck.like')}
+          label={getText('deck.like')}
           fill="brand"
           diameter={mainDiameter}
           onPress={() => topCard.current?.swipeAway(true)}
         />
         <IconButton
           icon={Info}
-          label={translate('deck.openProfile')}
+          label={getText('deck.openProfile')}
           onPress={() => topProfile && openProfile(topProfile)}
         />
       </View>

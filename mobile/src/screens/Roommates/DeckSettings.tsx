@@ -11,7 +11,7 @@ import { Row } from '../../components/ui/Row';
 import { Sheet } from '../../components/ui/Sheet';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useDeckFilter } from '../../stores/deckFilter';
 import { sizes } from '../../theme';
 
@@ -39,7 +39,7 @@ export function DeckSettings({ hasButton, isOnPhoto }: DeckSettingsProps): React
       {hasButton && (
         <IconButton
           icon={SlidersHorizontal}
-          label={translate('deck.settings')}
+          label={getText('deck.settings')}
           fill={isNearbyOnly ? 'brand' : plainFill}
           onPress={() => setIsOpen(true)}
           style={isOnPhoto ? styles.onPhoto : styles.belowAvatar}
@@ -47,16 +47,16 @@ export function DeckSettings({ hasButton, isOnPhoto }: DeckSettingsProps): React
       )}
       <Sheet
         isOpen={isOpen}
-        title={translate('deck.settings')}
+        title={getText('deck.settings')}
         headerAction={
-          <TextButton label={translate('common.done')} onPress={() => setIsOpen(false)} />
+          <TextButton label={getText('common.done')} onPress={() => setIsOpen(false)} />
         }
         onClose={() => setIsOpen(false)}
       >
         <SwitchRow
           icon={MapPin}
-          label={translate('deck.nearby.label')}
-          description={translate('deck.nearby.description', {
+          label={getText('deck.nearby.label')}
+          description={getText('deck.nearby.description', {
             city: (city ?? university?.city)?.name ?? '',
           })}
           value={isNearbyOnly}
@@ -64,7 +64,7 @@ export function DeckSettings({ hasButton, isOnPhoto }: DeckSettingsProps): React
         />
         <Row
           icon={UserRoundPen}
-          label={translate('profileEditor.open')}
+          label={getText('profileEditor.open')}
           hasSeparator={false}
           onPress={openEditor}
         />

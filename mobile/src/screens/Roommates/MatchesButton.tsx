@@ -8,7 +8,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 
 export function MatchesButton(): ReactElement {
@@ -18,14 +18,14 @@ export function MatchesButton(): ReactElement {
   const count = useMatchCount().data ?? 0;
   return (
     <Touchable
-      aria-label={translate('matches.buttonLabel', { count })}
+      aria-label={getText('matches.buttonLabel', { count })}
       onPress={() => navigation.navigate('Matches')}
       style={[styles.button, isCompact && styles.compactButton]}
     >
       {isCompact ? (
         <Icon icon={HeartHandshake} />
       ) : (
-        <Text variant="secondaryStrong">{translate('matches.title')}</Text>
+        <Text variant="secondaryStrong">{getText('matches.title')}</Text>
       )}
       <CountBadge count={count} style={isCompact && styles.cornerBadge} />
     </Touchable>

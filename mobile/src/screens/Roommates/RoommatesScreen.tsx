@@ -7,7 +7,7 @@ import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { TitleBar } from '../../components/ui/TitleBar';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { Deck } from './Deck';
 import { DeckSkeleton } from './DeckSkeleton';
 import { MatchesButton } from './MatchesButton';
@@ -19,7 +19,7 @@ export function RoommatesScreen(): ReactElement {
   return (
     <Screen
       header={
-        <TitleBar title={translate('tabs.roommates')}>
+        <TitleBar title={getText('tabs.roommates')}>
           <MatchesButton />
           <AccountButton />
         </TitleBar>

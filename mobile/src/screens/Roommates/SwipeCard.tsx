@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Schema } from '../../api/types';
 import { RoommateCard } from '../../components/roommates/RoommateCard';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { createStylesHook, FLOATING_SHADOW, radii, SPRING } from '../../theme';
 import { SwipeStamp } from './SwipeStamp';
@@ -104,9 +104,9 @@ export function SwipeCard(props: SwipeCardProps): ReactElement {
           accessible
           role="article"
           accessibilityActions={[
-            { name: 'activate', label: translate('deck.openProfile') },
-            { name: 'like', label: translate('deck.like') },
-            { name: 'pass', label: translate('deck.pass') },
+            { name: 'activate', label: getText('deck.openProfile') },
+            { name: 'like', label: getText('deck.like') },
+            { name: 'pass', label: getText('deck.pass') },
           ]}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
             actionName === 'activate' ? onOpen() : swipeAway(actionName === 'like')

@@ -5,7 +5,7 @@ import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-nativ
 
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, radii, spacing } from '../../theme';
 
 interface SwipeStampProps {
@@ -23,7 +23,7 @@ export function SwipeStamp({ kind, offset, fullOffset }: SwipeStampProps): React
     <Animated.View aria-hidden style={[styles.stamp, styles[kind], fade]}>
       <Icon icon={kind === 'like' ? Check : X} size={28} color={color} />
       <Text variant="title" color={color}>
-        {translate(`deck.${kind}`)}
+        {getText(`deck.${kind}`)}
       </Text>
     </Animated.View>
   );

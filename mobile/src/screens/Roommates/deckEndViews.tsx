@@ -8,7 +8,7 @@ import type { Schema } from '../../api/types';
 import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useDeckFilter } from '../../stores/deckFilter';
 import { formatDuration, formatTime } from '../../utils/dates';
 import type { DeckState } from './useDeck';
@@ -20,17 +20,17 @@ export function EmptyDeckView({ deck }: { deck: DeckState }): ReactElement {
   return (
     <EmptyView
       icon={UsersRound}
-      title={translate('deck.empty.title')}
-      message={translate(isNearbyOnly ? 'deck.empty.nearbyMessage' : 'deck.empty.message')}
+      title={getText('deck.empty.title')}
+      message={getText(isNearbyOnly ? 'deck.empty.nearbyMessage' : 'deck.empty.message')}
     >
       {isNearbyOnly && (
         <Button
-          label={translate('deck.empty.widen')}
+          label={getText('deck.empty.widen')}
           onPress={() => useDeckFilter.setState({ isNearbyOnly: false })}
         />
       )}
       <Button
-        label={translate('deck.empty.refresh')}
+        label={getText('deck.empty.refresh')}
         variant="secondary"
         isLoading={deck.query.isFetching}
         onPress={deck.query.refetch}
@@ -60,13 +60,13 @@ export function SwipeLimitView({ deck, allowance }: SwipeLimitViewProps): ReactE
     return () => clearInterval(timer);
   }, []);
 
-  const message = translate('deck.limit.message', {
+  const message = getText('deck.limit.message', {
     limit: allowance.dailyLimit,
     time: formatTime(resetTime),
     duration: formatDuration(Math.max(differenceInSeconds(resetTime, now), TICK_SECONDS)),
   });
   return (
-    <EmptyView icon={MoonStar} title={translate('deck.limit.title')} message={message}>
+    <EmptyView icon={MoonStar} title={getText('deck.limit.title')} message={message}>
       <UndoButton deck={deck} />
     </EmptyView>
   );
@@ -79,7 +79,7 @@ function UndoButton({ deck }: { deck: DeckState }): ReactElement | null {
   return (
     <TextButton
       icon={Undo}
-      label={translate('deck.undo')}
+      label={getText('deck.undo')}
       isDisabled={deck.isUndoing}
       onPress={deck.undoPass}
     />

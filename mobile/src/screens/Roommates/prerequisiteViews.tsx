@@ -15,7 +15,7 @@ import { EmptyView } from '../../components/ui/EmptyView';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { TextButton } from '../../components/ui/TextButton';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { DeckSkeleton } from './DeckSkeleton';
 
 export function UnverifiedView(): ReactElement {
@@ -31,34 +31,34 @@ export function UnverifiedView(): ReactElement {
       return (
         <EmptyView
           icon={Hourglass}
-          title={translate('student.pending.title')}
-          message={translate('student.pending.message')}
+          title={getText('student.pending.title')}
+          message={getText('student.pending.message')}
         >
           <Button
-            label={translate('student.pending.prepareProfile')}
+            label={getText('student.pending.prepareProfile')}
             onPress={() => navigation.navigate('RoommateProfileEditor')}
           />
-          <TextButton label={translate('student.pending.options')} onPress={openVerification} />
+          <TextButton label={getText('student.pending.options')} onPress={openVerification} />
         </EmptyView>
       );
     case 'rejected':
       return (
         <EmptyView
           icon={FileX}
-          title={translate('student.rejected.title')}
+          title={getText('student.rejected.title')}
           message={query.data.rejectReason ?? undefined}
         >
-          <Button label={translate('student.rejected.action')} onPress={openVerification} />
+          <Button label={getText('student.rejected.action')} onPress={openVerification} />
         </EmptyView>
       );
     default:
       return (
         <EmptyView
           icon={GraduationCap}
-          title={translate('deck.unverified.title')}
-          message={translate('deck.unverified.message')}
+          title={getText('deck.unverified.title')}
+          message={getText('deck.unverified.message')}
         >
-          <Button label={translate('deck.unverified.action')} onPress={openVerification} />
+          <Button label={getText('deck.unverified.action')} onPress={openVerification} />
         </EmptyView>
       );
   }
@@ -69,11 +69,11 @@ export function MissingProfileView(): ReactElement {
   return (
     <EmptyView
       icon={UserRoundPen}
-      title={translate('deck.noProfile.title')}
-      message={translate('deck.noProfile.message')}
+      title={getText('deck.noProfile.title')}
+      message={getText('deck.noProfile.message')}
     >
       <Button
-        label={translate('deck.noProfile.action')}
+        label={getText('deck.noProfile.action')}
         onPress={() => navigation.navigate('RoommateProfileEditor')}
       />
     </EmptyView>
@@ -86,16 +86,16 @@ export function PausedProfileView(): ReactElement {
   return (
     <EmptyView
       icon={Pause}
-      title={translate('deck.paused.title')}
-      message={translate('deck.paused.message')}
+      title={getText('deck.paused.title')}
+      message={getText('deck.paused.message')}
     >
       <Button
-        label={translate('deck.paused.action')}
+        label={getText('deck.paused.action')}
         isLoading={resumption.isPending}
         onPress={() => resumption.mutate()}
       />
       <TextButton
-        label={translate('profileEditor.open')}
+        label={getText('profileEditor.open')}
         onPress={() => navigation.navigate('RoommateProfileEditor')}
       />
     </EmptyView>

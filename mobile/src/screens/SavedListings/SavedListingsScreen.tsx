@@ -9,7 +9,7 @@ import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { Screen } from '../../components/ui/Screen';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { sizes, spacing } from '../../theme';
 import { SavedSearchList } from './SavedSearchList';
@@ -21,7 +21,7 @@ export function SavedListingsScreen({
   navigation,
 }: ScreenProps<'SavedListings'>): ReactElement {
   const isSearchSection = route.params.section === 'searches';
-  const title = translate(isSearchSection ? 'savedSearches.title' : 'saved.title');
+  const title = getText(isSearchSection ? 'savedSearches.title' : 'saved.title');
   return (
     <Screen header={<NavigationBar title={title} />}>
       <View role="radiogroup" style={styles.sections}>
@@ -30,7 +30,7 @@ export function SavedListingsScreen({
             <Chip
               key={section}
               role="radio"
-              label={translate(`savedSearches.sections.${section}`)}
+              label={getText(`savedSearches.sections.${section}`)}
               isSelected={section === route.params.section}
               onPress={() => navigation.setParams({ section })}
             />
@@ -53,10 +53,10 @@ function SavedListingList({ onBrowse }: { onBrowse: () => void }): ReactElement 
       emptyView={
         <EmptyView
           icon={Heart}
-          title={translate('saved.emptyTitle')}
-          message={translate('saved.emptyMessage')}
+          title={getText('saved.emptyTitle')}
+          message={getText('saved.emptyMessage')}
         >
-          <Button label={translate('saved.emptyAction')} onPress={onBrowse} />
+          <Button label={getText('saved.emptyAction')} onPress={onBrowse} />
         </EmptyView>
       }
     />

@@ -9,7 +9,7 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { requestConfirmation } from '../../stores/confirmation';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { formatSearchFilters, formatSearchTitle } from '../../utils/savedSearches';
@@ -29,9 +29,9 @@ export function SavedSearchCard({ search, onOpen }: SavedSearchCardProps): React
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate('savedSearches.deletion.title'),
+      title: getText('savedSearches.deletion.title'),
       message: joinFacts([title, filterText]),
-      confirmLabel: translate('savedSearches.deletion.confirm'),
+      confirmLabel: getText('savedSearches.deletion.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -45,9 +45,7 @@ export function SavedSearchCard({ search, onOpen }: SavedSearchCardProps): React
         <Touchable onPress={() => onOpen()} style={styles.summary}>
           <View style={styles.titleLine}>
             <Text variant="price">{title}</Text>
-            {count > 0 && (
-              <Tag tone="brand" label={translate('savedSearches.newCount', { count })} />
-            )}
+            {count > 0 && <Tag tone="brand" label={getText('savedSearches.newCount', { count })} />}
           </View>
           <Text variant="secondary" color="foregroundMuted">
             {filterText}
@@ -55,14 +53,14 @@ export function SavedSearchCard({ search, onOpen }: SavedSearchCardProps): React
         </Touchable>
         <IconButton
           icon={Trash}
-          label={translate('savedSearches.deletion.label', { title })}
+          label={getText('savedSearches.deletion.label', { title })}
           color="foregroundMuted"
           disabled={deletion.isPending}
           onPress={confirmDeletion}
         />
       </View>
       <SwitchRow
-        label={translate('savedSearches.alert')}
+        label={getText('savedSearches.alert')}
         hasSeparator={false}
         value={search.isAlertEnabled}
         onChange={(isAlertEnabled) => alertChange.mutate({ id: search.id, isAlertEnabled })}

@@ -8,7 +8,7 @@ import { QueryList } from '../../components/ui/QueryList';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { useOpenSavedSearch } from '../../hooks/useOpenSavedSearch';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { SavedSearchCard } from './SavedSearchCard';
 
 export function SavedSearchList({ onBrowse }: { onBrowse: () => void }): ReactElement {
@@ -24,17 +24,17 @@ export function SavedSearchList({ onBrowse }: { onBrowse: () => void }): ReactEl
       )}
       ListFooterComponent={
         <Text variant="caption" color="foregroundMuted">
-          {translate('savedSearches.channels')}
+          {getText('savedSearches.channels')}
         </Text>
       }
       skeleton={<RowsSkeleton />}
       emptyView={
         <EmptyView
           icon={BellPlus}
-          title={translate('savedSearches.emptyTitle')}
-          message={translate('savedSearches.emptyMessage')}
+          title={getText('savedSearches.emptyTitle')}
+          message={getText('savedSearches.emptyMessage')}
         >
-          <Button label={translate('saved.emptyAction')} onPress={onBrowse} />
+          <Button label={getText('saved.emptyAction')} onPress={onBrowse} />
         </EmptyView>
       }
     />

@@ -9,7 +9,7 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { setSearchFilters, useSearchFilters } from '../../stores/searchFilters';
 import { sizes, spacing } from '../../theme';
 import { changeCity } from '../../utils/searchFilters';
@@ -18,7 +18,7 @@ import { changeCity } from '../../utils/searchFilters';
 export function CityTitle(): ReactElement {
   const filters = useSearchFilters();
   const [isOpen, setIsOpen] = useState(false);
-  const allCities = translate('search.allCities');
+  const allCities = getText('search.allCities');
   const cityName = filters.city?.name ?? allCities;
 
   function selectCity(city: Schema<'City'> | null): void {
@@ -29,7 +29,7 @@ export function CityTitle(): ReactElement {
   return (
     <>
       <Touchable
-        aria-label={translate('search.changeCity', { city: cityName })}
+        aria-label={getText('search.changeCity', { city: cityName })}
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
@@ -40,7 +40,7 @@ export function CityTitle(): ReactElement {
       </Touchable>
       <Sheet
         isOpen={isOpen}
-        title={translate('catalogue.city.label')}
+        title={getText('catalogue.city.label')}
         headerAction={<TextButton label={allCities} onPress={() => selectCity(null)} />}
         isFullHeight
         onClose={() => setIsOpen(false)}

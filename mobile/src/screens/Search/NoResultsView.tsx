@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { setSearchFilters, useSearchFilters } from '../../stores/searchFilters';
 import { countActiveFilters, NO_FILTERS, type SearchFilters } from '../../utils/searchFilters';
 import { SaveSearchButton } from './SaveSearchButton';
@@ -13,10 +13,10 @@ export function NoResultsView(): ReactElement {
   const filters = useSearchFilters();
   const hasFilters = countActiveFilters(filters) > 0;
   return (
-    <EmptyView icon={SearchX} title={translate('search.empty.title')} message={getAdvice(filters)}>
+    <EmptyView icon={SearchX} title={getText('search.empty.title')} message={getAdvice(filters)}>
       {(hasFilters || filters.city) && (
         <Button
-          label={translate('search.empty.reset')}
+          label={getText('search.empty.reset')}
           onPress={() =>
             setSearchFilters({ ...NO_FILTERS, city: hasFilters ? filters.city : null })
           }
@@ -29,9 +29,9 @@ export function NoResultsView(): ReactElement {
 
 function getAdvice(filters: SearchFilters): string {
   if (countActiveFilters(filters) > 0) {
-    return translate('search.empty.filtered');
+    return getText('search.empty.filtered');
   }
   return filters.city
-    ? translate('search.empty.city', { city: filters.city.name })
-    : translate('search.empty.everywhere');
+    ? getText('search.empty.city', { city: filters.city.name })
+    : getText('search.empty.everywhere');
 }

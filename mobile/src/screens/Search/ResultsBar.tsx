@@ -10,7 +10,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { setSearchSort, useSearchSort } from '../../stores/searchFilters';
 import { sizes, spacing } from '../../theme';
 import type { SearchParameters } from '../../utils/searchFilters';
@@ -38,27 +38,27 @@ export function ResultsBar({ parameters, resultsUpdatedAt }: ResultsBarProps): R
   return (
     <View style={styles.bar}>
       <Touchable
-        accessibilityHint={translate('search.sort.title')}
+        accessibilityHint={getText('search.sort.title')}
         onPress={() => setIsSortOpen(true)}
         style={styles.sortButton}
       >
         <Text variant="caption" color="foregroundMuted" style={styles.summary}>
           {count === undefined
-            ? translate(`search.sort.${sort}.label`)
-            : translate(`search.sort.${sort}.summary`, { count })}
+            ? getText(`search.sort.${sort}.label`)
+            : getText(`search.sort.${sort}.summary`, { count })}
         </Text>
         <Icon icon={ChevronDown} size={16} color="foregroundMuted" />
       </Touchable>
       {count !== 0 && <SaveSearchButton isCompact />}
       <TextButton
         icon={MapIcon}
-        label={translate('map.title')}
+        label={getText('map.title')}
         onPress={() => navigation.navigate('ListingMap')}
       />
       <ChoiceSheet
         isOpen={isSortOpen}
-        title={translate('search.sort.title')}
-        choices={SORTS.map((value) => ({ value, label: translate(`search.sort.${value}.label`) }))}
+        title={getText('search.sort.title')}
+        choices={SORTS.map((value) => ({ value, label: getText(`search.sort.${value}.label`) }))}
         value={sort}
         onChange={setSearchSort}
         onClose={() => setIsSortOpen(false)}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSavedSearches } from '../../api/savedSearches';
 import { CountBadge } from '../../components/ui/CountBadge';
 import { IconButton } from '../../components/ui/IconButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { joinFacts } from '../../utils/text';
 
 /** The heart, with the number of new matches. While there are any, it opens the saved searches. */
@@ -20,8 +20,8 @@ export function SavedButton(): ReactElement {
       <IconButton
         icon={Heart}
         label={joinFacts([
-          translate('saved.title'),
-          count > 0 && translate('savedSearches.newCount', { count }),
+          getText('saved.title'),
+          count > 0 && getText('savedSearches.newCount', { count }),
         ])}
         onPress={() => navigation.navigate('SavedListings', { section })}
       />

@@ -8,7 +8,7 @@ import type { Schema } from '../../api/types';
 import { ListingCard } from '../../components/listings/ListingCard';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useNewListings, useShortlistTarget } from '../../stores/searchContext';
 import { spacing } from '../../theme';
 import { joinFacts } from '../../utils/text';
@@ -33,7 +33,7 @@ function ShortlistButton({ matchId, listing }: ShortlistButtonProps): ReactEleme
   const { data: shortlist } = useShortlist(matchId);
   const addition = useAddShortlistEntry();
   if (shortlist?.entries.some((entry) => entry.listing.id === listing.id)) {
-    const title = translate('shortlist.isAdded');
+    const title = getText('shortlist.isAdded');
     return <Notice icon={Check} tone="brand" title={title} style={styles.action} />;
   }
   return (
@@ -41,8 +41,8 @@ function ShortlistButton({ matchId, listing }: ShortlistButtonProps): ReactEleme
       variant="secondary"
       size="small"
       icon={ListPlus}
-      label={translate('shortlist.add')}
-      accessibilityLabel={joinFacts([translate('shortlist.add'), listing.title])}
+      label={getText('shortlist.add')}
+      accessibilityLabel={joinFacts([getText('shortlist.add'), listing.title])}
       isLoading={addition.isPending}
       onPress={() => addition.mutate({ matchId, listingId: listing.id })}
       style={styles.action}

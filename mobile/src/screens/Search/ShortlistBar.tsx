@@ -8,7 +8,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { useLiveShortlist } from '../../hooks/useLiveShortlist';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { setShortlistTarget } from '../../stores/searchContext';
 import { setSearchFilters } from '../../stores/searchFilters';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
@@ -44,9 +44,9 @@ export function ShortlistBar({ matchId }: { matchId: string }): ReactElement | n
     <View style={styles.bar}>
       <Icon icon={Users} size={18} color="brand" />
       <Text variant="secondaryStrong" numberOfLines={1} style={styles.label}>
-        {translate('shortlist.searchingWith', { name: getMemberName(shortlist.partner) })}
+        {getText('shortlist.searchingWith', { name: getMemberName(shortlist.partner) })}
       </Text>
-      <TextButton label={translate('common.done')} onPress={returnToShortlist} />
+      <TextButton label={getText('common.done')} onPress={returnToShortlist} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useCreateSavedSearch, useSavedSearches } from '../../api/savedSearches';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useOfferNotifications } from '../../push/permission';
 import { useServices } from '../../services';
 import { useSearchFilters } from '../../stores/searchFilters';
@@ -28,7 +28,7 @@ export function useSaveSearch(): SaveSearchAction | null {
 
   function confirmSave(): void {
     system.playHaptic('selection');
-    showToast({ message: translate('savedSearches.savedToast'), tone: 'success' });
+    showToast({ message: getText('savedSearches.savedToast'), tone: 'success' });
     void offerNotifications();
   }
 
@@ -38,7 +38,7 @@ export function useSaveSearch(): SaveSearchAction | null {
   return {
     isSaved,
     isPending: creation.isPending,
-    label: translate(isSaved ? 'savedSearches.saved' : 'savedSearches.save'),
+    label: getText(isSaved ? 'savedSearches.saved' : 'savedSearches.save'),
     onPress: isSaved
       ? () => navigation.navigate('SavedListings', { section: 'searches' })
       : () => creation.mutate(filters, { onSuccess: confirmSave }),

@@ -6,7 +6,7 @@ import type { Schema } from '../../api/types';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { setShortlistTarget } from '../../stores/searchContext';
 import { setSearchFilters } from '../../stores/searchFilters';
 import { formatMoney } from '../../utils/money';
@@ -31,10 +31,10 @@ export function FindPlaceBar({ matchId, shortlist }: FindPlaceBarProps): ReactEl
     <ActionBar hasSeparator>
       <Text variant="caption" color="foregroundMuted" align="center">
         {city && priceMax !== null
-          ? translate('shortlist.budget', { amount: formatMoney(priceMax, city.currency) })
-          : translate('shortlist.noBudget')}
+          ? getText('shortlist.budget', { amount: formatMoney(priceMax, city.currency) })
+          : getText('shortlist.noBudget')}
       </Text>
-      <Button icon={Search} label={translate('shortlist.find')} onPress={openSharedSearch} />
+      <Button icon={Search} label={getText('shortlist.find')} onPress={openSharedSearch} />
     </ActionBar>
   );
 }

@@ -11,7 +11,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { requestConfirmation } from '../../stores/confirmation';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { getMemberName } from '../../utils/chatText';
@@ -34,9 +34,9 @@ export function ShortlistEntryCard({ entry, partner }: ShortlistEntryCardProps):
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: translate('shortlist.removal.title'),
-      message: translate('shortlist.removal.message', { name: getMemberName(partner) }),
-      confirmLabel: translate('shortlist.removal.confirm'),
+      title: getText('shortlist.removal.title'),
+      message: getText('shortlist.removal.message', { name: getMemberName(partner) }),
+      confirmLabel: getText('shortlist.removal.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -53,7 +53,7 @@ export function ShortlistEntryCard({ entry, partner }: ShortlistEntryCardProps):
         <MediaImage mediaKey={photoKeys[0] ?? ''} size="card" style={styles.photo} />
         <Text variant="secondary" color="foregroundMuted">
           <Text variant="price">{formatMoney(entry.rentPerPerson, currency)}</Text>
-          {`  ${translate('shortlist.perPerson')}`}
+          {`  ${getText('shortlist.perPerson')}`}
         </Text>
         <Text numberOfLines={2}>{title}</Text>
         <Text variant="caption" color="foregroundMuted">
@@ -65,7 +65,7 @@ export function ShortlistEntryCard({ entry, partner }: ShortlistEntryCardProps):
       </Touchable>
       <IconButton
         icon={X}
-        label={translate('shortlist.removal.label', { title })}
+        label={getText('shortlist.removal.label', { title })}
         fill="background"
         disabled={deletion.isPending}
         onPress={confirmDeletion}
@@ -80,10 +80,10 @@ export function ShortlistEntryCard({ entry, partner }: ShortlistEntryCardProps):
 function EntryTag({ entry }: { entry: ShortlistEntry }): ReactElement | null {
   const { status } = entry.listing;
   if (status === 'rented' || status === 'paused') {
-    return <Tag tone="warning" label={translate(`listing.unavailable.${status}.tag`)} />;
+    return <Tag tone="warning" label={getText(`listing.unavailable.${status}.tag`)} />;
   }
   if (entry.own.vote === 'yes' && entry.partner.vote === 'yes') {
-    return <Tag icon={CheckCheck} label={translate('shortlist.agreed')} />;
+    return <Tag icon={CheckCheck} label={getText('shortlist.agreed')} />;
   }
   return null;
 }

@@ -11,7 +11,7 @@ import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { useLiveShortlist } from '../../hooks/useLiveShortlist';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { getMemberName } from '../../utils/chatText';
 import { FindPlaceBar } from './FindPlaceBar';
@@ -21,7 +21,7 @@ export function ShortlistScreen({ route, navigation }: ScreenProps<'Shortlist'>)
   const { matchId } = route.params;
   const query = useLiveShortlist(matchId);
   const shortlist = query.data;
-  const header = <NavigationBar title={translate('shortlist.title')} />;
+  const header = <NavigationBar title={getText('shortlist.title')} />;
   const skeleton = <RowsSkeleton leading="photo" />;
 
   if (hasErrorCode(query.error, 'not_found')) {
@@ -29,11 +29,11 @@ export function ShortlistScreen({ route, navigation }: ScreenProps<'Shortlist'>)
       <Screen header={header}>
         <EmptyView
           icon={ListX}
-          title={translate('shortlist.ended.title')}
-          message={translate('shortlist.ended.message')}
+          title={getText('shortlist.ended.title')}
+          message={getText('shortlist.ended.message')}
         >
           <Button
-            label={translate('conversation.gone.action')}
+            label={getText('conversation.gone.action')}
             onPress={() => navigation.popTo('Tabs', { screen: 'Chats' })}
           />
         </EmptyView>
@@ -60,8 +60,8 @@ export function ShortlistScreen({ route, navigation }: ScreenProps<'Shortlist'>)
         emptyView={
           <EmptyView
             icon={ListPlus}
-            title={translate('shortlist.empty.title')}
-            message={translate('shortlist.empty.message', {
+            title={getText('shortlist.empty.title')}
+            message={getText('shortlist.empty.message', {
               name: getMemberName(shortlist.partner),
             })}
           />

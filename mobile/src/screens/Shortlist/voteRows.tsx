@@ -10,7 +10,7 @@ import { UserAvatar } from '../../components/UserAvatar';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
 import { Tag } from '../../components/ui/Tag';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { spacing } from '../../theme';
 import { getMemberName } from '../../utils/chatText';
@@ -35,7 +35,7 @@ export function OwnVoteRow({ entry }: { entry: Schema<'ShortlistEntry'> }): Reac
 
   return (
     <Row
-      label={translate('shortlist.you')}
+      label={getText('shortlist.you')}
       description={formatDistance(entry.own.distance) ?? undefined}
       leading={<UserAvatar name={displayName} avatarKey={avatarKey} diameter={AVATAR_DIAMETER} />}
       hasSeparator={false}
@@ -47,7 +47,7 @@ export function OwnVoteRow({ entry }: { entry: Schema<'ShortlistEntry'> }): Reac
               role="checkbox"
               aria-checked={vote === shownVote}
               icon={VOTE_ICONS[vote]}
-              label={joinFacts([translate(`shortlist.vote.${vote}`), entry.listing.title])}
+              label={joinFacts([getText(`shortlist.vote.${vote}`), entry.listing.title])}
               fill={vote === shownVote ? 'brand' : 'inputBackground'}
               onPress={() => toggleVote(vote)}
             />
@@ -75,7 +75,7 @@ export function PartnerVoteRow({ position, partner }: PartnerVoteRowProps): Reac
       trailing={
         <Tag
           icon={vote ? VOTE_ICONS[vote] : undefined}
-          label={translate(`shortlist.partnerVote.${vote ?? 'none'}`)}
+          label={getText(`shortlist.partnerVote.${vote ?? 'none'}`)}
           tone={vote === 'yes' ? 'brand' : 'neutral'}
           style={styles.vote}
         />

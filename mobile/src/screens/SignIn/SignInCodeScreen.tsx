@@ -5,7 +5,7 @@ import { CodeEntry } from '../../components/CodeEntry';
 import { Introduction } from '../../components/ui/Introduction';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactElement {
@@ -15,8 +15,8 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
   return (
     <ScrollScreen header={<NavigationBar />}>
       <Introduction
-        title={translate('signIn.code.title')}
-        message={translate('signIn.code.message', { email })}
+        title={getText('signIn.code.title')}
+        message={getText('signIn.code.message', { email })}
       />
       <CodeEntry
         submitCode={(code) => signIn.mutateAsync({ email, code })}

@@ -11,7 +11,7 @@ import { Introduction } from '../../components/ui/Introduction';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SubmitError } from '../../components/ui/SubmitError';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { emailSchema } from '../../utils/fieldSchemas';
 
@@ -32,7 +32,7 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
       onSuccess: () => navigation.navigate('SignInCode', { email }),
       onError: (error) => {
         if (hasErrorCode(error, 'validation_failed')) {
-          setError('email', { message: translate('errors.emailFormat') });
+          setError('email', { message: getText('errors.emailFormat') });
         }
       },
     });
@@ -43,20 +43,20 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
       header={<NavigationBar />}
       footer={
         <Button
-          label={translate('signIn.email.submit')}
+          label={getText('signIn.email.submit')}
           isLoading={codeRequest.isPending}
           onPress={submitForm}
         />
       }
     >
       <Introduction
-        title={translate('signIn.email.title')}
-        message={translate('signIn.email.message')}
+        title={getText('signIn.email.title')}
+        message={getText('signIn.email.message')}
       />
       <ControlledTextField
         control={control}
         name="email"
-        label={translate('signIn.email.label')}
+        label={getText('signIn.email.label')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { createStylesHook, FLOATING_SHADOW, radii, spacing } from '../../theme';
 
 const BENEFITS = [
@@ -27,7 +27,7 @@ export function WelcomeIllustration(): ReactElement {
           <View key={name} style={[styles.benefit, position]}>
             <Icon icon={icon} size={20} color="brand" />
             <Text variant="secondaryStrong" style={styles.label}>
-              {translate(`signIn.welcome.benefits.${name}`)}
+              {getText(`signIn.welcome.benefits.${name}`)}
             </Text>
           </View>
         ))}

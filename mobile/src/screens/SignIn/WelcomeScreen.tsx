@@ -9,7 +9,7 @@ import { Notice } from '../../components/ui/Notice';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services';
 import { useSessionStore } from '../../stores/session';
@@ -25,9 +25,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     <ScrollScreen
       footer={
         <>
-          {wasRevoked && <Notice icon={LogOut} message={translate('signIn.welcome.revoked')} />}
+          {wasRevoked && <Notice icon={LogOut} message={getText('signIn.welcome.revoked')} />}
           <Button
-            label={translate('signIn.welcome.continue')}
+            label={getText('signIn.welcome.continue')}
             onPress={() => navigation.navigate('SignInEmail')}
           />
           <PolicyLinks />
@@ -37,10 +37,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       <View style={[styles.introduction, !isCompact && styles.spacious]}>
         <Logo size={isCompact ? 48 : 66} />
         <Text role="heading" variant="hero" style={!isCompact && styles.name}>
-          {translate('common.appName')}
+          {getText('common.appName')}
         </Text>
         <Text color="foregroundMuted" style={!isCompact && styles.tagline}>
-          {translate('signIn.welcome.tagline')}
+          {getText('signIn.welcome.tagline')}
         </Text>
       </View>
       <WelcomeIllustration />
@@ -55,7 +55,7 @@ function PolicyLinks(): ReactElement {
       {(['terms', 'privacy'] as const).map((page) => (
         <TextButton
           key={page}
-          label={translate(`account.policies.${page}`)}
+          label={getText(`account.policies.${page}`)}
           onPress={() => system.openWebPage(buildPolicyUrl(page))}
         />
       ))}

@@ -6,7 +6,7 @@ import { Introduction } from '../../components/ui/Introduction';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 interface CodeStepProps {
   email: string;
@@ -27,8 +27,8 @@ export function CodeStep({ email, onBack, onVerified }: CodeStepProps): ReactEle
   return (
     <ScrollScreen header={<NavigationBar onBack={onBack} />}>
       <Introduction
-        title={translate('student.code.title')}
-        message={translate('signIn.code.message', { email })}
+        title={getText('student.code.title')}
+        message={getText('signIn.code.message', { email })}
       />
       <CodeEntry submitCode={confirmCode} resendCode={() => codeRequest.mutateAsync(email)} />
     </ScrollScreen>

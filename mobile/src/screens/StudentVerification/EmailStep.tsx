@@ -12,7 +12,7 @@ import { Introduction } from '../../components/ui/Introduction';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SubmitError } from '../../components/ui/SubmitError';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { emailSchema } from '../../utils/fieldSchemas';
 import { joinFacts } from '../../utils/text';
 import { CodeStep } from './CodeStep';
@@ -60,21 +60,21 @@ export function EmailStep(props: EmailStepProps): ReactElement {
       header={header}
       footer={
         <Button
-          label={translate('student.email.submit')}
+          label={getText('student.email.submit')}
           isLoading={codeRequest.isPending}
           onPress={submitForm}
         />
       }
     >
       <Introduction
-        title={translate('student.email.title')}
-        message={translate('student.email.message', { university: university.shortName })}
+        title={getText('student.email.title')}
+        message={getText('student.email.message', { university: university.shortName })}
       />
       <ControlledTextField
         control={control}
         name="email"
-        label={translate('student.email.label')}
-        hint={translate('student.email.hint', { domains })}
+        label={getText('student.email.label')}
+        hint={getText('student.email.hint', { domains })}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -83,7 +83,7 @@ export function EmailStep(props: EmailStepProps): ReactElement {
         onSubmitEditing={() => submitForm()}
       />
       <SubmitError error={codeRequest.error} onRetry={submitForm} />
-      <TextButton label={translate('student.email.useLetter')} onPress={onChooseLetter} />
+      <TextButton label={getText('student.email.useLetter')} onPress={onChooseLetter} />
     </ScrollScreen>
   );
 }

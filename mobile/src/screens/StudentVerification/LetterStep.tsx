@@ -13,7 +13,7 @@ import { TextButton } from '../../components/ui/TextButton';
 import { DocumentField } from '../../components/uploads/DocumentField';
 import { deleteLocalFiles, type FormFile } from '../../components/uploads/formFiles';
 import { useUploads } from '../../components/uploads/useUploads';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { showToast } from '../../stores/toast';
 
@@ -44,7 +44,7 @@ export function LetterStep(props: LetterStepProps): ReactElement {
     if (!isMissing) {
       submission.mutate(undefined, {
         onSuccess: () => {
-          showToast({ message: translate('student.letter.sent') });
+          showToast({ message: getText('student.letter.sent') });
           onSent();
         },
       });
@@ -57,11 +57,11 @@ export function LetterStep(props: LetterStepProps): ReactElement {
       footer={
         <>
           <FieldError
-            message={wasSubmitted && isMissing ? translate('student.letter.missing') : undefined}
+            message={wasSubmitted && isMissing ? getText('student.letter.missing') : undefined}
           />
           <SubmitError error={submission.error} onRetry={submitLetter} />
           <Button
-            label={translate('student.letter.submit')}
+            label={getText('student.letter.submit')}
             isLoading={submission.isPending}
             onPress={submitLetter}
           />
@@ -69,20 +69,20 @@ export function LetterStep(props: LetterStepProps): ReactElement {
       }
     >
       <Introduction
-        title={translate('student.letter.title')}
-        message={translate('student.letter.message', { university: university.shortName })}
+        title={getText('student.letter.title')}
+        message={getText('student.letter.message', { university: university.shortName })}
       />
       {rejectReason !== null && (
         <Notice
           icon={MessageSquareWarning}
           tone="warning"
-          title={translate('student.rejected.title')}
+          title={getText('student.rejected.title')}
           message={rejectReason}
         />
       )}
       <DocumentField documents={documents} uploads={uploads} onChange={setDocuments} />
       {onChooseEmail && (
-        <TextButton label={translate('student.letter.useEmail')} onPress={onChooseEmail} />
+        <TextButton label={getText('student.letter.useEmail')} onPress={onChooseEmail} />
       )}
     </ScrollScreen>
   );

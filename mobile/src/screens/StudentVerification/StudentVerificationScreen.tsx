@@ -7,7 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { Screen } from '../../components/ui/Screen';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { VerificationSteps } from './VerificationSteps';
 
@@ -23,19 +23,19 @@ export function StudentVerificationScreen({
       {studentVerified ? (
         <EmptyView
           icon={BadgeCheck}
-          title={translate('student.verified.title')}
-          message={translate('student.verified.message')}
+          title={getText('student.verified.title')}
+          message={getText('student.verified.message')}
         >
-          <Button label={translate('common.done')} onPress={navigation.goBack} />
+          <Button label={getText('common.done')} onPress={navigation.goBack} />
         </EmptyView>
       ) : (
         <EmptyView
           icon={GraduationCap}
-          title={translate('student.noUniversity.title')}
-          message={translate('student.noUniversity.message')}
+          title={getText('student.noUniversity.title')}
+          message={getText('student.noUniversity.message')}
         >
           <Button
-            label={translate('student.noUniversity.action')}
+            label={getText('student.noUniversity.action')}
             onPress={() => navigation.navigate('AccountDetails')}
           />
         </EmptyView>

@@ -11,7 +11,7 @@ import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { TextButton } from '../../components/ui/TextButton';
 import { TitleBar } from '../../components/ui/TitleBar';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { EmailStep } from './EmailStep';
 import { LetterStep } from './LetterStep';
 
@@ -33,7 +33,7 @@ export function VerificationSteps(props: VerificationStepsProps): ReactElement {
   const chooseEmail = university.emailDomains[0] ? () => setChosenMethod('email') : undefined;
   const header = isSkippable ? (
     <TitleBar title={<></>}>
-      <TextButton label={translate('common.notNow')} onPress={onClose} />
+      <TextButton label={getText('common.notNow')} onPress={onClose} />
     </TitleBar>
   ) : (
     <NavigationBar />
@@ -52,13 +52,13 @@ export function VerificationSteps(props: VerificationStepsProps): ReactElement {
       <Screen header={header}>
         <EmptyView
           icon={Hourglass}
-          title={translate('student.pending.title')}
-          message={translate('student.pending.message')}
+          title={getText('student.pending.title')}
+          message={getText('student.pending.message')}
         >
           {chooseEmail && (
-            <Button label={translate('student.letter.useEmail')} onPress={chooseEmail} />
+            <Button label={getText('student.letter.useEmail')} onPress={chooseEmail} />
           )}
-          <TextButton label={translate('student.pending.replace')} onPress={chooseLetter} />
+          <TextButton label={getText('student.pending.replace')} onPress={chooseLetter} />
         </EmptyView>
       </Screen>
     );

@@ -16,7 +16,7 @@ import { Row } from '../../components/ui/Row';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Text } from '../../components/ui/Text';
 import { useConfirmedSignOut } from '../../hooks/useConfirmedSignOut';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { spacing } from '../../theme';
 import { AccountDeletionRow, DataExportRow } from '../Account/AccountDataRows';
@@ -30,24 +30,21 @@ export function SuspendedScreen(): ReactElement {
       <View style={styles.logo}>
         <Logo size={48} />
       </View>
-      <Introduction
-        title={translate('suspension.title')}
-        message={translate('suspension.message')}
-      />
-      <Notice icon={ShieldAlert} tone="warning" title={translate('suspension.reason')}>
+      <Introduction title={getText('suspension.title')} message={getText('suspension.message')} />
+      <Notice icon={ShieldAlert} tone="warning" title={getText('suspension.reason')}>
         <Text variant="secondary">{suspensionReason}</Text>
       </Notice>
       <View>
         <Row
           icon={LifeBuoy}
-          label={translate('suspension.appeal')}
+          label={getText('suspension.appeal')}
           trailing={<Icon icon={ArrowUpRight} size={18} color="foregroundMuted" />}
           onPress={() => system.openWebPage(buildPolicyUrl('support'))}
         />
         <DataExportRow />
         <ActionRow
           icon={LogOut}
-          label={translate('account.signOut.here.label')}
+          label={getText('account.signOut.here.label')}
           isLoading={signOut.isPending}
           onPress={signOut.confirmSignOut}
         />

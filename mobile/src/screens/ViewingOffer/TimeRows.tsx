@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/ui/IconButton';
 import { TextButton } from '../../components/ui/TextButton';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { createStylesHook, sizes, spacing } from '../../theme';
 import { MAX_TIME_COUNT, suggestTime, type OfferValues } from './offerForm';
@@ -30,7 +30,7 @@ export function TimeRows({ control }: { control: Control<OfferValues> }): ReactE
       {fields.length < MAX_TIME_COUNT && (
         <TextButton
           icon={Plus}
-          label={translate('viewingOffer.addTime')}
+          label={getText('viewingOffer.addTime')}
           onPress={() => append({ startsAt: suggestTime(lastTime) }, { shouldFocus: false })}
           style={styles.add}
         />
@@ -62,14 +62,14 @@ function TimeRow({ control, index, onRemove }: TimeRowProps): ReactElement {
     <View style={styles.row}>
       <View style={styles.pickers}>
         <DatePicker
-          accessibilityLabel={translate('viewingOffer.day', { number })}
+          accessibilityLabel={getText('viewingOffer.day', { number })}
           mode="date"
           value={value}
           minimumDate={startOfToday()}
           onChange={(day) => combineParts(day, value)}
         />
         <DatePicker
-          accessibilityLabel={translate('viewingOffer.time', { number })}
+          accessibilityLabel={getText('viewingOffer.time', { number })}
           mode="time"
           value={value}
           onChange={(time) => combineParts(value, time)}
@@ -78,7 +78,7 @@ function TimeRow({ control, index, onRemove }: TimeRowProps): ReactElement {
       {onRemove && (
         <IconButton
           icon={X}
-          label={translate('viewingOffer.removeTime', { number })}
+          label={getText('viewingOffer.removeTime', { number })}
           fill="background"
           color="foregroundMuted"
           onPress={onRemove}

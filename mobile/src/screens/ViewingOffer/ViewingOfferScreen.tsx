@@ -17,7 +17,7 @@ import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SubmitError } from '../../components/ui/SubmitError';
 import { Text } from '../../components/ui/Text';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import {
@@ -74,7 +74,7 @@ export function ViewingOfferScreen({
             <SubmitError error={offer.error} onRetry={sendOffer} />
           )}
           <Button
-            label={translate('viewingOffer.send')}
+            label={getText('viewingOffer.send')}
             isLoading={offer.isPending}
             onPress={sendOffer}
           />
@@ -82,17 +82,17 @@ export function ViewingOfferScreen({
       }
     >
       <Introduction
-        title={translate('viewingOffer.title')}
-        message={translate('viewingOffer.message')}
+        title={getText('viewingOffer.title')}
+        message={getText('viewingOffer.message')}
       />
-      <View role="radiogroup" aria-label={translate('viewingOffer.modeLabel')} style={styles.mode}>
+      <View role="radiogroup" aria-label={getText('viewingOffer.modeLabel')} style={styles.mode}>
         <ChipGroup>
           {VIEWING_MODES.map((value) => (
             <Chip
               key={value}
               role="radio"
               icon={MODE_ICONS[value]}
-              label={translate(`viewingOffer.mode.${value}`)}
+              label={getText(`viewingOffer.mode.${value}`)}
               isSelected={value === mode.value}
               onPress={() => mode.onChange(value)}
             />
@@ -102,7 +102,7 @@ export function ViewingOfferScreen({
           <ControlledTextField
             control={control}
             name="videoUrl"
-            label={translate('viewingOffer.link')}
+            label={getText('viewingOffer.link')}
             placeholder="https://"
             inputMode="url"
             autoCapitalize="none"
@@ -110,7 +110,7 @@ export function ViewingOfferScreen({
           />
         )}
         <Text variant="caption" color="foregroundMuted">
-          {translate(`viewingOffer.hint.${mode.value}`)}
+          {getText(`viewingOffer.hint.${mode.value}`)}
         </Text>
       </View>
       <TimeRows control={control} />

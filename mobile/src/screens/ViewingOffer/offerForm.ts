@@ -4,7 +4,7 @@ import { set } from 'date-fns/set';
 import { z } from 'zod';
 
 import { ApiError } from '../../api/errors';
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 
 export const MAX_TIME_COUNT = 5;
 export const VIEWING_MODES = ['in_person', 'video'] as const;
@@ -42,8 +42,8 @@ export function describeOfferErrors(error: Error | null): { times?: string; vide
     times:
       times &&
       (times.code === 'too_large'
-        ? translate('viewingOffer.tooFarAhead', { limit: times.limit ?? 0 })
-        : translate('viewingOffer.timeInPast')),
-    videoUrl: videoUrl && translate('viewingOffer.invalidLink'),
+        ? getText('viewingOffer.tooFarAhead', { limit: times.limit ?? 0 })
+        : getText('viewingOffer.timeInPast')),
+    videoUrl: videoUrl && getText('viewingOffer.invalidLink'),
   };
 }

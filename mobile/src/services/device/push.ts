@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { translate } from '../../locales';
+import { getText } from '../../locales';
 import type { PushData, PushPermission, PushService } from '../push';
 
 const ANDROID_CHANNEL_ID = 'default';
@@ -17,7 +17,7 @@ function toPermission(status: Notifications.NotificationPermissionsStatus): Push
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-      name: translate('notifications.channel'),
+      name: getText('notifications.channel'),
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
