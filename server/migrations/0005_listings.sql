@@ -107,13 +107,15 @@ CREATE INDEX listings_city_recency_idx ON listings (city_id, recency_rank) INCLU
     approximate_lat, approximate_lng, university_ids, available_from, available_until, furnished,
     bills_included
 ) WHERE status = 'active';
+-- Only the nearest sort states the condition on lat. Other queries would read this index three
+-- times slower than the two above, at the same estimated cost.
 CREATE INDEX listings_city_position_idx ON listings USING gist (
     city_id, convert_to_unit_vector(approximate_lat, approximate_lng)
 ) INCLUDE (
     price_monthly, id, owner_id, verified, verified_changed_at, type, currency, lat, lng,
     approximate_lat, approximate_lng, university_ids, available_from, available_until, furnished,
     bills_included
-) WHERE status = 'active';
+) WHERE status = 'active' AND lat IS NOT NULL;
 
 -- Search across all cities.
 CREATE INDEX listings_price_idx ON listings (currency, price_monthly) WHERE status = 'active';

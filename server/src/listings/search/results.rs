@@ -83,6 +83,10 @@ impl ListingSearch {
         sql.push(" AS sort_value, verified = (verified_changed_at > ");
         sql.push_bind(started_at).push(") AS is_unverified");
         self.push_source(&mut sql);
+        if self.get_sort_origin().is_some() {
+            // This admits the partial index listings_city_position_idx.
+            sql.push(" AND lat IS NOT NULL");
+        }
         if let Some(bounds) = bounds {
             self.push_bounds_conditions(&mut sql, bounds);
         }
