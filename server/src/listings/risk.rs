@@ -115,14 +115,19 @@ fn find_listing_wording(content: &ListingContent) -> Vec<WordingMatch> {
     find_wording_matches(&texts.join("\n"))
 }
 
-/// A listing's own rent is not part of its median.
+/// A listing's own rent is not part of its median. Only approved rents count, so the other
+/// listings of one city and type share one calculation.
 async fn load_median_prices(
     connection: &mut PgConnection,
     listing_ids: &[Uuid],
 ) -> sqlx::Result<HashMap<Uuid, i64>> {
     let rows = sqlx::query!(
-        r#"SELECT id, median::bigint AS "median_price!"
-           FROM listings, calculate_rent_percentiles(city_id, type, id) WHERE id = ANY ($1)"#,
+        r#"SELECT unnest(ids) AS "id!", median::bigint AS "median_price!"
+           FROM (
+               SELECT city_id, type, CASE WHEN approval = 'current' THEN id END AS excluded_id,
+                      array_agg(id) AS ids
+               FROM listings WHERE id = ANY ($1) GROUP BY 1, 2, 3
+           ) AS groups, calculate_rent_percentiles(city_id, type, excluded_id)"#,
         listing_ids,
     )
     .map(|row| (row.id, row.median_price))
