@@ -5,7 +5,7 @@ import { listingKeys } from '../api/listings';
 import { showErrorToast } from '../api/queryClient';
 import { savedSearchesQuery, useMarkSearchSeen } from '../api/savedSearches';
 import type { Schema } from '../api/types';
-import { setNewListings, setShortlistTarget } from '../stores/searchContext';
+import { endSharedSearch, setNewListings } from '../stores/searchContext';
 import { setSearchFilters, setSearchSort } from '../stores/searchFilters';
 import { toSearchFilters } from '../utils/savedSearches';
 
@@ -15,9 +15,9 @@ export function useOpenSavedSearch(): (search: Schema<'SavedSearch'>) => void {
   const queryClient = useQueryClient();
   const { mutate: markSeen } = useMarkSearchSeen();
   return function openSavedSearch(search) {
+    endSharedSearch();
     setSearchFilters(toSearchFilters(search));
     setNewListings(search.newListingIds);
-    setShortlistTarget(null);
     if (search.newListingIds.length > 0) {
       setSearchSort('newest');
       void queryClient.invalidateQueries({ queryKey: listingKeys.cardLists });

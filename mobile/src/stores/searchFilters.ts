@@ -23,6 +23,11 @@ export function useSearchFilters(): SearchFilters {
   return useMemo(() => filters ?? { ...NO_FILTERS, city }, [filters, city]);
 }
 
+/** Returns null while the filters follow the user's own city. */
+export function getStoredSearchFilters(): SearchFilters | null {
+  return useSearchStore.getState().filters;
+}
+
 /** Pass null to follow the user's own city again. */
 export function setSearchFilters(filters: SearchFilters | null): void {
   useSearchStore.setState({ filters });

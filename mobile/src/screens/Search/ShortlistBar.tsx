@@ -9,15 +9,9 @@ import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { useLiveShortlist } from '../../hooks/useLiveShortlist';
 import { getText } from '../../locales';
-import { setShortlistTarget } from '../../stores/searchContext';
-import { setSearchFilters } from '../../stores/searchFilters';
+import { endSharedSearch } from '../../stores/searchContext';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { getMemberName } from '../../utils/chatText';
-
-function endSharedSearch(): void {
-  setShortlistTarget(null);
-  setSearchFilters(null);
-}
 
 /** Says whom the user is searching with, and leads back to their shortlist. */
 export function ShortlistBar({ matchId }: { matchId: string }): ReactElement | null {

@@ -7,8 +7,7 @@ import { ActionBar } from '../../components/ui/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { getText } from '../../locales';
-import { setShortlistTarget } from '../../stores/searchContext';
-import { setSearchFilters } from '../../stores/searchFilters';
+import { startSharedSearch } from '../../stores/searchContext';
 import { formatMoney } from '../../utils/money';
 import { NO_FILTERS } from '../../utils/searchFilters';
 
@@ -22,8 +21,7 @@ export function FindPlaceBar({ matchId, shortlist }: FindPlaceBarProps): ReactEl
   const { searchCity: city, combinedBudget: priceMax } = shortlist;
 
   function openSharedSearch(): void {
-    setSearchFilters({ ...NO_FILTERS, city, priceMax, types: ['flat'] });
-    setShortlistTarget(matchId);
+    startSharedSearch(matchId, { ...NO_FILTERS, city, priceMax, types: ['flat'] });
     navigation.navigate('Tabs', { screen: 'Search' }, { pop: true });
   }
 

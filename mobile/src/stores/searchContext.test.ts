@@ -1,0 +1,35 @@
+import { NO_FILTERS, type SearchFilters } from '../utils/searchFilters';
+import { endSharedSearch, startSharedSearch } from './searchContext';
+import { getStoredSearchFilters, setSearchFilters } from './searchFilters';
+
+const OWN_FILTERS: SearchFilters = { ...NO_FILTERS, types: ['studio'] };
+const SHARED_FILTERS: SearchFilters = { ...NO_FILTERS, types: ['flat'] };
+
+describe('endSharedSearch', () => {
+  it('restores the filters from before the shared search', () => {
+    setSearchFilters(OWN_FILTERS);
+    startSharedSearch('first-match', SHARED_FILTERS);
+
+    endSharedSearch();
+
+    expect(getStoredSearchFilters()).toEqual(OWN_FILTERS);
+  });
+
+  it('restores them after one shared search has replaced another', () => {
+    setSearchFilters(OWN_FILTERS);
+    startSharedSearch('first-match', SHARED_FILTERS);
+    startSharedSearch('second-match', SHARED_FILTERS);
+
+    endSharedSearch();
+
+    expect(getStoredSearchFilters()).toEqual(OWN_FILTERS);
+  });
+
+  it('keeps the filters outside a shared search', () => {
+    setSearchFilters(OWN_FILTERS);
+
+    endSharedSearch();
+
+    expect(getStoredSearchFilters()).toEqual(OWN_FILTERS);
+  });
+});
