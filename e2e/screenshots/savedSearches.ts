@@ -1,7 +1,7 @@
 import { listMail } from '../../dev/client/devService.ts';
 import { listSavedSearches, saveSearch } from '../../dev/client/searches.ts';
 import { openApp } from '../support/app.ts';
-import { failRequests } from '../support/network.ts';
+import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';
 
 scene('saving', async ({ page, text, seeker, capture }) => {
@@ -19,7 +19,33 @@ scene('saving', async ({ page, text, seeker, capture }) => {
   await failRequests(page, '/saved-searches');
   await page.getByRole('button', { name: text.savedSearches.saved }).click();
   await expect(page.getByRole('button', { name: text.common.retry })).toBeVisible();
+  await capture('7-refresh-error');
+});
+
+scene('states', async ({ page, text, seeker, capture }) => {
+  async function openSavedSearches(): Promise<void> {
+    await openApp(page, seeker);
+    await page.getByRole('button', { name: text.saved.title }).click();
+    await page.getByRole('radio', { name: text.savedSearches.sections.searches }).click();
+  }
+
+  await stallRequests(page, '/saved-searches');
+  await openSavedSearches();
+  await capture('7-loading');
+
+  await failRequests(page, '/saved-searches');
+  await openSavedSearches();
+  await expect(page.getByText(text.common.loadErrorTitle)).toBeVisible();
   await capture('7-error');
+});
+
+scene('offline', async ({ page, text, logins, capture }) => {
+  await openApp(page, logins.seeker);
+  await page.getByRole('button', { name: text.saved.title }).click();
+  await page.getByRole('radio', { name: text.savedSearches.sections.searches }).click();
+  await expect(page.getByRole('switch').first()).toBeVisible();
+  await setOffline(page);
+  await capture('7-offline');
 });
 
 scene(
