@@ -77,7 +77,8 @@ pub async fn request_code(
     )
     .execute(&mut *connection)
     .await?;
-    enqueue_job(connection, &Job::SendCode { code_id }, now).await
+    // Jobs run in the order of their due time, and a code must not wait behind a burst of mail.
+    enqueue_job(connection, &Job::SendCode { code_id }, DateTime::UNIX_EPOCH).await
 }
 
 /// The mail job. A retry generates another code, whose lifetime starts then, and keeps the count

@@ -1,5 +1,6 @@
 use chrono::TimeDelta;
 use rstest::rstest;
+use semestead_server::chat::enqueue_due_notifications;
 use serde_json::json;
 
 use crate::support::spawn_test_chat;
@@ -20,6 +21,20 @@ async fn unread_conversation_is_mailed_after_15_minutes_in_the_users_language() 
 
     let mails = chat.app.smtp.get_mails(&chat.recipient.email);
     assert_eq!(mails[0].subject, "Ana hat dir geschrieben");
+}
+
+#[tokio::test]
+async fn sign_in_code_overtakes_queued_notification_mail() {
+    let chat = spawn_test_chat().await;
+    chat.send_messages(&["Hello"]).await;
+    chat.app.clock.advance(MAIL_DELAY);
+    enqueue_due_notifications(&chat.app.state).await.unwrap();
+    chat.app.start_sign_in(&chat.recipient.email).await;
+
+    chat.app.run_jobs().await;
+
+    let mails = chat.app.smtp.get_mails(&chat.recipient.email);
+    assert_eq!(mails[1].subject, "Ana sent you a message");
 }
 
 #[rstest]
