@@ -39,14 +39,15 @@ export function VerificationSteps(props: VerificationStepsProps): ReactElement {
     <NavigationBar />
   );
 
-  if (!query.data) {
+  // An account in onboarding has sent no letter, so its first step need not wait for the status.
+  if (!query.data && !isSkippable) {
     return (
       <Screen header={header}>
         <QueryFallback query={query} skeleton={<RowsSkeleton />} />
       </Screen>
     );
   }
-  const { status, rejectReason } = query.data;
+  const { status, rejectReason = null } = query.data ?? {};
   if (status === 'pending' && !chosenMethod) {
     return (
       <Screen header={header}>
