@@ -73,7 +73,7 @@ impl FieldError {
     /// Returns the 422 response for a request whose only invalid field is `field`.
     pub fn into_api_error(self, field: &str) -> ApiError {
         let mut errors = FieldErrors::default();
-        errors.add(field, self);
+        errors.add_field(field, self);
         errors.into()
     }
 }
@@ -83,15 +83,15 @@ impl FieldError {
 pub struct FieldErrors(BTreeMap<String, FieldError>);
 
 impl FieldErrors {
-    pub fn add(&mut self, field: &str, error: FieldError) {
+    pub fn add_field(&mut self, field: &str, error: FieldError) {
         let message = format!("{field} {}", error.message);
         let error = FieldError { message, ..error };
         self.0.entry(field.to_owned()).or_insert(error);
     }
 
     /// Returns the valid value, or records the error.
-    pub fn check<T>(&mut self, field: &str, result: Result<T, FieldError>) -> Option<T> {
-        result.map_err(|error| self.add(field, error)).ok()
+    pub fn check_field<T>(&mut self, field: &str, result: Result<T, FieldError>) -> Option<T> {
+        result.map_err(|error| self.add_field(field, error)).ok()
     }
 
     pub fn into_result(self) -> ApiResult<()> {

@@ -89,14 +89,14 @@ async fn relay_message(state: &AppState, user_ids: &[Uuid], message: Message) {
 /// The database assigns the sequence number.
 fn build_message(request: &NewMessage, sender_id: Uuid, now: DateTime<Utc>) -> ApiResult<Message> {
     let mut errors = FieldErrors::default();
-    let client_message_id = errors.check(
+    let client_message_id = errors.check_field(
         "clientMessageId",
         validate_single_line(&request.client_message_id, MAX_CLIENT_MESSAGE_ID_LENGTH),
     );
     let body = if request.image_key.is_some() && is_blank(&request.body) {
         Some(String::new())
     } else {
-        errors.check("body", validate_multiline(&request.body, MAX_BODY_LENGTH))
+        errors.check_field("body", validate_multiline(&request.body, MAX_BODY_LENGTH))
     };
     let (client_message_id, body) = client_message_id.zip(body).ok_or(errors)?;
     Ok(Message {

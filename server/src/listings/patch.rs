@@ -93,11 +93,11 @@ impl ListingPatch {
         let place_ref = check_text(errors, "placeRef", self.place_ref, validate_address);
         let (street, exact_address) = resolve_address(errors, self.street, self.exact_address);
         let university_ids = self.university_ids.and_then(|ids| {
-            errors.check("universityIds", validate_list(&ids, MAX_UNIVERSITY_COUNT))
+            errors.check_field("universityIds", validate_list(&ids, MAX_UNIVERSITY_COUNT))
         });
-        let photo_keys = self
-            .photo_keys
-            .and_then(|keys| errors.check("photoKeys", validate_list(&keys, MAX_PHOTO_COUNT)));
+        let photo_keys = self.photo_keys.and_then(|keys| {
+            errors.check_field("photoKeys", validate_list(&keys, MAX_PHOTO_COUNT))
+        });
 
         let previous = previous.clone();
         ListingContent {
@@ -145,7 +145,7 @@ fn check_text(
     validate: fn(&str) -> Result<String, FieldError>,
 ) -> TextChange {
     let text = change?.filter(|text| !text.is_empty());
-    errors.check(field, text.as_deref().map(validate).transpose())
+    errors.check_field(field, text.as_deref().map(validate).transpose())
 }
 
 fn validate_title(text: &str) -> Result<String, FieldError> {
@@ -175,7 +175,7 @@ fn resolve_address(
         _ => return (street, exact_address),
     };
     let Some(street_name) = remove_house_number(&typed_text) else {
-        errors.add(
+        errors.add_field(
             field,
             FieldError::new(FieldErrorCode::Invalid, "must contain a street name"),
         );

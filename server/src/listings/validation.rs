@@ -26,23 +26,23 @@ pub async fn validate_edit(
     let mut content = patch.apply_to(&listing.content, &mut errors);
     let city = find_city(connection, &content).await?;
     if content.city_id.is_some() && city.is_none() {
-        errors.add("cityId", FieldError::not_found());
+        errors.add_field("cityId", FieldError::not_found());
     }
     content.currency = city.as_ref().map(|city| city.currency.clone());
 
     check_amounts(&mut errors, &content, city.as_ref());
-    errors.check("lat", validate_pin(&content, city.as_ref()));
+    errors.check_field("lat", validate_pin(&content, city.as_ref()));
     check_universities(connection, &mut errors, &content).await?;
     let today = get_today(city.as_ref(), now)?;
     if content.available_from != listing.content.available_from {
-        errors.check(
+        errors.check_field(
             "availableFrom",
             validate_upcoming(content.available_from, today),
         );
     }
-    errors.check("availableUntil", validate_date_order(&content));
+    errors.check_field("availableUntil", validate_date_order(&content));
     if content.available_until != listing.content.available_until {
-        errors.check(
+        errors.check_field(
             "availableUntil",
             validate_upcoming(content.available_until, today),
         );
@@ -65,12 +65,12 @@ pub async fn validate_publication(
     let mut errors = FieldErrors::default();
     check_required_fields(&mut errors, content);
     if listing.state.status == ListingStatus::Draft {
-        errors.check(
+        errors.check_field(
             "availableFrom",
             validate_upcoming(content.available_from, today),
         );
     }
-    errors.check(
+    errors.check_field(
         "availableUntil",
         validate_upcoming(content.available_until, today),
     );
@@ -108,7 +108,7 @@ fn check_required_fields(errors: &mut FieldErrors, content: &ListingContent) {
         ("photoKeys", !content.photo_keys.is_empty()),
     ] {
         if !is_present {
-            errors.add(field, FieldError::required());
+            errors.add_field(field, FieldError::required());
         }
     }
 }
@@ -116,10 +116,10 @@ fn check_required_fields(errors: &mut FieldErrors, content: &ListingContent) {
 fn check_amounts(errors: &mut FieldErrors, content: &ListingContent, city: Option<&City>) {
     let price_cap = city.map_or(BASE_PRICE_CAP, |city| city.price_cap);
     let valid_price = content.price_monthly.and_then(|price| {
-        errors.check("priceMonthly", validate_range(price, MIN_PRICE, price_cap))
+        errors.check_field("priceMonthly", validate_range(price, MIN_PRICE, price_cap))
     });
     let max_deposit = MAX_DEPOSIT_MONTHS * valid_price.unwrap_or(price_cap);
-    errors.check("deposit", validate_range(content.deposit, 0, max_deposit));
+    errors.check_field("deposit", validate_range(content.deposit, 0, max_deposit));
 }
 
 fn validate_pin(content: &ListingContent, city: Option<&City>) -> Result<(), FieldError> {
@@ -152,14 +152,14 @@ async fn check_universities(
     let universities =
         universities::find_universities_by_ids(connection, &content.university_ids).await?;
     if universities.len() < content.university_ids.len() {
-        errors.add("universityIds", FieldError::not_found());
+        errors.add_field("universityIds", FieldError::not_found());
     }
     if universities
         .iter()
         .any(|university| Some(university.city.id) != content.city_id)
     {
         let message = "must name universities in the listing's city";
-        errors.add(
+        errors.add_field(
             "universityIds",
             FieldError::new(FieldErrorCode::NotInCity, message),
         );

@@ -75,7 +75,7 @@ pub struct SocketRegistry(Mutex<Entries>);
 
 impl SocketRegistry {
     /// Returns `None` while the instance is not receiving the events of other instances.
-    pub fn register(&self, key: SocketKey, now: DateTime<Utc>) -> Option<Subscription> {
+    pub fn register_socket(&self, key: SocketKey, now: DateTime<Utc>) -> Option<Subscription> {
         let mut entries = self.lock_entries();
         if !entries.is_accepting {
             return None;
@@ -98,7 +98,7 @@ impl SocketRegistry {
         })
     }
 
-    pub fn unregister(&self, key: SocketKey) {
+    pub fn unregister_socket(&self, key: SocketKey) {
         self.close_matching(key.user_id, CloseReason::ClientClosed, |entry| {
             entry.key == key
         });

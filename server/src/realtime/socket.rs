@@ -31,7 +31,7 @@ struct Connection {
 }
 
 pub async fn serve_socket(state: AppState, key: SocketKey, mut socket: WebSocket) {
-    let Some(subscription) = state.event_bus.sockets.register(key, state.now()) else {
+    let Some(subscription) = state.event_bus.sockets.register_socket(key, state.now()) else {
         return close_socket(&mut socket, CloseReason::Resynchronize).await;
     };
     let mut connection = Connection {
@@ -47,7 +47,7 @@ pub async fn serve_socket(state: AppState, key: SocketKey, mut socket: WebSocket
             CloseReason::Resynchronize
         }
     };
-    state.event_bus.sockets.unregister(key);
+    state.event_bus.sockets.unregister_socket(key);
     // At shutdown, one statement removes all the instance's sockets.
     if !state.shutdown.is_cancelled()
         && let Err(error) = Box::pin(presence::remove_socket(&state, key)).await

@@ -140,7 +140,7 @@ fn validate_profile(mut profile: OwnRoommateProfile) -> ApiResult<OwnRoommatePro
     let currency = profile.currency.as_deref().unwrap_or_default();
     if Currency::from_code(currency).is_none() {
         let message = format!("must be an ISO 4217 code, got {currency:?}");
-        errors.add(
+        errors.add_field(
             "currency",
             FieldError::new(FieldErrorCode::Invalid, message),
         );
@@ -150,19 +150,19 @@ fn validate_profile(mut profile: OwnRoommateProfile) -> ApiResult<OwnRoommatePro
         profile.budget_max,
         get_price_cap(currency),
     );
-    errors.check("budgetMin", validate_range(min, 0, cap));
-    errors.check("budgetMax", validate_range(max, min.clamp(0, cap), cap));
-    errors.check(
+    errors.check_field("budgetMin", validate_range(min, 0, cap));
+    errors.check_field("budgetMax", validate_range(max, min.clamp(0, cap), cap));
+    errors.check_field(
         "cleanliness",
         validate_range(profile.cleanliness.into(), 1, 5),
     );
-    errors.check(
+    errors.check_field(
         "partyLevel",
         validate_range(profile.party_level.into(), 1, 5),
     );
-    let move_in = errors.check("moveIn", validate_month(&profile.move_in));
-    let bio = errors.check("bio", validate_bio(&profile.bio));
-    let photo_keys = errors.check(
+    let move_in = errors.check_field("moveIn", validate_month(&profile.move_in));
+    let bio = errors.check_field("bio", validate_bio(&profile.bio));
+    let photo_keys = errors.check_field(
         "photoKeys",
         validate_list(&profile.photo_keys, MAX_PHOTO_COUNT),
     );

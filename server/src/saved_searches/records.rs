@@ -39,7 +39,8 @@ pub async fn filter_matching_ids(
         city_id: None,
     };
     let (filter, sort) = (filter.clone(), ListingSort::Newest);
-    let search = ListingSearch::resolve(&state.pool, searcher, filter, sort, state.now()).await?;
+    let search =
+        ListingSearch::resolve_filter(&state.pool, searcher, filter, sort, state.now()).await?;
     let mut sql = QueryBuilder::new("SELECT id");
     search.push_source(&mut sql);
     sql.push(" AND id = ANY (").push_bind(listing_ids);

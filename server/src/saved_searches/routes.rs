@@ -90,7 +90,7 @@ async fn create_saved_search(
     user: CurrentUser,
     Json(mut filter): Json<ListingFilter>,
 ) -> ApiResult<Json<CreatedSavedSearch>> {
-    filter.validate()?;
+    filter.validate_fields()?;
     validate_location(&state, &filter).await?;
     filter
         .listing_types

@@ -78,18 +78,18 @@ pub async fn add_university(
 
 fn validate_university(fields: NewUniversity, city: City) -> ApiResult<University> {
     let mut errors = FieldErrors::default();
-    let name = errors.check("name", validate_single_line(&fields.name, MAX_NAME_LENGTH));
+    let name = errors.check_field("name", validate_single_line(&fields.name, MAX_NAME_LENGTH));
     let short_name = fields
         .short_name
         .filter(|name| !is_blank(name))
         .and_then(|name| {
-            errors.check(
+            errors.check_field(
                 "shortName",
                 validate_single_line(&name, MAX_SHORT_NAME_LENGTH),
             )
         });
-    let email_domains = errors.check("emailDomains", validate_domains(&fields.email_domains));
-    errors.check(
+    let email_domains = errors.check_field("emailDomains", validate_domains(&fields.email_domains));
+    errors.check_field(
         "lat",
         validate_campus(Point::new(fields.lat, fields.lng), &city),
     );

@@ -68,23 +68,23 @@ async fn validate_patch(
 ) -> ApiResult<UserPatch> {
     let mut errors = FieldErrors::default();
     patch.display_name = patch.display_name.and_then(|name| {
-        errors.check(
+        errors.check_field(
             "displayName",
             validate_single_line(&name, MAX_DISPLAY_NAME_LENGTH),
         )
     });
     if let Some(roles) = &patch.roles {
-        errors.check("roles", validate_roles(roles, user));
+        errors.check_field("roles", validate_roles(roles, user));
     }
     if let Some(id) = patch.university_id.flatten()
         && find_university_by_id(&mut *connection, id).await?.is_none()
     {
-        errors.add("universityId", FieldError::not_found());
+        errors.add_field("universityId", FieldError::not_found());
     }
     if let Some(id) = patch.city_id.flatten()
         && find_city_by_id(connection, id).await?.is_none()
     {
-        errors.add("cityId", FieldError::not_found());
+        errors.add_field("cityId", FieldError::not_found());
     }
     errors.into_result()?;
     Ok(patch)

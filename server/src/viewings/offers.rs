@@ -101,12 +101,12 @@ async fn ensure_no_upcoming_viewing(
 
 fn validate_offer(offer: ViewingOffer, now: DateTime<Utc>) -> ApiResult<ViewingOffer> {
     let mut errors = FieldErrors::default();
-    let times = errors.check("times", validate_times(offer.times, now));
+    let times = errors.check_field("times", validate_times(offer.times, now));
     let video_url = match offer.mode {
         ViewingMode::InPerson => Some(None),
         ViewingMode::Video => {
             let input = offer.video_url.unwrap_or_default();
-            errors.check("videoUrl", validate_video_url(&input).map(Some))
+            errors.check_field("videoUrl", validate_video_url(&input).map(Some))
         }
     };
     let (times, video_url) = times.zip(video_url).ok_or(errors)?;

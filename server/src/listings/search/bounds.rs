@@ -29,7 +29,7 @@ pub struct OptionalMapBounds {
 }
 
 impl OptionalMapBounds {
-    pub fn validate(self) -> ApiResult<Option<MapBounds>> {
+    pub fn validate_edges(self) -> ApiResult<Option<MapBounds>> {
         match (self.south, self.west, self.north, self.east) {
             (None, None, None, None) => Ok(None),
             (Some(south), Some(west), Some(north), Some(east)) => MapBounds {
@@ -38,7 +38,7 @@ impl OptionalMapBounds {
                 north,
                 east,
             }
-            .validate()
+            .validate_edges()
             .map(Some),
             _ => {
                 let message = "must be given together with west, north and east";
@@ -51,7 +51,7 @@ impl OptionalMapBounds {
 impl MapBounds {
     /// Returns the bounds with longitudes from -180 to 180. A map view that is zoomed out or has
     /// been panned around the globe reports others.
-    pub fn validate(self) -> ApiResult<Self> {
+    pub fn validate_edges(self) -> ApiResult<Self> {
         let Self {
             south,
             west,

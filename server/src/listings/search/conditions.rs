@@ -45,14 +45,14 @@ pub struct ListingSearch {
 }
 
 impl ListingSearch {
-    pub async fn resolve(
+    pub async fn resolve_filter(
         executor: impl PgExecutor<'_>,
         searcher: Searcher,
         filter: ListingFilter,
         sort: ListingSort,
         now: DateTime<Utc>,
     ) -> ApiResult<Self> {
-        filter.validate()?;
+        filter.validate_fields()?;
         let scope = load_scope(executor, searcher, &filter).await?;
         let search = Self {
             user_id: searcher.user_id,

@@ -48,18 +48,18 @@ pub enum ListingSort {
 }
 
 impl ListingFilter {
-    pub fn validate(&self) -> ApiResult<()> {
+    pub fn validate_fields(&self) -> ApiResult<()> {
         let mut errors = FieldErrors::default();
         let price_min = self.price_min.unwrap_or(0);
-        errors.check("priceMin", validate_range(price_min, 0, i64::MAX));
+        errors.check_field("priceMin", validate_range(price_min, 0, i64::MAX));
         if let Some(price_max) = self.price_max {
-            errors.check("priceMax", validate_range(price_max, price_min, i64::MAX));
+            errors.check_field("priceMax", validate_range(price_max, price_min, i64::MAX));
         }
-        errors.check(
+        errors.check_field(
             "moveInDate",
             self.move_in_date.map(validate_date).transpose(),
         );
-        errors.check(
+        errors.check_field(
             "moveOutDate",
             self.move_out_date.map(validate_date).transpose(),
         );
@@ -67,7 +67,7 @@ impl ListingFilter {
             && move_out < move_in
         {
             let message = format!("must be {move_in} (moveInDate) or later, got {move_out}");
-            errors.add(
+            errors.add_field(
                 "moveOutDate",
                 FieldError::new(FieldErrorCode::EndBeforeStart, message),
             );

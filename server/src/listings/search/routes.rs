@@ -47,7 +47,8 @@ impl FromRequestParts<AppState> for OpenSearch {
         let (searcher, sort) = (Searcher::from(&user), sort.unwrap_or_default());
         let mut connection = state.pool.acquire().await?;
         let search =
-            ListingSearch::resolve(&mut *connection, searcher, filter, sort, state.now()).await?;
+            ListingSearch::resolve_filter(&mut *connection, searcher, filter, sort, state.now())
+                .await?;
         Ok(Self(search, connection))
     }
 }
@@ -59,7 +60,7 @@ async fn search_listings(
     Query(bounds): Query<OptionalMapBounds>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<ListingCard>>> {
-    let (bounds, page) = (bounds.validate()?, page.parse()?);
+    let (bounds, page) = (bounds.validate_edges()?, page.parse()?);
     Ok(Json(
         search.fetch_page(&mut connection, bounds, &page).await?,
     ))
@@ -87,7 +88,7 @@ async fn get_listing_map(
 ) -> ApiResult<Json<ListingMap>> {
     Ok(Json(
         search
-            .fetch_map(&mut connection, bounds.validate()?)
+            .fetch_map(&mut connection, bounds.validate_edges()?)
             .await?,
     ))
 }
