@@ -5,7 +5,7 @@ import type { SignedInUser } from './users.ts';
 type ServerEvent = Schemas['ServerEvent'];
 
 /** A user's phone without the app. It acknowledges nothing by itself. */
-export interface ChatSocket {
+interface ChatSocket {
   sendEvent(event: Schemas['ClientEvent']): void;
   /** Resolves once the server has stored the message. */
   sendMessage(conversationId: string, body: string, imageKey?: string): Promise<void>;

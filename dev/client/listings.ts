@@ -56,10 +56,7 @@ export async function createPendingListing(
 }
 
 /** The queue is shared by all cities, so the item may be on any page. */
-export async function findVerificationId(
-  moderator: SignedInUser,
-  subjectId: string,
-): Promise<string> {
+async function findVerificationId(moderator: SignedInUser, subjectId: string): Promise<string> {
   let cursor: string | undefined;
   do {
     const params = { query: { cursor } };

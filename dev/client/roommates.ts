@@ -21,7 +21,7 @@ export async function submitLetter(user: SignedInUser, letter: Blob): Promise<vo
 }
 
 /** Returns the id of the queue item for the student's letter. */
-export async function findLetterId(moderator: SignedInUser, userId: string): Promise<string> {
+async function findLetterId(moderator: SignedInUser, userId: string): Promise<string> {
   const params = { query: { limit: 100 } };
   const queue = await readData(moderator.api.GET('/moderation/verifications/students', { params }));
   const item = queue.items.find((candidate) => candidate.userId === userId);
@@ -41,7 +41,7 @@ export async function rejectLetter(
 }
 
 /** Returns the month that lies `monthCount` months ahead, such as "2027-04". */
-export function getMonthAhead(monthCount: number): string {
+function getMonthAhead(monthCount: number): string {
   const now = new Date();
   const month = new Date(Date.UTC(now.getFullYear(), now.getMonth() + monthCount));
   return month.toISOString().slice(0, 7);

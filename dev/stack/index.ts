@@ -24,7 +24,7 @@ import { startSmtpSink } from './smtpSink.ts';
 
 const LOOPBACK_HOST = '127.0.0.1';
 
-export interface StackOptions {
+interface StackOptions {
   databaseUrl: string;
   mediaDirectory: string;
   jwtSecret: string;

@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
 
 import type { Mail } from '../client/devService.ts';
 
-export interface SmtpSink extends AsyncDisposable {
+interface SmtpSink extends AsyncDisposable {
   url: string;
   /** Oldest first. */
   mails: Mail[];

@@ -3,7 +3,7 @@ import which from 'which';
 
 import { SetupError } from '../../dev/stack/errors.ts';
 
-export function findChromium(): string {
+function findChromium(): string {
   const executablePath = process.env.CHROMIUM_PATH || which.sync('chromium', { nothrow: true });
   if (!executablePath) {
     throw new SetupError('Chromium is missing: put chromium on PATH, or set CHROMIUM_PATH.');

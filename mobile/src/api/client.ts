@@ -22,13 +22,13 @@ export function buildAuthorizationHeaders(token: string | undefined): Record<str
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-export interface ApiResult<Data> {
+interface ApiResult<Data> {
   data?: Data;
   error?: Schema<'ApiError'> | string;
   response: { status: number };
 }
 
-export interface RequestContext {
+interface RequestContext {
   headers: Record<string, string>;
   signal: AbortSignal;
   /** Gives a transfer that is making progress a new full timeout. */

@@ -14,7 +14,7 @@ import type { QueryParameters, Schema } from './types';
 
 type Message = Schema<'Message'>;
 
-export const MESSAGE_PAGE_SIZE = 30;
+const MESSAGE_PAGE_SIZE = 30;
 
 export const messageKeys = {
   all: ['messages'],

@@ -90,7 +90,7 @@ export async function checkListingEdit(
 }
 
 /** `clientId` names a new listing, so that a retry cannot create a second one. */
-export type ListingTarget = { id: string } | { clientId: string };
+type ListingTarget = { id: string } | { clientId: string };
 
 export async function saveListing(
   queryClient: QueryClient,

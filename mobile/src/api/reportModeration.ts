@@ -1,5 +1,4 @@
 import {
-  infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -12,25 +11,17 @@ import {
 
 import { callApi } from './client';
 import { listingKeys } from './listings';
-import { confidentialQueryOptions, moderationCountsKey } from './moderation';
-import { cursorPaging, flattenPages, type Page } from './paging';
+import { confidentialQueryOptions, createQueueOptions, fetchOldestItem } from './moderation';
+import { cursorPaging, flattenPages } from './paging';
 import type { Schema } from './types';
 
 type ReportCase = Schema<'ReportCase'>;
 
 const suspensionsKey = ['moderation', 'suspensions'];
 
-const queueOptions = infiniteQueryOptions({
-  ...cursorPaging,
-  ...confidentialQueryOptions,
-  queryKey: ['moderation', 'reportQueue'],
-  queryFn: ({ pageParam: cursor, client: queryClient }): Promise<Page<ReportCase>> => {
-    void queryClient.invalidateQueries({ queryKey: moderationCountsKey });
-    return callApi((client) =>
-      client.GET('/moderation/reports', { params: { query: { cursor } } }),
-    );
-  },
-});
+const queueOptions = createQueueOptions<ReportCase>('reportQueue', (cursor) =>
+  callApi((client) => client.GET('/moderation/reports', { params: { query: { cursor } } })),
+);
 
 export function useReportQueue(): UseInfiniteQueryResult<ReportCase[]> {
   return useInfiniteQuery({ ...queueOptions, select: flattenPages });
@@ -48,10 +39,8 @@ export function useReportCase(id: string): UseQueryResult<Schema<'ReportCaseDeta
   });
 }
 
-/** Reloads the queue's first page, and resolves to its oldest case, or null if it is empty. */
 async function findNextCaseId(queryClient: QueryClient): Promise<string | null> {
-  const queue = await queryClient.fetchInfiniteQuery({ ...queueOptions, pages: 1, staleTime: 0 });
-  return flattenPages(queue)[0]?.id ?? null;
+  return (await fetchOldestItem(queryClient, queueOptions))?.id ?? null;
 }
 
 export type ResolveMutation = UseMutationResult<

@@ -1,5 +1,4 @@
 import {
-  infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -13,26 +12,21 @@ import {
 import { callApi } from './client';
 import {
   confidentialQueryOptions,
-  moderationCountsKey,
+  createQueueOptions,
+  fetchOldestItem,
   sendDecision,
   type Decision,
 } from './moderation';
-import { cursorPaging, flattenPages, type Page } from './paging';
+import { flattenPages } from './paging';
 import type { Schema } from './types';
 
 type StudentItem = Schema<'StudentVerificationItem'>;
 
-const queueOptions = infiniteQueryOptions({
-  ...cursorPaging,
-  ...confidentialQueryOptions,
-  queryKey: ['moderation', 'studentQueue'],
-  queryFn: ({ pageParam: cursor, client: queryClient }): Promise<Page<StudentItem>> => {
-    void queryClient.invalidateQueries({ queryKey: moderationCountsKey });
-    return callApi((client) =>
-      client.GET('/moderation/verifications/students', { params: { query: { cursor } } }),
-    );
-  },
-});
+const queueOptions = createQueueOptions<StudentItem>('studentQueue', (cursor) =>
+  callApi((client) =>
+    client.GET('/moderation/verifications/students', { params: { query: { cursor } } }),
+  ),
+);
 
 export function useStudentQueue(): UseInfiniteQueryResult<StudentItem[]> {
   return useInfiniteQuery({ ...queueOptions, select: flattenPages });
@@ -49,10 +43,8 @@ export function useStudentItem(id: string): UseQueryResult<StudentItem> {
   });
 }
 
-/** Reloads the queue's first page, and resolves to its oldest item, or null if it is empty. */
 async function findNextItemId(queryClient: QueryClient): Promise<string | null> {
-  const queue = await queryClient.fetchInfiniteQuery({ ...queueOptions, pages: 1, staleTime: 0 });
-  return flattenPages(queue)[0]?.id ?? null;
+  return (await fetchOldestItem(queryClient, queueOptions))?.id ?? null;
 }
 
 export function useStudentDecision(id: string): UseMutationResult<string | null, Error, Decision> {

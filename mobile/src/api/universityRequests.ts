@@ -1,5 +1,4 @@
 import {
-  infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQueryClient,
@@ -9,8 +8,8 @@ import {
 
 import { callApi } from './client';
 import { hasErrorCode } from './errors';
-import { confidentialQueryOptions, moderationCountsKey } from './moderation';
-import { cursorPaging, flattenPages, type Page } from './paging';
+import { createQueueOptions, fetchOldestItem } from './moderation';
+import { flattenPages } from './paging';
 import type { Schema } from './types';
 
 type UniversityRequest = Schema<'UniversityRequest'>;
@@ -26,17 +25,11 @@ export function useRequestUniversity(): UseMutationResult<
   });
 }
 
-const queueOptions = infiniteQueryOptions({
-  ...cursorPaging,
-  ...confidentialQueryOptions,
-  queryKey: ['moderation', 'universityQueue'],
-  queryFn: ({ pageParam: cursor, client: queryClient }): Promise<Page<UniversityRequest>> => {
-    void queryClient.invalidateQueries({ queryKey: moderationCountsKey });
-    return callApi((client) =>
-      client.GET('/moderation/university-requests', { params: { query: { cursor } } }),
-    );
-  },
-});
+const queueOptions = createQueueOptions<UniversityRequest>('universityQueue', (cursor) =>
+  callApi((client) =>
+    client.GET('/moderation/university-requests', { params: { query: { cursor } } }),
+  ),
+);
 
 export function useUniversityQueue(): UseInfiniteQueryResult<UniversityRequest[]> {
   return useInfiniteQuery({ ...queueOptions, select: flattenPages });
@@ -67,12 +60,7 @@ export function useUniversityDecision(
   return useMutation({
     mutationFn: async (decision) => {
       await sendUniversityDecision(id, decision);
-      const queue = await queryClient.fetchInfiniteQuery({
-        ...queueOptions,
-        pages: 1,
-        staleTime: 0,
-      });
-      return flattenPages(queue)[0] ?? null;
+      return fetchOldestItem(queryClient, queueOptions);
     },
     onError: (error) => {
       if (hasErrorCode(error, 'not_found')) {

@@ -45,8 +45,8 @@ export function createConnection({
     socket = new WebSocket(url, ['chat.v1', `bearer.${token}`]);
     socket.onmessage = ({ data }) => handleEvent(JSON.parse(data));
     socket.onclose = ({ code }) =>
-      reconnectLater(code === SESSION_REVOKED_CODE ? 'sessionRevoked' : 'failed');
-    scheduleStep(() => reconnectLater('failed'), RESPONSE_TIMEOUT_MS);
+      scheduleReconnect(code === SESSION_REVOKED_CODE ? 'sessionRevoked' : 'failed');
+    scheduleStep(() => scheduleReconnect('failed'), RESPONSE_TIMEOUT_MS);
   }
 
   function closeSocket(): void {
@@ -63,7 +63,7 @@ export function createConnection({
     isReady = false;
   }
 
-  function reconnectLater(reason: DisconnectReason): void {
+  function scheduleReconnect(reason: DisconnectReason): void {
     closeSocket();
     failureCount += 1;
     scheduleStep(openSocket, calculateBackoffMs(failureCount));
@@ -81,7 +81,7 @@ export function createConnection({
 
   function sendPing(): void {
     sendEvent({ type: 'ping' });
-    scheduleStep(() => reconnectLater('failed'), RESPONSE_TIMEOUT_MS);
+    scheduleStep(() => scheduleReconnect('failed'), RESPONSE_TIMEOUT_MS);
   }
 
   function sendEvent(event: Schema<'ClientEvent'>): void {

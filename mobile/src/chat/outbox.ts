@@ -29,7 +29,7 @@ export function enqueueMessage(
   useOutbox.setState(({ messages }) => ({ messages: [...messages, message] }));
 }
 
-export function findOutgoingMessage(clientMessageId: string | null): OutgoingMessage | undefined {
+function findOutgoingMessage(clientMessageId: string | null): OutgoingMessage | undefined {
   return useOutbox
     .getState()
     .messages.find((message) => message.clientMessageId === clientMessageId);

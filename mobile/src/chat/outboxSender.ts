@@ -28,7 +28,7 @@ interface SenderOptions {
   uploadImage: (image: LocalFile) => Promise<string>;
 }
 
-export interface OutboxSender {
+interface OutboxSender {
   handleConnect: () => void;
   handleDisconnect: (reason: DisconnectReason) => void;
   handleErrorEvent: (event: Schema<'ErrorEvent'>) => void;
@@ -96,7 +96,7 @@ export function createOutboxSender({ sendEvent, uploadImage }: SenderOptions): O
     attemptDelivery(delivery);
   }
 
-  function retryAfter(delivery: Delivery, delayMs: number): void {
+  function scheduleRetry(delivery: Delivery, delayMs: number): void {
     scheduleStep(delivery, () => attemptDelivery(delivery), delayMs);
   }
 
@@ -105,7 +105,7 @@ export function createOutboxSender({ sendEvent, uploadImage }: SenderOptions): O
     if (delivery.errorCount >= MAX_ERROR_COUNT) {
       failMessage(delivery.message, 'repeatedErrors');
     } else {
-      retryAfter(delivery, calculateBackoffMs(delivery.errorCount));
+      scheduleRetry(delivery, calculateBackoffMs(delivery.errorCount));
     }
   }
 
@@ -121,7 +121,7 @@ export function createOutboxSender({ sendEvent, uploadImage }: SenderOptions): O
           duration: formatDuration(seconds),
         }),
       });
-      retryAfter(delivery, seconds * 1000);
+      scheduleRetry(delivery, seconds * 1000);
     } else if (fields?.imageKey?.code === 'upload_expired') {
       delivery.imageKey = undefined;
       countError(delivery);

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { Schema } from '../api/types';
 
-export type Presence = Pick<Schema<'OtherMember'>, 'isOnline' | 'lastSeenAt'>;
+type Presence = Pick<Schema<'OtherMember'>, 'isOnline' | 'lastSeenAt'>;
 
 interface PresenceState {
   isConnected: boolean;

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-export const TYPING_SIGNAL_INTERVAL_MS = 3_000;
-export const TYPING_TIMEOUT_MS = 5_000;
+const TYPING_SIGNAL_INTERVAL_MS = 3_000;
+const TYPING_TIMEOUT_MS = 5_000;
 
 /** Whether the other member is typing, by conversation id. */
 export const useTypingStore = create<Record<string, boolean>>(() => ({}));

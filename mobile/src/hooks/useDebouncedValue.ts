@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-const TYPING_PAUSE_MS = 200;
+const DEBOUNCE_DELAY_MS = 200;
 
 /** Returns `value` once it has stopped changing. */
-export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_PAUSE_MS): Value {
+export function useDebouncedValue<Value>(value: Value, delayMs = DEBOUNCE_DELAY_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setDebouncedValue(value), delayMs);

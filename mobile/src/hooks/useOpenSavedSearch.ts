@@ -5,8 +5,9 @@ import { listingKeys } from '../api/listings';
 import { showErrorToast } from '../api/queryClient';
 import { savedSearchesQuery, useMarkSearchSeen } from '../api/savedSearches';
 import type { Schema } from '../api/types';
-import { endSharedSearch, setNewListings } from '../stores/searchContext';
+import { setNewListings } from '../stores/newListings';
 import { setSearchFilters, setSearchSort } from '../stores/searchFilters';
+import { endSharedSearch } from '../stores/sharedSearch';
 import { toSearchFilters } from '../utils/savedSearches';
 
 /** Returns a function that shows a saved search in Search, with its new matches first and marked. */

@@ -6,7 +6,7 @@ import type { en } from './en';
 import { LANGUAGES, resolveLocale, type AppLocale, type Language } from './languages';
 import type { MessageArguments, MessageAt, MessageKey } from './types';
 
-export type TranslationKey = MessageKey<typeof en>;
+type TranslationKey = MessageKey<typeof en>;
 
 /** The navigator remounts when this changes, so that no screen has to subscribe to it. */
 export const useAppLocale = create<AppLocale>(() => resolveLocale('system', []));

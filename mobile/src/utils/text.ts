@@ -15,3 +15,8 @@ export function getInitial(name: string): string {
 export function joinFacts(facts: (string | null | undefined | false)[]): string {
   return facts.filter(Boolean).join(', ');
 }
+
+/** The part of a name that the server shows to other users. */
+export function extractFirstName(displayName: string | null): string | null {
+  return displayName?.split(/\s/)[0] ?? null;
+}

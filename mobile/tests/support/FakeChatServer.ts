@@ -5,7 +5,7 @@ type Message = Schema<'Message'>;
 export const OWN_USER_ID = 'own-user';
 
 /** The client's side of one connection to `FakeChatServer`. */
-export interface FakeSocket {
+interface FakeSocket {
   onopen: (() => void) | null;
   onmessage: ((event: { data: string }) => void) | null;
   onclose: ((event: { code: number }) => void) | null;

@@ -35,7 +35,7 @@ export function InitialPortrait({ name, bio }: InitialPortraitProps): ReactEleme
     <View
       aria-hidden
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={[StyleSheet.absoluteFill, styles.ground]}
+      style={[StyleSheet.absoluteFill, styles.background]}
     >
       {height > 0 && (
         <View style={[styles.arch, arch]}>
@@ -59,7 +59,7 @@ export function InitialPortrait({ name, bio }: InitialPortraitProps): ReactEleme
 }
 
 const useStyles = createStylesHook((colors) => ({
-  ground: {
+  background: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,

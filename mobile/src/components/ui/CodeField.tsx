@@ -6,7 +6,7 @@ import { createStylesHook, radii, spacing } from '../../theme';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 
 interface CodeFieldProps {
   value: string;

@@ -2,11 +2,11 @@ import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'r
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { releaseModalSlot, requestModalSlot, useModalQueue } from '../../stores/modalQueue';
+import { dequeueModal, enqueueModal, useModalQueue } from '../../stores/modalQueue';
 import { darkElevatedColors, ThemeContext, useTheme } from '../../theme';
 import { ToastHost } from './ToastHost';
 
-export interface ModalLayerProps {
+interface ModalLayerProps {
   isOpen: boolean;
   /** The modal's name for screen readers. */
   label: string;
@@ -23,20 +23,20 @@ export interface ModalLayerProps {
  */
 export function ModalLayer({ isOpen, ...modalProps }: ModalLayerProps): ReactElement | null {
   const id = useId();
-  const hasSlot = useModalQueue((queue) => queue.ids[0] === id);
+  const isFirstInQueue = useModalQueue((queue) => queue.ids[0] === id);
   const [isPresented, setIsPresented] = useState(false);
-  if (isOpen && hasSlot && !isPresented) {
+  if (isOpen && isFirstInQueue && !isPresented) {
     setIsPresented(true);
   }
 
-  const needsSlot = isOpen || isPresented;
+  const isQueued = isOpen || isPresented;
   useEffect(() => {
-    if (!needsSlot) {
+    if (!isQueued) {
       return;
     }
-    requestModalSlot(id);
-    return () => releaseModalSlot(id);
-  }, [id, needsSlot]);
+    enqueueModal(id);
+    return () => dequeueModal(id);
+  }, [id, isQueued]);
 
   if (!isPresented) {
     return null;

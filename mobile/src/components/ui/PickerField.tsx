@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createStylesHook, radii, sizes, spacing, typography, useColors } from '../../theme';
 import { FieldLabel } from './FieldLabel';
 
-export interface PickerOption<Value> {
+interface PickerOption<Value> {
   value: Value;
   label: string;
 }

@@ -1,15 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useState, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 
-import { getErrorText } from '../../api/errorText';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { getText } from '../../locales';
 import { sizes, spacing, useColors } from '../../theme';
-import { Notice } from './Notice';
 import { QueryFallback } from './QueryFallback';
+import { RetryNotice } from './RetryNotice';
 import { TextButton } from './TextButton';
 
 type ListQuery = UseQueryResult | UseInfiniteQueryResult;
@@ -102,22 +100,6 @@ function NextPageStatus({ query }: { query: ListQuery }): ReactElement | null {
   return null;
 }
 
-export function RetryNotice({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => void;
-}): ReactElement {
-  return (
-    <Notice icon={CloudAlert} tone="warning" message={getErrorText(error)} style={styles.notice}>
-      <TextButton label={getText('common.retry')} onPress={onRetry} style={styles.retry} />
-    </Notice>
-  );
-}
-
 const styles = StyleSheet.create({
   spinner: { padding: spacing.md },
-  notice: { marginHorizontal: sizes.sideInset, marginBottom: spacing.xs },
-  retry: { marginVertical: -10 },
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import { useCurrentUser, useUpdateCurrentUser } from '../../api/currentUser';
@@ -13,12 +13,12 @@ import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Section } from '../../components/ui/Section';
 import { SubmitError } from '../../components/ui/SubmitError';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGoBackAfterSave } from '../../hooks/useGoBackAfterSave';
 import { getText } from '../../locales';
-import type { ScreenProps } from '../../navigation/routes';
 import { requestConfirmation } from '../../stores/confirmation';
 import { accountSchema, toAccountValues, toUserPatch } from '../../utils/accountForm';
 
-export function AccountDetailsScreen({ navigation }: ScreenProps<'AccountDetails'>): ReactElement {
+export function AccountDetailsScreen(): ReactElement {
   const user = useCurrentUser();
   const userUpdate = useUpdateCurrentUser({ handlesError: true });
   const { control, handleSubmit, setError } = useForm({
@@ -27,13 +27,7 @@ export function AccountDetailsScreen({ navigation }: ScreenProps<'AccountDetails
   });
   const isSaved = userUpdate.isSuccess;
   useDiscardGuard(useFormState({ control }).isDirty && !isSaved);
-
-  // Leaves after the render in which the guard is off.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  useGoBackAfterSave(isSaved);
 
   const saveDetails = handleSubmit(async (values) => {
     const patch = toUserPatch(values);

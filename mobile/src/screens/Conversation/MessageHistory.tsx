@@ -9,7 +9,7 @@ import { useOutbox } from '../../chat/outbox';
 import { ImageViewer } from '../../components/ImageViewer';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { QueryFallback } from '../../components/ui/QueryFallback';
-import { RetryNotice } from '../../components/ui/QueryList';
+import { RetryNotice } from '../../components/ui/RetryNotice';
 import { getText } from '../../locales';
 import { getErasedText, getMemberName } from '../../utils/chatText';
 import { MessageList } from './MessageList';

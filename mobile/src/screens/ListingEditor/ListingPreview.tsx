@@ -16,6 +16,7 @@ import type { Uploads } from '../../components/uploads/useUploads';
 import { getText } from '../../locales';
 import { radii } from '../../theme';
 import { parsePriceInput } from '../../utils/money';
+import { extractFirstName } from '../../utils/text';
 import type { ListingValues } from './listingForm';
 
 interface ListingPreviewProps {
@@ -49,7 +50,7 @@ function usePreviewListing(values: ListingValues): ComponentProps<typeof Listing
   const { data: universities = [] } = useCityUniversities(values.city?.id);
   return {
     ...values,
-    owner: { ...user, firstName: user.displayName?.split(/\s/)[0] ?? null },
+    owner: { ...user, firstName: extractFirstName(user.displayName) },
     title: values.title.trim(),
     description: values.description.trim() || null,
     deposit: parsePriceInput(values.deposit) ?? 0,

@@ -10,10 +10,10 @@ import { PickerField } from '../../components/ui/PickerField';
 import { Text } from '../../components/ui/Text';
 import { getText } from '../../locales';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { LISTING_TYPES } from '../../utils/searchFilters';
 import type { EditorStepProps } from './listingForm';
 import { useListingField } from './useListingField';
 
-const LISTING_TYPES = ['room', 'studio', 'flat'] as const;
 const TYPE_ICONS = { room: BedSingle, studio: Sofa, flat: Building2 };
 
 export function TypeStep({ form }: EditorStepProps): ReactElement {

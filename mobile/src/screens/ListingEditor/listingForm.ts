@@ -15,7 +15,7 @@ import { formatMoney, formatPriceInput, parsePriceInput } from '../../utils/mone
 // The server enforces these limits. The form repeats them to show an error early.
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 2000;
-export const MAX_ADDRESS_LENGTH = 200;
+const MAX_ADDRESS_LENGTH = 200;
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_UNIVERSITY_COUNT = 3;
 const MIN_PRICE = 100;

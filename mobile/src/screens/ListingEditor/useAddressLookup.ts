@@ -7,7 +7,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { Pin } from './listingForm';
 
 /** Geocoding has a rate limit, so it waits for a longer pause than a search does. */
-const TYPING_PAUSE_MS = 700;
+const DEBOUNCE_DELAY_MS = 700;
 const MIN_QUERY_LENGTH = 3;
 
 export interface AddressLookup {
@@ -39,7 +39,7 @@ export function useAddressLookup({
 }: LookupOptions): AddressLookup {
   const [isActive, setIsActive] = useState(!hasPin);
   const query = address.trim();
-  const isTyping = useDebouncedValue(query, TYPING_PAUSE_MS) !== query;
+  const isTyping = useDebouncedValue(query, DEBOUNCE_DELAY_MS) !== query;
   const canSearch = isActive && cityId !== undefined && query.length >= MIN_QUERY_LENGTH;
   const { data, error } = useGeocoding(canSearch && !isTyping ? { cityId, query } : null);
   const results = data?.items ?? [];

@@ -15,7 +15,7 @@ import type { StepSummary } from './EditorStepper';
 import { EDITOR_STEPS, hasFieldIn, PREVIEW_INDEX, type EditorStep } from './editorSteps';
 import { listFormErrors, listServerErrors, type ListingFieldError } from './fieldErrors';
 import type { EditorStepProps, ListingValues } from './listingForm';
-import { useKeptListingForm } from './useKeptListingForm';
+import { usePersistedListingForm } from './usePersistedListingForm';
 import { useListingSubmission } from './useListingSubmission';
 
 export interface ListingEditorState {
@@ -46,7 +46,7 @@ export function useListingEditor(
   const navigation = useNavigation();
   const offerNotifications = useOfferNotifications();
   const { formId, form, values, hasChanges, stepIndex, setStepIndex, setListingId, releaseForm } =
-    useKeptListingForm(listing?.id, savedValues);
+    usePersistedListingForm(listing?.id, savedValues);
   const { errors: shownErrors } = useFormState({ control: form.control });
   const photoUploads = useUploads('listing', 'photoKeys', values.photos);
   const proofUploads = useUploads('proof', 'proofKey', values.proofs);

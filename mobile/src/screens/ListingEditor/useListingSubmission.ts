@@ -17,7 +17,7 @@ interface SubmissionOptions {
   onSaved: (listingId: string) => void;
 }
 
-export interface Submission {
+interface Submission {
   values: ListingValues;
   shouldPublish: boolean;
 }

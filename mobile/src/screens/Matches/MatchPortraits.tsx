@@ -20,9 +20,9 @@ export function MatchPortraits({ match }: { match: Schema<'Match'> }): ReactElem
   const score = match.profile?.compatibility?.score;
   return (
     <View style={styles.portraits}>
-      <View style={styles.doors}>
-        <Door name={user.displayName ?? ''} photoKey={ownPhotoKey} />
-        <Door name={getFirstName(match.user)} photoKey={getMatchPhotoKey(match)} />
+      <View style={styles.row}>
+        <Portrait name={user.displayName ?? ''} photoKey={ownPhotoKey} />
+        <Portrait name={getFirstName(match.user)} photoKey={getMatchPhotoKey(match)} />
       </View>
       {score !== undefined && (
         <View style={styles.score}>
@@ -33,10 +33,10 @@ export function MatchPortraits({ match }: { match: Schema<'Match'> }): ReactElem
   );
 }
 
-function Door({ name, photoKey }: { name: string; photoKey: string | null }): ReactElement {
+function Portrait({ name, photoKey }: { name: string; photoKey: string | null }): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.door}>
+    <View aria-hidden style={styles.portrait}>
       {photoKey ? (
         <MediaImage mediaKey={photoKey} size="card" style={StyleSheet.absoluteFill} />
       ) : (
@@ -50,8 +50,8 @@ function Door({ name, photoKey }: { name: string; photoKey: string | null }): Re
 
 const useStyles = createStylesHook((colors) => ({
   portraits: { alignItems: 'center', marginBottom: spacing.xxs },
-  doors: { flexDirection: 'row', gap: spacing.xs },
-  door: {
+  row: { flexDirection: 'row', gap: spacing.xs },
+  portrait: {
     width: 128,
     height: 168,
     alignItems: 'center',

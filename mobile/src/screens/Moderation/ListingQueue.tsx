@@ -3,7 +3,8 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useListingQueue, useModerationCounts } from '../../api/moderation';
+import { useListingQueue } from '../../api/listingModeration';
+import { useModerationCounts } from '../../api/moderation';
 import type { Schema } from '../../api/types';
 import { ListingSummary } from '../../components/ListingSummary';
 import { RowsSkeleton } from '../../components/ui/Skeleton';

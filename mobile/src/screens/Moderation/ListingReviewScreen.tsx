@@ -1,17 +1,13 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 
 import { hasErrorCode } from '../../api/errors';
 import {
-  useDecision,
-  useModerationCounts,
+  useListingDecision,
   useSkipOutdatedItem,
   useVerification,
-  type Decision,
-} from '../../api/moderation';
+} from '../../api/listingModeration';
+import { useModerationCounts, type Decision } from '../../api/moderation';
 import { ListingCardsSkeleton } from '../../components/listings/ListingCard';
-import { Button } from '../../components/ui/Button';
-import { EmptyView } from '../../components/ui/EmptyView';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
@@ -22,6 +18,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../stores/toast';
 import { DecisionBar } from './DecisionBar';
 import { ListingReviewContent } from './ListingReviewContent';
+import { OutdatedItemView } from './OutdatedItemView';
 
 const COMMON_REASONS = ['photos', 'address', 'proof', 'contact', 'price', 'notHousing'] as const;
 
@@ -50,7 +47,7 @@ interface ListingReviewProps {
 
 function ListingReview({ id, onDone }: ListingReviewProps): ReactElement {
   const item = useVerification(id);
-  const decision = useDecision(id);
+  const decision = useListingDecision(id);
 
   function submitDecision(choice: Decision): void {
     decision.mutate(choice, {
@@ -103,20 +100,15 @@ function ReviewHeader(): ReactElement {
 }
 
 function OutdatedItem({ id, onDone }: ListingReviewProps): ReactElement {
-  const skip = useSkipOutdatedItem(id);
+  const nextItem = useSkipOutdatedItem(id);
   return (
     <Screen header={<ReviewHeader />}>
-      <EmptyView
-        icon={RefreshCw}
+      <OutdatedItemView
         title={getText('moderation.outdated.title')}
         message={getText('moderation.outdated.message')}
-      >
-        <Button
-          label={getText('common.continue')}
-          isLoading={skip.isPending}
-          onPress={() => skip.mutate(undefined, { onSuccess: onDone })}
-        />
-      </EmptyView>
+        nextItem={nextItem}
+        onDone={onDone}
+      />
     </Screen>
   );
 }

@@ -1,11 +1,8 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 
 import { hasErrorCode } from '../../api/errors';
 import { useNextCase, useReportCase, useResolveCase } from '../../api/reportModeration';
 import type { Schema } from '../../api/types';
-import { Button } from '../../components/ui/Button';
-import { EmptyView } from '../../components/ui/EmptyView';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
@@ -15,6 +12,7 @@ import { Tag } from '../../components/ui/Tag';
 import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../stores/toast';
+import { OutdatedItemView } from './OutdatedItemView';
 import { ReportCaseContent } from './ReportCaseContent';
 import { ResolutionBar } from './ResolutionBar';
 
@@ -88,17 +86,12 @@ function DecidedCase({ onDone }: Pick<ReportReviewProps, 'onDone'>): ReactElemen
   const nextCase = useNextCase();
   return (
     <Screen header={<NavigationBar />}>
-      <EmptyView
-        icon={RefreshCw}
+      <OutdatedItemView
         title={getText('reportReview.decided.title')}
         message={getText('reportReview.decided.message')}
-      >
-        <Button
-          label={getText('common.continue')}
-          isLoading={nextCase.isPending}
-          onPress={() => nextCase.mutate(undefined, { onSuccess: onDone })}
-        />
-      </EmptyView>
+        nextItem={nextCase}
+        onDone={onDone}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +10,6 @@ import {
 } from '../../api/studentModeration';
 import type { Schema } from '../../api/types';
 import { MediaImage } from '../../components/MediaImage';
-import { Button } from '../../components/ui/Button';
-import { EmptyView } from '../../components/ui/EmptyView';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Row } from '../../components/ui/Row';
@@ -25,6 +22,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../stores/toast';
 import { radii, spacing } from '../../theme';
 import { DecisionBar } from './DecisionBar';
+import { OutdatedItemView } from './OutdatedItemView';
 import { ProofRow } from './ProofRow';
 
 const COMMON_REASONS = ['unreadable', 'name', 'university', 'outdated', 'notAdmission'] as const;
@@ -67,17 +65,12 @@ function StudentReview({ id, onDone }: StudentReviewProps): ReactElement {
   if ([item.error, decision.error].some((error) => hasErrorCode(error, 'verification_outdated'))) {
     return (
       <Screen header={header}>
-        <EmptyView
-          icon={RefreshCw}
+        <OutdatedItemView
           title={getText('moderation.outdated.title')}
           message={getText('studentReview.outdatedMessage')}
-        >
-          <Button
-            label={getText('common.continue')}
-            isLoading={nextItem.isPending}
-            onPress={() => nextItem.mutate(undefined, { onSuccess: onDone })}
-          />
-        </EmptyView>
+          nextItem={nextItem}
+          onDone={onDone}
+        />
       </Screen>
     );
   }

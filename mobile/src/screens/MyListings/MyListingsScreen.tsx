@@ -19,14 +19,14 @@ import { TitleBar } from '../../components/ui/TitleBar';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { getText } from '../../locales';
 import { sizes, spacing } from '../../theme';
-import { useKeptForms } from '../ListingEditor/keptForms';
+import { usePersistedForms } from '../ListingEditor/persistedForms';
 import { groupByStatus } from './listingGroups';
 import { OwnListingRow } from './OwnListingRow';
 
 export function MyListingsScreen(): ReactElement {
   const navigation = useNavigation();
   const listings = useOwnListings();
-  const hasUnfinishedForm = useKeptForms(({ forms }) => forms.some((form) => !form.listingId));
+  const hasUnfinishedForm = usePersistedForms(({ forms }) => forms.some((form) => !form.listingId));
   const startListing = (): void => navigation.navigate('ListingEditor');
   useRefetchOnFocus(ownListingsKey);
   return (

@@ -3,7 +3,7 @@ import type { Schema } from '../../api/types';
 /** What needs the lister's attention comes first. */
 const STATUS_ORDER = ['rejected', 'pending', 'active', 'paused', 'draft', 'rented'] as const;
 
-export type GroupedItem =
+type GroupedItem =
   | { kind: 'heading'; id: string; status: Schema<'ListingStatus'> }
   | { kind: 'listing'; id: string; listing: Schema<'Listing'> };
 

@@ -15,7 +15,7 @@ import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { requestConfirmation } from '../../stores/confirmation';
 import { showToast } from '../../stores/toast';
-import { deleteKeptForm, findKeptForm } from '../ListingEditor/keptForms';
+import { deletePersistedForm, findPersistedForm } from '../ListingEditor/persistedForms';
 
 type ListingAction = Schema<'ListingAction'>;
 
@@ -45,9 +45,9 @@ export function useOwnListingActions(listing: Schema<'Listing'>, title: string):
   const { id: listingId, status } = listing;
   const statusChange = useListingAction(listingId);
   const deletion = useDeleteListing(listingId, () => {
-    const keptForm = findKeptForm(listingId);
-    if (keptForm) {
-      deleteKeptForm(files, keptForm.formId);
+    const persistedForm = findPersistedForm(listingId);
+    if (persistedForm) {
+      deletePersistedForm(files, persistedForm.formId);
     }
     showToast({ message: getText('myListings.delete.done') });
   });

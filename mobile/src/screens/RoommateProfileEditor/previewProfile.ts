@@ -1,6 +1,7 @@
 import type { Schema } from '../../api/types';
 import { getFormFileId } from '../../components/uploads/formFiles';
 import { parsePriceInput } from '../../utils/money';
+import { extractFirstName } from '../../utils/text';
 import type { ProfileField, ProfileValues } from './profileForm';
 
 export type Audience = 'everyone' | 'matches';
@@ -18,7 +19,7 @@ export function buildPreviewProfile(
   return {
     user: {
       id: user.id,
-      firstName: user.displayName?.split(' ')[0] ?? null,
+      firstName: extractFirstName(user.displayName),
       avatarKey: user.avatarKey,
       studentVerified: user.studentVerified,
     },

@@ -1,6 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { useCurrentUser } from '../../api/currentUser';
@@ -11,6 +9,7 @@ import type { Schema } from '../../api/types';
 import { deleteLocalFiles } from '../../components/uploads/formFiles';
 import { useUploads, type Uploads } from '../../components/uploads/useUploads';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGoBackAfterSave } from '../../hooks/useGoBackAfterSave';
 import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { showToast } from '../../stores/toast';
@@ -31,7 +30,6 @@ interface ProfileEditor {
 }
 
 export function useProfileEditor(profile: Schema<'OwnRoommateProfile'> | null): ProfileEditor {
-  const navigation = useNavigation();
   const { files } = useServices();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(profileSchema),
@@ -44,13 +42,7 @@ export function useProfileEditor(profile: Schema<'OwnRoommateProfile'> | null): 
   useDiscardGuard(useFormState({ control }).isDirty && !isSaved, () =>
     deleteLocalFiles(files, photos),
   );
-
-  // Leaves after the render in which the guard is off.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  useGoBackAfterSave(isSaved);
 
   function showFieldErrors(error: Error, currency: string | undefined): void {
     for (const name of ['bio', 'budgetMax', 'budgetMin'] as const) {

@@ -92,14 +92,14 @@ export function SwipeCard(props: SwipeCardProps): ReactElement {
       { scale: scale.get() },
     ],
   }));
-  const lift = useAnimatedStyle(() => ({
+  const shadowOpacity = useAnimatedStyle(() => ({
     opacity: Math.min(Math.abs(offset.get()) / FULL_SHADOW_DISTANCE, 1),
   }));
 
   return (
     <GestureDetector gesture={pan}>
       <Animated.View aria-hidden={!isTop} style={[StyleSheet.absoluteFill, position]}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.edge, lift]} />
+        <Animated.View style={[StyleSheet.absoluteFill, styles.edge, shadowOpacity]} />
         <View
           accessible
           role="article"

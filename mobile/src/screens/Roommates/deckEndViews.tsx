@@ -13,7 +13,7 @@ import { useDeckFilter } from '../../stores/deckFilter';
 import { formatDuration, formatTime } from '../../utils/dates';
 import type { DeckState } from './useDeck';
 
-const TICK_SECONDS = 60;
+const UPDATE_INTERVAL_SECONDS = 60;
 
 export function EmptyDeckView({ deck }: { deck: DeckState }): ReactElement {
   const isNearbyOnly = useDeckFilter((filter) => filter.isNearbyOnly);
@@ -49,21 +49,23 @@ export function SwipeLimitView({ deck, allowance }: SwipeLimitViewProps): ReactE
   const [now, setNow] = useState(() => new Date());
   const resetTime = new Date(allowance.resetsAt);
 
-  const handleTick = useEffectEvent(() => {
+  const updateCountdown = useEffectEvent(() => {
     setNow(new Date());
     if (resetTime <= new Date()) {
       void deck.query.refetch();
     }
   });
   useEffect(() => {
-    const timer = setInterval(handleTick, TICK_SECONDS * 1000);
+    const timer = setInterval(updateCountdown, UPDATE_INTERVAL_SECONDS * 1000);
     return () => clearInterval(timer);
   }, []);
 
   const message = getText('deck.limit.message', {
     limit: allowance.dailyLimit,
     time: formatTime(resetTime),
-    duration: formatDuration(Math.max(differenceInSeconds(resetTime, now), TICK_SECONDS)),
+    duration: formatDuration(
+      Math.max(differenceInSeconds(resetTime, now), UPDATE_INTERVAL_SECONDS),
+    ),
   });
   return (
     <EmptyView icon={MoonStar} title={getText('deck.limit.title')} message={message}>

@@ -9,7 +9,8 @@ import { ListingCard } from '../../components/listings/ListingCard';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { getText } from '../../locales';
-import { useNewListings, useShortlistTarget } from '../../stores/searchContext';
+import { useNewListings } from '../../stores/newListings';
+import { useShortlistTarget } from '../../stores/sharedSearch';
 import { spacing } from '../../theme';
 import { joinFacts } from '../../utils/text';
 

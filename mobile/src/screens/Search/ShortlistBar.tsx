@@ -9,7 +9,7 @@ import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { useLiveShortlist } from '../../hooks/useLiveShortlist';
 import { getText } from '../../locales';
-import { endSharedSearch } from '../../stores/searchContext';
+import { endSharedSearch } from '../../stores/sharedSearch';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { getMemberName } from '../../utils/chatText';
 

@@ -14,7 +14,7 @@ import { useLiveShortlist } from '../../hooks/useLiveShortlist';
 import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { getMemberName } from '../../utils/chatText';
-import { FindPlaceBar } from './FindPlaceBar';
+import { SharedSearchBar } from './SharedSearchBar';
 import { ShortlistEntryCard } from './ShortlistEntryCard';
 
 export function ShortlistScreen({ route, navigation }: ScreenProps<'Shortlist'>): ReactElement {
@@ -67,7 +67,7 @@ export function ShortlistScreen({ route, navigation }: ScreenProps<'Shortlist'>)
           />
         }
       />
-      <FindPlaceBar matchId={matchId} shortlist={shortlist} />
+      <SharedSearchBar matchId={matchId} shortlist={shortlist} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Video from 'lucide-react-native/icons/video';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +17,7 @@ import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SubmitError } from '../../components/ui/SubmitError';
 import { Text } from '../../components/ui/Text';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGoBackAfterSave } from '../../hooks/useGoBackAfterSave';
 import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
@@ -31,10 +32,7 @@ import { TimeRows } from './TimeRows';
 
 const MODE_ICONS = { in_person: MapPin, video: Video };
 
-export function ViewingOfferScreen({
-  route,
-  navigation,
-}: ScreenProps<'ViewingOffer'>): ReactElement {
+export function ViewingOfferScreen({ route }: ScreenProps<'ViewingOffer'>): ReactElement {
   const offer = useOfferViewing(route.params.conversationId);
   const { control, handleSubmit, setError, formState } = useForm<OfferValues>({
     resolver: zodResolver(offerSchema),
@@ -42,13 +40,7 @@ export function ViewingOfferScreen({
   });
   const mode = useController({ control, name: 'mode' }).field;
   useDiscardGuard(formState.isDirty && !offer.isSuccess);
-
-  // Leaves after the render that has lifted the discard guard.
-  useEffect(() => {
-    if (offer.isSuccess) {
-      navigation.goBack();
-    }
-  }, [offer.isSuccess, navigation]);
+  useGoBackAfterSave(offer.isSuccess);
 
   function showLinkError(error: Error): void {
     const message = describeOfferErrors(error).videoUrl;

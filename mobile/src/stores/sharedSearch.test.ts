@@ -1,6 +1,6 @@
 import { NO_FILTERS, type SearchFilters } from '../utils/searchFilters';
-import { endSharedSearch, startSharedSearch } from './searchContext';
 import { getStoredSearchFilters, setSearchFilters } from './searchFilters';
+import { endSharedSearch, startSharedSearch } from './sharedSearch';
 
 const OWN_FILTERS: SearchFilters = { ...NO_FILTERS, types: ['studio'] };
 const SHARED_FILTERS: SearchFilters = { ...NO_FILTERS, types: ['flat'] };

@@ -1,5 +1,3 @@
-import { create } from 'zustand';
-
 import type { SearchFilters } from '../utils/searchFilters';
 import { createAccountStore } from './persistedStore';
 import { getStoredSearchFilters, setSearchFilters } from './searchFilters';
@@ -29,11 +27,4 @@ export function endSharedSearch(): void {
     useShortlistTarget.setState(NO_TARGET);
     setSearchFilters(previousFilters);
   }
-}
-
-/** The new matches of the saved search that was opened last. */
-export const useNewListings = create<{ listingIds: string[] }>(() => ({ listingIds: [] }));
-
-export function setNewListings(listingIds: string[]): void {
-  useNewListings.setState({ listingIds });
 }

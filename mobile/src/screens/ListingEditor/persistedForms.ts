@@ -4,7 +4,7 @@ import { createAccountStore } from '../../stores/persistedStore';
 import type { ListingValues } from './listingForm';
 
 /** An editor's unsaved state, which is stored on each change so that it outlives the process. */
-export interface KeptForm {
+interface PersistedForm {
   /** Also the `clientId` of a new listing. */
   formId: string;
   /** Undefined until the server has the listing. */
@@ -13,29 +13,31 @@ export interface KeptForm {
   values: ListingValues;
 }
 
-export const useKeptForms = createAccountStore<{ forms: KeptForm[] }>('listing-forms', {
+export const usePersistedForms = createAccountStore<{ forms: PersistedForm[] }>('listing-forms', {
   forms: [],
 });
 
 /** Without `listingId`, finds the form of the new listing. */
-export function findKeptForm(listingId: string | undefined): KeptForm | undefined {
-  const { forms } = useKeptForms.getState();
+export function findPersistedForm(listingId: string | undefined): PersistedForm | undefined {
+  const { forms } = usePersistedForms.getState();
   return forms.find((form) => form.listingId === listingId);
 }
 
-function listOtherForms({ formId }: KeptForm): KeptForm[] {
-  return useKeptForms.getState().forms.filter((form) => form.formId !== formId);
+function listOtherForms({ formId }: PersistedForm): PersistedForm[] {
+  return usePersistedForms.getState().forms.filter((form) => form.formId !== formId);
 }
 
-export function keepForm(form: KeptForm): void {
-  useKeptForms.setState({ forms: [...listOtherForms(form), form] });
+export function persistForm(form: PersistedForm): void {
+  usePersistedForms.setState({ forms: [...listOtherForms(form), form] });
 }
 
 /** Also deletes the form's copies of its files. */
-export function deleteKeptForm(files: FileService, formId: string): void {
-  const form = useKeptForms.getState().forms.find((keptForm) => keptForm.formId === formId);
+export function deletePersistedForm(files: FileService, formId: string): void {
+  const form = usePersistedForms
+    .getState()
+    .forms.find((persistedForm) => persistedForm.formId === formId);
   if (form) {
-    useKeptForms.setState({ forms: listOtherForms(form) });
+    usePersistedForms.setState({ forms: listOtherForms(form) });
     deleteLocalFiles(files, [...form.values.photos, ...form.values.proofs]);
   }
 }

@@ -6,10 +6,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { showToast } from '../../stores/toast';
-import { deleteKeptForm, findKeptForm, keepForm } from './keptForms';
+import { deletePersistedForm, findPersistedForm, persistForm } from './persistedForms';
 import { listingSchema, type ListingForm, type ListingValues } from './listingForm';
 
-interface KeptListingForm {
+interface PersistedListingForm {
   formId: string;
   form: ListingForm;
   values: ListingValues;
@@ -22,12 +22,12 @@ interface KeptListingForm {
 }
 
 /** A form that continues from its stored state if it has one, and otherwise from `savedValues`. */
-export function useKeptListingForm(
+export function usePersistedListingForm(
   existingId: string | undefined,
   savedValues: ListingValues,
-): KeptListingForm {
+): PersistedListingForm {
   const { files } = useServices();
-  const [restoredForm] = useState(() => findKeptForm(existingId));
+  const [restoredForm] = useState(() => findPersistedForm(existingId));
   const [formId] = useState(() => restoredForm?.formId ?? randomUUID());
   const [listingId, setListingId] = useState(existingId);
   const [stepIndex, setStepIndex] = useState(restoredForm?.stepIndex ?? 0);
@@ -49,15 +49,15 @@ export function useKeptListingForm(
 
   useEffect(() => {
     if (hasChanges) {
-      keepForm({ formId, listingId, stepIndex, values });
+      persistForm({ formId, listingId, stepIndex, values });
     } else {
-      deleteKeptForm(files, formId);
+      deletePersistedForm(files, formId);
     }
   }, [files, formId, hasChanges, listingId, stepIndex, values]);
 
   function releaseForm(): void {
     setIsReleased(true);
-    deleteKeptForm(files, formId);
+    deletePersistedForm(files, formId);
   }
 
   return { formId, form, values, hasChanges, stepIndex, setStepIndex, setListingId, releaseForm };

@@ -7,16 +7,16 @@ import { ActionBar } from '../../components/ui/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { getText } from '../../locales';
-import { startSharedSearch } from '../../stores/searchContext';
+import { startSharedSearch } from '../../stores/sharedSearch';
 import { formatMoney } from '../../utils/money';
 import { NO_FILTERS } from '../../utils/searchFilters';
 
-interface FindPlaceBarProps {
+interface SharedSearchBarProps {
   matchId: string;
   shortlist: Schema<'Shortlist'>;
 }
 
-export function FindPlaceBar({ matchId, shortlist }: FindPlaceBarProps): ReactElement {
+export function SharedSearchBar({ matchId, shortlist }: SharedSearchBarProps): ReactElement {
   const navigation = useNavigation();
   const { searchCity: city, combinedBudget: priceMax } = shortlist;
 
