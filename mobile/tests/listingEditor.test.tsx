@@ -4,7 +4,10 @@ import { addDays } from 'date-fns/addDays';
 import { readData } from '../../dev/client/api';
 import { approveListing, createPendingListing } from '../../dev/client/listings';
 import { createUniversity, createUser, type SignedInUser } from '../../dev/client/users';
+import { stubRateLimit } from './support/network';
 import { fillField, pressButton, renderApp, restartApp, stack } from './support/renderApp';
+
+afterEach(() => jest.restoreAllMocks());
 
 async function createLister() {
   const university = await createUniversity(stack);
@@ -97,6 +100,15 @@ describe('a new listing', () => {
     expect(await screen.findByText('Choose today or a later date.')).toBeOnTheScreen();
   });
 
+  it('asks for a manual pin when geocoding is rate limited', async () => {
+    await startAtStep('Address');
+    stubRateLimit('/geocode');
+
+    await fillField('Street and house number', 'Lindenstraße 12');
+
+    expect(await screen.findByText(/^You’ve looked up a lot of addresses/)).toBeOnTheScreen();
+  });
+
   it('keeps the form when it is saved offline', async () => {
     const { lister, services } = await startAtStep('Details');
     await fillField('Title', 'Quiet room');
@@ -136,6 +148,19 @@ describe('files', () => {
     );
     const uploadedKeys = responses.map((response) => JSON.parse(response.body).key);
     expect(listing?.photoKeys).toEqual(uploadedKeys.reverse());
+  });
+
+  it('says how many picked photos could not be opened', async () => {
+    const { services } = await startAtStep('Photos');
+    services.files.pickPhotos.mockResolvedValue({
+      status: 'picked',
+      files: [],
+      unreadableCount: 2,
+    });
+
+    await addPhoto();
+
+    expect(await screen.findByText(/^2 photos couldn’t be opened/)).toBeOnTheScreen();
   });
 
   it('deletes the copy of a removed photo', async () => {

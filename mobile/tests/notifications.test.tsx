@@ -2,11 +2,13 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { readData } from '../../dev/client/api';
 import { sendMessages, startConversation } from '../../dev/client/chat';
+import { createDraftListing } from '../../dev/client/listings';
 import { collectPushes } from '../../dev/client/push';
 import { createUniversity, createUser, type SignedInUser } from '../../dev/client/users';
 import type { PushPermission } from '../src/services/push';
 import { createConversation, sendText, showConversation } from './support/chat';
 import { createFakeServices } from './support/fakeServices';
+import { createCityWithListings } from './support/listings';
 import { pressButton, renderApp, stack } from './support/renderApp';
 
 function renderWithPermission(user: SignedInUser, permission: PushPermission) {
@@ -24,15 +26,38 @@ async function openSettings(permission: PushPermission) {
 }
 
 describe('the notification permission', () => {
-  it('is requested only after the first message and its explanation', async () => {
-    const { push } = await renderWithPermission(
-      (await createConversation()).seeker,
-      'undetermined',
-    );
+  async function sendFirstMessage() {
+    const { seeker } = await createConversation();
+    const services = await renderWithPermission(seeker, 'undetermined');
     await showConversation('Lena');
     await sendText('Hello');
+    return services;
+  }
+
+  it('is explained after the first message, before the system asks', async () => {
+    const { push } = await sendFirstMessage();
+
     await screen.findByText('Don’t miss a reply');
+
     expect(push.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('is explained after a listing is published', async () => {
+    const { lister, university } = await createCityWithListings();
+    await createDraftListing(stack, lister, university);
+    await renderWithPermission(lister, 'undetermined');
+    await userEvent.press(await screen.findByRole('tab', { name: 'My listings' }));
+    await pressButton(/^Bright room/);
+    await pressButton(/^Step \d, Proof/);
+    await pressButton('Preview');
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText('Don’t miss a reply')).toBeOnTheScreen();
+  });
+
+  it('registers the phone once it is granted', async () => {
+    const { push } = await sendFirstMessage();
 
     await pressButton('Turn on notifications');
 
@@ -40,9 +65,7 @@ describe('the notification permission', () => {
   });
 
   it('is not offered again after "Not now"', async () => {
-    await renderWithPermission((await createConversation()).seeker, 'undetermined');
-    await showConversation('Lena');
-    await sendText('Hello');
+    await sendFirstMessage();
     await pressButton('Not now');
 
     await sendText('Hello again');
@@ -85,6 +108,19 @@ describe('notifications', () => {
     );
 
     expect(decisions).toEqual([{ showsBanner: false }, { showsBanner: true }]);
+  });
+
+  it('open a conversation whose menu works although the covered screen had a sheet open', async () => {
+    const { seeker, conversationId } = await createConversation();
+    const { push } = await renderWithPermission(seeker, 'granted');
+    await pressButton('Filters');
+    await screen.findByLabelText('Rent from');
+    const [tapPush] = push.onTap.mock.lastCall!;
+
+    await act(() => tapPush({ type: 'message', conversationId }));
+    await pressButton('More actions');
+
+    expect(await screen.findByRole('button', { name: 'Block Lena' })).toBeOnTheScreen();
   });
 
   it('of the previous account do not reach the phone', async () => {

@@ -41,10 +41,11 @@ export async function createFakeFileService(): Promise<FileService> {
       if (files.length === 0) {
         return { status: 'cancelled' };
       }
-      return {
-        status: 'picked',
-        files: await Promise.all(files.slice(0, maxCount).map(storePhoto)),
-      };
+      const results = await Promise.allSettled(files.slice(0, maxCount).map(storePhoto));
+      const photos = results.flatMap((result) =>
+        result.status === 'fulfilled' ? result.value : [],
+      );
+      return { status: 'picked', files: photos, unreadableCount: results.length - photos.length };
     },
     async pickDocument() {
       const [file] = await chooseFiles('application/pdf,image/*', false);

@@ -1,10 +1,5 @@
 import type { UploadRequest, UploadResponse } from '@semestead/mobile/src/services/files';
 
-function parseHeaders(headerText: string): Record<string, string> {
-  const matches = [...headerText.matchAll(/^(.+?): (.*)$/gm)];
-  return Object.fromEntries(matches.map(([, name, value]) => [name, value]));
-}
-
 /** Uses XMLHttpRequest, because `fetch` reports no upload progress. */
 export function uploadBlob(request: UploadRequest, blob: Blob): Promise<UploadResponse> {
   const form = new FormData();
@@ -21,12 +16,7 @@ export function uploadBlob(request: UploadRequest, blob: Blob): Promise<UploadRe
       xhr.setRequestHeader(name, value);
     }
     xhr.upload.onprogress = (event) => request.onProgress(event.loaded / event.total);
-    xhr.onload = () =>
-      resolve({
-        status: xhr.status,
-        headers: parseHeaders(xhr.getAllResponseHeaders()),
-        body: xhr.responseText,
-      });
+    xhr.onload = () => resolve({ status: xhr.status, body: xhr.responseText });
     xhr.onerror = () => reject(new TypeError(`upload to ${request.url} failed`));
     xhr.onabort = () => reject(request.signal.reason);
     request.signal.addEventListener('abort', () => xhr.abort());

@@ -25,9 +25,13 @@ export function usePhotoPicker(): PickPhotos {
   return async function pickPhotos(source, maxCount) {
     const result = await files.pickPhotos(source, maxCount).catch(() => null);
     if (!result) {
-      showToast({ message: getText('photos.unreadable'), tone: 'error' });
+      // The system's picker fails as a whole, such as for a photo that it cannot download.
+      showToast({ message: getText('photos.pickFailed'), tone: 'error' });
     } else if (result.status === 'permissionDenied') {
       await offerSettings(source);
+    } else if (result.status === 'picked' && result.unreadableCount > 0) {
+      const message = getText('photos.unreadable', { count: result.unreadableCount });
+      showToast({ message, tone: 'error' });
     }
     return result?.status === 'picked' ? result.files : [];
   };

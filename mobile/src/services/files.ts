@@ -14,7 +14,7 @@ export interface LocalFile {
 export type PhotoSource = 'camera' | 'library';
 
 export type PhotoPickResult =
-  | { status: 'picked'; files: LocalFile[] }
+  | { status: 'picked'; files: LocalFile[]; unreadableCount: number }
   | { status: 'cancelled' }
   | { status: 'permissionDenied' };
 
@@ -31,7 +31,6 @@ export interface UploadRequest {
 
 export interface UploadResponse {
   status: number;
-  headers: Record<string, string>;
   body: string;
 }
 
@@ -42,7 +41,10 @@ export interface RemoteFile {
 }
 
 export interface FileService {
-  /** Returns files of at most 1600 px on the long edge: a PNG as PNG, and any other as JPEG. */
+  /**
+   * Returns files of at most 1600 px on the long edge: a PNG as PNG, and any other as JPEG.
+   * `unreadableCount` counts the photos that could not be decoded.
+   */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
   /** Returns a PDF as it is and an image as `pickPhotos` does, or null when the user cancels. */
   pickDocument(): Promise<LocalFile | null>;

@@ -1,5 +1,6 @@
 import { enqueueMessage, retryMessage } from '../../src/chat/outbox';
 import { MAX_ERROR_COUNT } from '../../src/chat/outboxSender';
+import { useToastStore } from '../../src/stores/toast';
 import { advanceSeconds, createClientWithServer, listOutbox, PHOTO } from '../support/chatClient';
 
 const conversationId = 'conversation';
@@ -69,12 +70,22 @@ describe('the outbox', () => {
     expect(server.messages).toHaveLength(1);
   });
 
+  it('says when a rate-limited message will be sent', async () => {
+    const { server } = connectClient();
+    server.sendErrors = [{ code: 'rate_limited', retryAfterSeconds: 45 }];
+
+    enqueueMessage({ conversationId, body: 'Hello' });
+    await advanceSeconds(1);
+
+    expect(useToastStore.getState().toast?.message).toMatch(/will go out in 45 seconds/);
+  });
+
   it('does not count disconnections that end in going offline as errors', async () => {
     const { client, server } = createClientWithServer();
     server.isReachable = false;
     enqueueMessage({ conversationId, body: 'Hello' });
 
-    for (let tunnelCount = 0; tunnelCount < MAX_ERROR_COUNT * 2; tunnelCount++) {
+    for (let outageCount = 0; outageCount < MAX_ERROR_COUNT * 2; outageCount++) {
       client.setEnabled(true);
       await advanceSeconds(2);
       client.setEnabled(false);

@@ -44,6 +44,13 @@ function mockEncoder(encode: (format: string) => string) {
     .mockReturnValue({ renderAsync: async () => image, release: jest.fn() });
 }
 
+function failNextDecode() {
+  jest.mocked(ImageManipulator.manipulate).mockReturnValueOnce({
+    renderAsync: () => Promise.reject(new Error('could not decode the image')),
+    release: jest.fn(),
+  });
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   mockEncoder((format) => `encoded as ${format}`);
@@ -102,6 +109,25 @@ describe('pickPhotos', () => {
     const { files } = await deviceFileService.pickPhotos('library', 2);
 
     expect(files.map((file) => file.displayName)).toEqual(['a.jpg', 'b.jpg']);
+  });
+
+  it('returns the other photos when one cannot be decoded', async () => {
+    mockLibrarySelection(['corrupt.jpg', 'room.jpg']);
+    failNextDecode();
+
+    expect(await deviceFileService.pickPhotos('library', 2)).toMatchObject({
+      files: [{ displayName: 'room.jpg' }],
+      unreadableCount: 1,
+    });
+  });
+
+  it("deletes the picker's copy of a photo that cannot be decoded", async () => {
+    const [asset] = mockLibrarySelection(['corrupt.jpg']);
+    failNextDecode();
+
+    await deviceFileService.pickPhotos('library', 1);
+
+    expect(new File(asset.uri).exists).toBe(false);
   });
 
   it('reports a denied camera permission', async () => {

@@ -31,6 +31,14 @@ describe('connectivity', () => {
 
     expect(listener).toHaveBeenLastCalledWith(state.expected);
   });
+
+  it('is read again when the app returns to the foreground', () => {
+    createDeviceSystemService(API_URL).subscribeToConnectivity(jest.fn());
+
+    jest.mocked(AppState.addEventListener).mock.lastCall[1]('active');
+
+    expect(NetInfo.refresh).toHaveBeenCalled();
+  });
 });
 
 describe('foreground', () => {

@@ -1,17 +1,28 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, View, type ModalProps } from 'react-native';
 
-/** Calls `onDismiss` as iOS does. The preset's mock never calls it. */
+/** While `isPresented` is true, a new modal never appears, as under a system picker on iOS. */
+export const fakeSystemView = { isPresented: false };
+
+/** Calls `onShow` and `onDismiss` as the phones do. The preset's mock calls neither. */
 export default function FakeModal({
   visible,
+  onShow,
   onDismiss,
   children,
 }: ModalProps): ReactElement | null {
+  const [isDropped] = useState(fakeSystemView.isPresented);
+  const reportShow = useEffectEvent(() => onShow?.({} as never));
   const reportDismissal = useEffectEvent(() => onDismiss?.());
   useEffect(() => {
-    if (!visible && Platform.OS === 'ios') {
+    if (isDropped) {
+      return;
+    }
+    if (visible) {
+      reportShow();
+    } else if (Platform.OS === 'ios') {
       reportDismissal();
     }
-  }, [visible]);
-  return visible ? <View>{children}</View> : null;
+  }, [isDropped, visible]);
+  return visible && !isDropped ? <View>{children}</View> : null;
 }

@@ -36,7 +36,7 @@ export function createClientWithServer() {
   const files = createFakeFileService();
   files.uploadFile.mockImplementation(async () => {
     await new Promise((resolve) => setTimeout(resolve, UPLOAD_DURATION_MS));
-    return { status: 201, headers: {}, body: JSON.stringify({ key: crypto.randomUUID() }) };
+    return { status: 201, body: JSON.stringify({ key: crypto.randomUUID() }) };
   });
   client = createChatClient({ token: 'token', userId: OWN_USER_ID }, queryClient, files);
 

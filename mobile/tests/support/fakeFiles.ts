@@ -17,6 +17,7 @@ export function createFakeFileService(): jest.Mocked<FileService> {
     pickPhotos: jest.fn(async (_source, _maxCount) => ({
       status: 'picked' as const,
       files: [await createPhoto()],
+      unreadableCount: 0,
     })),
     pickDocument: jest.fn(createPhoto),
     getFileUri: jest.fn((file) => `file:///uploads/${file.storageName}`),
@@ -26,11 +27,7 @@ export function createFakeFileService(): jest.Mocked<FileService> {
       body.append('file', blobsByName.get(file.storageName)!, file.storageName);
       const response = await fetch(url, { method: 'POST', headers, body, signal });
       onProgress(1);
-      return {
-        status: response.status,
-        headers: Object.fromEntries(response.headers),
-        body: await response.text(),
-      };
+      return { status: response.status, body: await response.text() };
     }),
     deleteFile: jest.fn((file) => void blobsByName.delete(file.storageName)),
     deleteAllFiles: jest.fn(async () => blobsByName.clear()),

@@ -59,7 +59,11 @@ export const photos: Messages['photos'] = {
   zoomOut: 'Verkleinern',
   library: 'Aus der Galerie wählen',
   camera: 'Foto aufnehmen',
-  unreadable: 'Das Foto ließ sich nicht öffnen. Versuch ein anderes.',
+  unreadable: {
+    one: 'Ein Foto ließ sich nicht öffnen und wurde nicht hinzugefügt.',
+    other: '%{count} Fotos ließen sich nicht öffnen und wurden nicht hinzugefügt.',
+  },
+  pickFailed: 'Deine Auswahl ließ sich nicht öffnen. Versuch andere Fotos.',
   denied: {
     camera: 'Kamera erlauben',
     library: 'Zugriff auf Fotos erlauben',

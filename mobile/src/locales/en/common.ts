@@ -57,7 +57,11 @@ export const photos = {
   zoomOut: 'Zoom out',
   library: 'Choose from library',
   camera: 'Take a photo',
-  unreadable: 'That photo couldn’t be opened. Try another one.',
+  unreadable: {
+    one: 'One photo couldn’t be opened and wasn’t added.',
+    other: '%{count} photos couldn’t be opened and weren’t added.',
+  },
+  pickFailed: 'Your selection couldn’t be opened. Try other photos.',
   denied: {
     camera: 'Allow the camera',
     library: 'Allow your photos',

@@ -59,7 +59,11 @@ export const photos: Messages['photos'] = {
   zoomOut: 'Reducir',
   library: 'Elegir de la galería',
   camera: 'Hacer una foto',
-  unreadable: 'No se ha podido abrir esa foto. Prueba con otra.',
+  unreadable: {
+    one: 'Una foto no se ha podido abrir y no se ha añadido.',
+    other: '%{count} fotos no se han podido abrir y no se han añadido.',
+  },
+  pickFailed: 'No se ha podido abrir tu selección. Prueba con otras fotos.',
   denied: {
     camera: 'Permite usar la cámara',
     library: 'Permite acceder a tus fotos',

@@ -59,7 +59,11 @@ export const photos: Messages['photos'] = {
   zoomOut: 'Réduire',
   library: 'Choisir dans la galerie',
   camera: 'Prendre une photo',
-  unreadable: 'Impossible d’ouvrir cette photo. Essaie avec une autre.',
+  unreadable: {
+    one: '%{count} photo n’a pas pu être ouverte et n’a pas été ajoutée.',
+    other: '%{count} photos n’ont pas pu être ouvertes et n’ont pas été ajoutées.',
+  },
+  pickFailed: 'Impossible d’ouvrir ta sélection. Essaie avec d’autres photos.',
   denied: {
     camera: 'Autorise l’appareil photo',
     library: 'Autorise l’accès aux photos',

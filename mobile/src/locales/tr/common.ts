@@ -59,7 +59,11 @@ export const photos: Messages['photos'] = {
   zoomOut: 'Uzaklaştır',
   library: 'Galeriden seç',
   camera: 'Fotoğraf çek',
-  unreadable: 'Bu fotoğraf açılamadı. Başka birini dene.',
+  unreadable: {
+    one: 'Bir fotoğraf açılamadığı için eklenmedi.',
+    other: '%{count} fotoğraf açılamadığı için eklenmedi.',
+  },
+  pickFailed: 'Seçimin açılamadı. Başka fotoğraflar dene.',
   denied: {
     camera: 'Kameraya izin ver',
     library: 'Fotoğraflarına izin ver',

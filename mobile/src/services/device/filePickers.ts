@@ -23,14 +23,17 @@ async function storeImage({ uri, mimeType }: PickedImage, displayName: string): 
     maxWidth: MAX_PHOTO_EDGE,
     maxHeight: MAX_PHOTO_EDGE,
   });
-  const image = await context.renderAsync();
-  // Android's JPEG encoder turns transparent pixels black. The server puts those of a PNG on white.
-  const png = mimeType === 'image/png' ? await storeAsPng(image, displayName) : null;
-  const file = png ?? (await storeAsJpeg(image, displayName));
-  image.release();
-  context.release();
-  new File(uri).delete();
-  return file;
+  let image: ImageRef | undefined;
+  try {
+    image = await context.renderAsync();
+    // Android's JPEG encoder turns transparent pixels black. The server puts those of a PNG on white.
+    const png = mimeType === 'image/png' ? await storeAsPng(image, displayName) : null;
+    return png ?? (await storeAsJpeg(image, displayName));
+  } finally {
+    image?.release();
+    context.release();
+    new File(uri).delete();
+  }
 }
 
 /** Returns null if the PNG is too large to upload. */
@@ -73,11 +76,16 @@ export async function pickPhotos(source: PhotoSource, maxCount: number): Promise
     return { status: 'cancelled' };
   }
   // Older Android pickers ignore selectionLimit. One photo at a time bounds the memory in use.
+  const assets = result.assets.slice(0, maxCount);
   const files: LocalFile[] = [];
-  for (const asset of result.assets.slice(0, maxCount)) {
-    files.push(await storeImage(asset, asset.fileName ?? new File(asset.uri).name));
+  for (const asset of assets) {
+    const displayName = asset.fileName ?? new File(asset.uri).name;
+    const file = await storeImage(asset, displayName).catch(() => null);
+    if (file) {
+      files.push(file);
+    }
   }
-  return { status: 'picked', files };
+  return { status: 'picked', files, unreadableCount: assets.length - files.length };
 }
 
 export async function pickDocument(): Promise<LocalFile | null> {

@@ -23,9 +23,19 @@ export function createDeviceSystemService(apiUrl: string): SystemService {
   return {
     subscribeToConnectivity(listener) {
       // Both values are null until they are known, which counts as online.
-      return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+      const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
         listener(isConnected !== false && isInternetReachable !== false),
       );
+      // iOS reports no change of network that happens while the app is in the background.
+      const appStateSubscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') {
+          void NetInfo.refresh();
+        }
+      });
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
     },
     subscribeToForeground(listener) {
       // iOS reports "inactive" under a permission prompt, while the app is still on screen.

@@ -8,7 +8,8 @@ const TOKEN_KEY = 'sessionToken';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const deviceTokenStorage: TokenStorage = {
-  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  // A token that the keystore cannot decrypt would fail every start. The next sign-in replaces it.
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS).catch(() => null),
   writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
 };
