@@ -28,7 +28,7 @@ test('an enquiry becomes a booked viewing, which ends when the place is rented',
   await page.getByLabel('Time 1', { exact: true }).fill('10:15');
   await getButton(page, 'Add a time').click();
   await getButton(page, 'Send times').click();
-  await otherPage.getByRole('button', { name: /^Choose .*10:45$/ }).click();
+  await otherPage.getByRole('button', { name: /10:45, Choose$/ }).click();
 
   await expect(getButton(page, 'Cancel viewing')).toBeVisible();
   await expect.poll(() => listSubjects(seeker.email)).toContain('Your viewing is booked');

@@ -75,7 +75,7 @@ describe('viewing card', () => {
     const services = await renderApp(seeker);
     await showConversation('Lena');
 
-    await userEvent.press((await screen.findAllByRole('button', { name: /^Choose / }))[0]!);
+    await userEvent.press((await screen.findAllByRole('button', { name: /, Choose$/ }))[0]!);
     await pressButton('Join the call');
 
     expect(services.system.openWebPage).toHaveBeenCalledWith(videoUrl);
@@ -88,7 +88,7 @@ describe('viewing card', () => {
     await offerViewing(lister, conversationId);
     await renderApp(seeker);
     await showConversation('Lena');
-    await screen.findAllByRole('button', { name: /^Choose / });
+    await screen.findAllByRole('button', { name: /, Choose$/ });
 
     const booking = bookViewing(rival, rivalOffer);
 

@@ -13,6 +13,9 @@ import { CardPhotos, MAX_TAP_DISTANCE } from './CardPhotos';
 import { InitialPortrait } from './InitialPortrait';
 import { ProfileSummary } from './ProfileSummary';
 
+/** More tags would wrap, and take their second line from the photo. */
+const COMPACT_HABIT_COUNT = 2;
+
 interface RoommateCardProps {
   profile: Schema<'RoommateProfile'>;
   /** Replaces the profile's photos, for a preview of unsaved ones. */
@@ -26,6 +29,7 @@ export function RoommateCard({ profile, photos, onOpen }: RoommateCardProps): Re
   const isCompact = useIsCompactWindow();
   const shownPhotos = photos ?? toFormFiles(profile.photoKeys ?? []);
   const sharedHabits = profile.compatibility?.sharedHabits ?? [];
+  const shownHabits = isCompact ? sharedHabits.slice(0, COMPACT_HABIT_COUNT) : sharedHabits;
   const tap = useTapGesture({
     runOnJS: true,
     maxDistance: MAX_TAP_DISTANCE,
@@ -43,9 +47,9 @@ export function RoommateCard({ profile, photos, onOpen }: RoommateCardProps): Re
       <GestureDetector gesture={tap}>
         <View style={[styles.panel, isCompact && styles.compactPanel]}>
           <ProfileSummary profile={profile} isCompact={isCompact} />
-          {sharedHabits.length > 0 && (
+          {shownHabits.length > 0 && (
             <View style={styles.habits}>
-              {sharedHabits.map((habit) => (
+              {shownHabits.map((habit) => (
                 <Tag
                   key={habit}
                   icon={isCompact ? undefined : getAnswerIcon(habit, profile)}

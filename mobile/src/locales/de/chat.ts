@@ -89,7 +89,7 @@ export const notifications: Messages['notifications'] = {
   channel: 'Nachrichten, Matches und Inserate',
   turnOn: 'Einschalten',
   sectionTitle: 'Themen',
-  footnote: 'Das gilt für Benachrichtigungen und E-Mails auf all deinen Geräten.',
+  footnote: 'Das gilt für E-Mails und für Benachrichtigungen auf all deinen Geräten.',
   setting: {
     messages: { label: 'Nachrichten', description: 'Jemand schreibt dir' },
     matches: { label: 'Matches', description: 'Jemand likt dich zurück' },

@@ -10,7 +10,7 @@ export const reportReview: Messages['reportReview'] = {
   violationCount: { one: '1 früherer Verstoß', other: '%{count} frühere Verstöße' },
   authorDeleted: 'Konto gelöscht',
   authorSuspended: 'Gesperrt',
-  copyTitle: 'Stand der Meldung',
+  copyTitle: 'Gemeldeter Inhalt',
   nothingElse: 'Die meldende Person konnte nur Name und Foto sehen.',
   reporter: 'Meldende Person',
   reportedMessage: 'Gemeldete Nachricht',
@@ -72,7 +72,7 @@ export const universityReview: Messages['universityReview'] = {
 
 export const suspendedAccounts: Messages['suspendedAccounts'] = {
   title: 'Gesperrte Konten',
-  since: 'Seit %{date}: %{reason}',
+  since: 'Seit %{date}',
   emptyTitle: 'Niemand ist gesperrt',
   emptyMessage: 'Hier erscheinen Konten, die du nach einer Meldung sperrst.',
   lift: {

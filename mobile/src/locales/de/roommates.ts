@@ -40,7 +40,7 @@ export const roommateProfile: Messages['roommateProfile'] = {
   universityAndMonth: '%{university}, ab %{month}',
   fromMonth: 'Einzug im %{month}',
   private: 'Privat',
-  somePrivate: 'Einige Antworten sind privat',
+  somePrivate: 'Teilweise privat',
   score: {
     label: 'Übereinstimmung %{score} von 100',
     title: 'Warum %{score}?',

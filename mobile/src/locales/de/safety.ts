@@ -106,6 +106,6 @@ export const universityRequest: Messages['universityRequest'] = {
   websiteFormat: 'Gib eine Webadresse wie uni.example ein.',
   cityRequired: 'Wähle ihre Stadt oder die nächstgelegene.',
   send: 'Hochschule vorschlagen',
-  sent: 'Danke. Wir melden uns per E-Mail.',
+  sent: 'Danke. Wir mailen dir.',
   pending: 'Du hast %{name} vorgeschlagen',
 };

@@ -4,7 +4,7 @@ export const shortlist: Messages['shortlist'] = {
   title: 'Unsere Auswahl',
   invitation: 'Sammelt Inserate und stimmt ab',
   entryCount: { one: '1 Inserat', other: '%{count} Inserate' },
-  unvotedCount: { one: '1 ohne deine Stimme', other: '%{count} ohne deine Stimme' },
+  unvotedCount: { one: '1 zu bewerten', other: '%{count} zu bewerten' },
   empty: {
     title: 'Noch keine Inserate',
     message: 'Füge Inserate hinzu, die dir gefallen. Du und %{name} stimmt über jedes ab.',

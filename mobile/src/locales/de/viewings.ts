@@ -1,7 +1,7 @@
 import type { Messages } from '../types';
 
 export const messageEvents: Messages['messageEvents'] = {
-  viewing_offered: 'Besichtigungstermine vorgeschlagen',
+  viewing_offered: 'Termine vorgeschlagen',
   viewing_booked: 'Besichtigung gebucht',
   viewing_cancelled: 'Besichtigung abgesagt',
   listing_rented: 'Diese Unterkunft ist vermietet',
@@ -18,7 +18,6 @@ export const viewing: Messages['viewing'] = {
   },
   offerClosed: 'Diese Termine gelten nicht mehr.',
   choose: 'Wählen',
-  chooseTime: '%{time} wählen',
   available: 'Angeboten',
   unavailable: 'Nicht frei',
   join: 'Anruf beitreten',
@@ -45,8 +44,6 @@ export const viewing: Messages['viewing'] = {
 
 export const viewingOffer: Messages['viewingOffer'] = {
   title: 'Besichtigung anbieten',
-  message:
-    'Wähle bis zu fünf Termine. Eine Besichtigung dauert 30 Minuten, und kein Termin wird doppelt gebucht.',
   modeLabel: 'Art der Besichtigung',
   mode: {
     in_person: 'Vor Ort',
@@ -59,6 +56,7 @@ export const viewingOffer: Messages['viewingOffer'] = {
   },
   link: 'Videolink',
   invalidLink: 'Füge nur den Link zum Anruf ein, beginnend mit https://.',
+  timesLabel: 'Bis zu fünf Termine, je 30 Minuten',
   day: 'Tag %{number}',
   time: 'Uhrzeit %{number}',
   removeTime: 'Termin %{number} entfernen',
@@ -77,7 +75,6 @@ export const enquiries: Messages['enquiries'] = {
   unansweredCount: '%{count} offen',
   unanswered: 'Unbeantwortet',
   answered: 'Beantwortet',
-  verified: 'Studium verifiziert',
   viewingAt: 'Besichtigung am %{time}',
   emptyTitle: 'Keine offenen Anfragen',
   emptyMessage: 'Wenn jemand zu dieser Unterkunft schreibt, findest du die Anfrage hier.',

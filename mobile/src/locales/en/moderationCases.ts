@@ -72,7 +72,7 @@ export const universityReview = {
 
 export const suspendedAccounts = {
   title: 'Suspended accounts',
-  since: 'Since %{date}: %{reason}',
+  since: 'Since %{date}',
   emptyTitle: 'Nobody is suspended',
   emptyMessage: 'Accounts that you suspend from a report appear here.',
   lift: {

@@ -16,7 +16,6 @@ export const viewing = {
   },
   offerClosed: 'These times are no longer on offer.',
   choose: 'Choose',
-  chooseTime: 'Choose %{time}',
   available: 'Offered',
   unavailable: 'Not free',
   join: 'Join the call',
@@ -43,7 +42,6 @@ export const viewing = {
 
 export const viewingOffer = {
   title: 'Offer a viewing',
-  message: 'Pick up to five times. A viewing takes 30 minutes, and no time is booked twice.',
   modeLabel: 'Kind of viewing',
   mode: {
     in_person: 'In person',
@@ -56,6 +54,7 @@ export const viewingOffer = {
   },
   link: 'Video link',
   invalidLink: 'Paste just the link to the call, starting with https://.',
+  timesLabel: 'Up to five times, 30 minutes each',
   day: 'Day %{number}',
   time: 'Time %{number}',
   removeTime: 'Remove time %{number}',
@@ -74,7 +73,6 @@ export const enquiries = {
   unansweredCount: '%{count} unanswered',
   unanswered: 'Unanswered',
   answered: 'Answered',
-  verified: 'Verified student',
   viewingAt: 'Viewing on %{time}',
   emptyTitle: 'No open enquiries',
   emptyMessage: 'When someone writes about this place, you’ll find them here.',

@@ -72,7 +72,7 @@ export const universityReview: Messages['universityReview'] = {
 
 export const suspendedAccounts: Messages['suspendedAccounts'] = {
   title: 'Cuentas suspendidas',
-  since: 'Desde el %{date}: %{reason}',
+  since: 'Desde el %{date}',
   emptyTitle: 'No hay cuentas suspendidas',
   emptyMessage: 'Aquí aparecen las cuentas que suspendes tras una denuncia.',
   lift: {

@@ -40,7 +40,7 @@ export const roommateProfile: Messages['roommateProfile'] = {
   universityAndMonth: '%{university}, desde %{month}',
   fromMonth: 'Se muda en %{month}',
   private: 'Privado',
-  somePrivate: 'Algunas respuestas son privadas',
+  somePrivate: 'Perfil en parte privado',
   score: {
     label: 'Compatibilidad de %{score} sobre 100',
     title: '¿Por qué %{score}?',

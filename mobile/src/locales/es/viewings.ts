@@ -18,7 +18,6 @@ export const viewing: Messages['viewing'] = {
   },
   offerClosed: 'Estas horas ya no se ofrecen.',
   choose: 'Elegir',
-  chooseTime: 'Elegir %{time}',
   available: 'Propuesta',
   unavailable: 'No disponible',
   join: 'Unirse a la llamada',
@@ -45,8 +44,6 @@ export const viewing: Messages['viewing'] = {
 
 export const viewingOffer: Messages['viewingOffer'] = {
   title: 'Proponer una visita',
-  message:
-    'Elige hasta cinco horas. Una visita dura 30 minutos y ninguna hora se reserva dos veces.',
   modeLabel: 'Tipo de visita',
   mode: {
     in_person: 'En persona',
@@ -59,6 +56,7 @@ export const viewingOffer: Messages['viewingOffer'] = {
   },
   link: 'Enlace de vídeo',
   invalidLink: 'Pega solo el enlace de la llamada, que empieza por https://.',
+  timesLabel: 'Hasta cinco citas de 30 minutos',
   day: 'Día %{number}',
   time: 'Hora %{number}',
   removeTime: 'Quitar la hora %{number}',
@@ -77,7 +75,6 @@ export const enquiries: Messages['enquiries'] = {
   unansweredCount: '%{count} sin responder',
   unanswered: 'Sin responder',
   answered: 'Respondidas',
-  verified: 'Estudiante verificado',
   viewingAt: 'Visita el %{time}',
   emptyTitle: 'No hay consultas abiertas',
   emptyMessage: 'Cuando alguien te escriba por este alojamiento, lo verás aquí.',

@@ -72,7 +72,7 @@ export const universityReview: Messages['universityReview'] = {
 
 export const suspendedAccounts: Messages['suspendedAccounts'] = {
   title: 'Comptes suspendus',
-  since: 'Depuis le %{date} : %{reason}',
+  since: 'Depuis le %{date}',
   emptyTitle: 'Aucun compte suspendu',
   emptyMessage: 'Les comptes que tu suspends après un signalement s’affichent ici.',
   lift: {

@@ -40,7 +40,7 @@ export const roommateProfile: Messages['roommateProfile'] = {
   universityAndMonth: '%{university}, dès %{month}',
   fromMonth: 'Emménage en %{month}',
   private: 'Privé',
-  somePrivate: 'Certaines réponses sont privées',
+  somePrivate: 'Profil en partie privé',
   score: {
     label: 'Compatibilité de %{score} sur 100',
     title: 'Pourquoi %{score} ?',

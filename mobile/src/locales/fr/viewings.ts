@@ -18,7 +18,6 @@ export const viewing: Messages['viewing'] = {
   },
   offerClosed: 'Ces horaires ne sont plus proposés.',
   choose: 'Choisir',
-  chooseTime: 'Choisir %{time}',
   available: 'Proposé',
   unavailable: 'Indisponible',
   join: 'Rejoindre l’appel',
@@ -45,8 +44,6 @@ export const viewing: Messages['viewing'] = {
 
 export const viewingOffer: Messages['viewingOffer'] = {
   title: 'Proposer une visite',
-  message:
-    'Choisis jusqu’à cinq horaires. Une visite dure 30 minutes, et aucun horaire n’est réservé deux fois.',
   modeLabel: 'Type de visite',
   mode: {
     in_person: 'Sur place',
@@ -59,6 +56,7 @@ export const viewingOffer: Messages['viewingOffer'] = {
   },
   link: 'Lien vidéo',
   invalidLink: 'Colle uniquement le lien de l’appel, qui commence par https://.',
+  timesLabel: 'Jusqu’à cinq créneaux de 30 minutes',
   day: 'Jour %{number}',
   time: 'Heure %{number}',
   removeTime: 'Supprimer l’horaire %{number}',
@@ -77,7 +75,6 @@ export const enquiries: Messages['enquiries'] = {
   unansweredCount: '%{count} sans réponse',
   unanswered: 'Sans réponse',
   answered: 'Avec réponse',
-  verified: 'Statut étudiant vérifié',
   viewingAt: 'Visite le %{time}',
   emptyTitle: 'Aucune demande en cours',
   emptyMessage: 'Quand quelqu’un t’écrit pour ce logement, sa demande s’affiche ici.',

@@ -71,7 +71,7 @@ export const universityReview: Messages['universityReview'] = {
 
 export const suspendedAccounts: Messages['suspendedAccounts'] = {
   title: 'Askıdaki hesaplar',
-  since: '%{date} tarihinden beri: %{reason}',
+  since: '%{date} tarihinden beri',
   emptyTitle: 'Askıda hesap yok',
   emptyMessage: 'Bir şikâyet üzerine askıya aldığın hesaplar burada görünür.',
   lift: {

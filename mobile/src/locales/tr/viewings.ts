@@ -18,7 +18,6 @@ export const viewing: Messages['viewing'] = {
   },
   offerClosed: 'Bu saatler artık geçerli değil.',
   choose: 'Seç',
-  chooseTime: 'Seç: %{time}',
   available: 'Önerildi',
   unavailable: 'Müsait değil',
   join: 'Görüşmeye katıl',
@@ -45,7 +44,6 @@ export const viewing: Messages['viewing'] = {
 
 export const viewingOffer: Messages['viewingOffer'] = {
   title: 'Randevu öner',
-  message: 'En fazla beş saat seç. Bir randevu 30 dakika sürer ve aynı saat iki kez alınamaz.',
   modeLabel: 'Randevu türü',
   mode: {
     in_person: 'Yüz yüze',
@@ -57,6 +55,7 @@ export const viewingOffer: Messages['viewingOffer'] = {
   },
   link: 'Görüşme bağlantısı',
   invalidLink: 'Yalnızca https:// ile başlayan görüşme bağlantısını yapıştır.',
+  timesLabel: 'Her biri 30 dakikalık en fazla beş randevu',
   day: 'Gün %{number}',
   time: 'Saat %{number}',
   removeTime: 'Kaldır: saat %{number}',
@@ -75,7 +74,6 @@ export const enquiries: Messages['enquiries'] = {
   unansweredCount: '%{count} yanıtsız',
   unanswered: 'Yanıtlanmadı',
   answered: 'Yanıtlandı',
-  verified: 'Doğrulanmış öğrenci',
   viewingAt: 'Randevu: %{time}',
   emptyTitle: 'Açık başvuru yok',
   emptyMessage: 'Biri bu ev için yazdığında burada görürsün.',

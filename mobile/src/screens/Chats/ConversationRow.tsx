@@ -1,31 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../api/types';
 import { usePresence } from '../../chat/presence';
 import { MemberAvatar } from '../../components/MemberAvatar';
 import { CountBadge } from '../../components/ui/CountBadge';
+import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { getText } from '../../locales';
 import { createStylesHook, spacing } from '../../theme';
 import { formatMessageAge, getMemberName } from '../../utils/chatText';
+import { formatDateTime } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { usePreview } from './usePreview';
 
+const AVATAR_DIAMETER = 52;
+
 interface ConversationRowProps {
   conversation: Schema<'Conversation'>;
-  /** Shown under the preview. */
-  children?: ReactNode;
-  /** Says what `children` show, because a screen reader reads the row as one label. */
-  childrenLabel?: string;
+  /** The start of the conversation's booked viewing. */
+  viewingStartsAt?: string | null;
 }
 
 export function ConversationRow({
   conversation,
-  children,
-  childrenLabel,
+  viewingStartsAt,
 }: ConversationRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -34,33 +36,46 @@ export function ConversationRow({
   const name = getMemberName(otherMember);
   const role = getText(`chats.role.${otherMember.role}`);
   const age = lastMessage && formatMessageAge(new Date(lastMessage.sentAt));
+  const viewing =
+    viewingStartsAt &&
+    getText('enquiries.viewingAt', { time: formatDateTime(new Date(viewingStartsAt)) });
+  // Starts with the visible texts in their order, so that voice control finds the row by them.
   const label = joinFacts([
     name,
     role,
-    childrenLabel,
     age,
     listing?.title,
+    viewing,
     preview.text,
     unreadCount > 0 && getText('tabs.unread', { count: unreadCount }),
+    otherMember.studentVerified && getText('conversation.verifiedStudent'),
     usePresence(otherMember)?.isOnline && getText('conversation.online'),
   ]);
 
   return (
-    <Touchable
-      aria-label={label}
-      onPress={() => navigation.navigate('Conversation', { conversationId: id })}
-      style={styles.row}
-    >
-      <MemberAvatar member={otherMember} diameter={52} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.grow}>
-            {name}{' '}
-            <Text variant="caption" color="foregroundMuted" style={styles.role}>
-              {role}
-            </Text>
+    <View style={styles.row}>
+      {/* Lies under the button, because an initial inside it would count as its visible text. */}
+      <View style={styles.avatar}>
+        <MemberAvatar member={otherMember} diameter={AVATAR_DIAMETER} />
+      </View>
+      <Touchable
+        aria-label={label}
+        onPress={() => navigation.navigate('Conversation', { conversationId: id })}
+        style={styles.button}
+      >
+        <View style={styles.nameLine}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.shrink}>
+            {name}
           </Text>
-          <Text variant="caption" color="foregroundMuted">
+          {otherMember.studentVerified && (
+            <View style={styles.badge}>
+              <Icon icon={BadgeCheck} size={16} color="brand" />
+            </View>
+          )}
+          <Text variant="caption" color="foregroundMuted" numberOfLines={1} style={styles.grow}>
+            {role}
+          </Text>
+          <Text variant="caption" color={unreadCount > 0 ? 'brand' : 'foregroundMuted'}>
             {age}
           </Text>
         </View>
@@ -69,29 +84,35 @@ export function ConversationRow({
             {listing.title}
           </Text>
         )}
-        <View style={styles.line}>
+        {viewing && (
+          <Text variant="captionStrong" color="brand">
+            {viewing}
+          </Text>
+        )}
+        <View style={styles.previewLine}>
           <Text variant="secondary" color={preview.color} numberOfLines={1} style={styles.grow}>
             {preview.text}
           </Text>
           <CountBadge count={unreadCount} />
         </View>
-        {children}
-      </View>
-    </Touchable>
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+  row: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.separator },
+  avatar: { position: 'absolute', top: 0, bottom: 0, left: 0, justifyContent: 'center' },
+  button: {
+    minHeight: AVATAR_DIAMETER + 2 * spacing.sm,
+    justifyContent: 'center',
+    gap: 2,
     paddingVertical: spacing.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.separator,
+    paddingLeft: AVATAR_DIAMETER + spacing.sm,
   },
-  lines: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  nameLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xxs },
+  previewLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  badge: { alignSelf: 'center' },
+  shrink: { flexShrink: 1 },
   grow: { flex: 1 },
-  role: { fontWeight: '400' },
 }));

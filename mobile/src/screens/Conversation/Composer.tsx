@@ -20,6 +20,8 @@ const MAX_BODY_LENGTH = 2000;
 const MAX_PHOTO_COUNT = 5;
 const MAX_VISIBLE_LINE_COUNT = 5;
 const FIELD_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
+/** Keeps text that scrolls clear of the field's rounded edge. */
+const SCROLL_INSET = spacing.xs;
 
 interface ComposerProps {
   conversationId: string;
@@ -83,6 +85,7 @@ export function Composer({ conversationId, extraAction }: ComposerProps): ReactE
           </Text>
           <TextInput
             multiline
+            hitSlop={{ top: SCROLL_INSET, bottom: SCROLL_INSET }}
             aria-label={getText('conversation.composer.label')}
             placeholder={getText('conversation.composer.label')}
             placeholderTextColor={colors.foregroundMuted}
@@ -122,9 +125,12 @@ const useStyles = createStylesHook((colors) => ({
   sizer: { opacity: 0 },
   input: {
     position: 'absolute',
-    inset: 0,
-    paddingTop: FIELD_PADDING,
-    paddingBottom: FIELD_PADDING,
+    top: SCROLL_INSET,
+    bottom: SCROLL_INSET,
+    left: 0,
+    right: 0,
+    paddingTop: FIELD_PADDING - SCROLL_INSET,
+    paddingBottom: FIELD_PADDING - SCROLL_INSET,
     color: colors.foreground,
     textAlignVertical: 'top',
     outlineWidth: 0,

@@ -9,6 +9,7 @@ import { getText } from '../../locales';
 import { useServices } from '../../services';
 import { createStylesHook, sizes, spacing, useColors } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
+import { joinFacts } from '../../utils/text';
 
 interface OfferedTimesProps {
   viewing: Schema<'Viewing'>;
@@ -45,7 +46,7 @@ export function OfferedTimes({ viewing, canChoose }: OfferedTimesProps): ReactEl
     return (
       <Touchable
         key={startsAt}
-        aria-label={getText('viewing.chooseTime', { time })}
+        aria-label={joinFacts([time, getText('viewing.choose')])}
         disabled={booking.isPending}
         onPress={() => booking.mutate(startsAt, { onSuccess: () => system.playHaptic('success') })}
         style={styles.row}

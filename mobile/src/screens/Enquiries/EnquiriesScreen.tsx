@@ -12,7 +12,7 @@ import { Text } from '../../components/ui/Text';
 import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { sizes, spacing } from '../../theme';
-import { EnquiryRow } from './EnquiryRow';
+import { ConversationRow } from '../Chats/ConversationRow';
 
 export function EnquiriesScreen({ route }: ScreenProps<'Enquiries'>): ReactElement {
   const enquiries = useEnquiries(route.params.listingId);
@@ -32,7 +32,11 @@ export function EnquiriesScreen({ route }: ScreenProps<'Enquiries'>): ReactEleme
                 {getText(item.isAnswered ? 'enquiries.answered' : 'enquiries.unanswered')}
               </Text>
             )}
-            <EnquiryRow enquiry={item} />
+            {/* The screen names the listing once. */}
+            <ConversationRow
+              conversation={{ ...item, listing: null }}
+              viewingStartsAt={item.viewingStartsAt}
+            />
           </>
         )}
         skeleton={<RowsSkeleton leading="avatar" />}

@@ -27,7 +27,9 @@ export function EndedMatchesScreen(): ReactElement {
             key={id}
             name={getFirstName(user)}
             photoKey={user.avatarKey}
-            facts={[getText('matches.ended.endedOn', { date: formatDate(new Date(endedAt)) })]}
+            facts={[
+              getText('matches.ended.endedOn', { date: formatDate(new Date(endedAt), 'short') }),
+            ]}
           >
             <RoommateMenu user={user} />
           </StudentRow>

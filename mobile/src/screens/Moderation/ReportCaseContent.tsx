@@ -6,7 +6,6 @@ import type { Schema } from '../../api/types';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
-import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
 import { UserAvatar } from '../../components/UserAvatar';
 import { getText } from '../../locales';
@@ -69,11 +68,7 @@ function AuthorRow({ reportCase }: { reportCase: ReportCase }): ReactElement {
           ? getText('reportReview.violationCount', { count })
           : getText('reportReview.noViolations')
       }
-      trailing={
-        (isAuthorDeleted || isAuthorSuspended) && (
-          <Tag tone="neutral" label={status} style={styles.status} />
-        )
-      }
+      value={isAuthorDeleted || isAuthorSuspended ? status : undefined}
     />
   );
 }
@@ -96,5 +91,4 @@ function ReportNotice({ report }: { report: Report }): ReactElement {
 const styles = StyleSheet.create({
   group: { gap: spacing.xl },
   reports: { gap: spacing.xs },
-  status: { alignSelf: 'center', maxWidth: '40%' },
 });

@@ -1,5 +1,6 @@
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useLiftSuspension, useSuspensions } from '../../api/reportModeration';
 import type { Schema } from '../../api/types';
@@ -10,13 +11,16 @@ import { QueryList } from '../../components/ui/QueryList';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { Text } from '../../components/ui/Text';
 import { UserAvatar } from '../../components/UserAvatar';
 import { getText } from '../../locales';
 import { requestConfirmation } from '../../stores/confirmation';
 import { showToast } from '../../stores/toast';
+import { createStylesHook, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
 
 export function SuspendedAccountsScreen(): ReactElement {
+  const styles = useStyles();
   const suspensions = useSuspensions();
   const lifting = useLiftSuspension();
 
@@ -37,21 +41,25 @@ export function SuspendedAccountsScreen(): ReactElement {
     const name = item.displayName ?? getText('roommateProfile.unnamed');
     const date = formatDate(new Date(item.suspendedAt), 'short');
     return (
-      <Row
-        leading={<UserAvatar name={item.displayName} avatarKey={item.avatarKey} />}
-        label={name}
-        description={getText('suspendedAccounts.since', { date, reason: item.reason })}
-        trailing={
-          <Button
-            label={getText('suspendedAccounts.lift.action')}
-            accessibilityLabel={getText('suspendedAccounts.lift.actionFor', { name })}
-            variant="secondary"
-            size="small"
-            isLoading={lifting.isPending && lifting.variables === item.userId}
-            onPress={() => confirmLifting(item.userId, name)}
-          />
-        }
-      />
+      <View style={styles.account}>
+        <Row
+          leading={<UserAvatar name={item.displayName} avatarKey={item.avatarKey} />}
+          label={name}
+          description={getText('suspendedAccounts.since', { date })}
+          hasSeparator={false}
+          trailing={
+            <Button
+              label={getText('suspendedAccounts.lift.action')}
+              accessibilityLabel={getText('suspendedAccounts.lift.actionFor', { name })}
+              variant="secondary"
+              size="small"
+              isLoading={lifting.isPending && lifting.variables === item.userId}
+              onPress={() => confirmLifting(item.userId, name)}
+            />
+          }
+        />
+        <Text variant="secondary">{item.reason}</Text>
+      </View>
     );
   }
 
@@ -74,3 +82,11 @@ export function SuspendedAccountsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  account: {
+    paddingBottom: spacing.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
+  },
+}));

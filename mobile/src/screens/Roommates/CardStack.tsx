@@ -8,23 +8,20 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schema } from '../../api/types';
 import { IconButton } from '../../components/ui/IconButton';
-import { useBottomClearance } from '../../hooks/useBottomClearance';
-import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { getText } from '../../locales';
 import { sizes, spacing } from '../../theme';
 import { SwipeCard, type SwipeCardHandle } from './SwipeCard';
 import type { DeckState } from './useDeck';
+import { useDeckLayout } from './useDeckLayout';
 
 /** The cards under the top one are mounted so that their photos load. */
 const MOUNTED_CARD_COUNT = 3;
 
 export function CardStack({ deck }: { deck: DeckState }): ReactElement {
   const navigation = useNavigation();
-  const isCompact = useIsCompactWindow();
-  const paddingBottom = useBottomClearance();
+  const { paddingBottom, gap, mainDiameter } = useDeckLayout();
   const topCard = useRef<SwipeCardHandle>(null);
   const [topProfile] = deck.cards;
-  const mainDiameter = isCompact ? sizes.button : 64;
 
   function openProfile(profile: Schema<'RoommateProfile'>): void {
     navigation.navigate('RoommateProfile', { userId: profile.user.id, profile, canSwipe: true });
@@ -48,7 +45,7 @@ export function CardStack({ deck }: { deck: DeckState }): ReactElement {
   }
 
   return (
-    <View style={[styles.deck, { paddingBottom, gap: isCompact ? spacing.xs : spacing.lg }]}>
+    <View style={[styles.deck, { paddingBottom, gap }]}>
       <View style={styles.cards}>
         {deck.cards.slice(0, MOUNTED_CARD_COUNT).reverse().map(renderCard)}
       </View>

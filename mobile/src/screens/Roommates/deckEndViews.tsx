@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -46,6 +47,7 @@ interface SwipeLimitViewProps {
 }
 
 export function SwipeLimitView({ deck, allowance }: SwipeLimitViewProps): ReactElement {
+  const navigation = useNavigation();
   const [now, setNow] = useState(() => new Date());
   const resetTime = new Date(allowance.resetsAt);
 
@@ -69,6 +71,10 @@ export function SwipeLimitView({ deck, allowance }: SwipeLimitViewProps): ReactE
   });
   return (
     <EmptyView icon={MoonStar} title={getText('deck.limit.title')} message={message}>
+      <Button
+        label={getText('chats.findPlace')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Search' })}
+      />
       <UndoButton deck={deck} />
     </EmptyView>
   );

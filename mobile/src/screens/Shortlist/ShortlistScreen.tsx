@@ -3,13 +3,13 @@ import ListX from 'lucide-react-native/icons/list-x';
 import type { ReactElement } from 'react';
 
 import { hasErrorCode } from '../../api/errors';
+import { ListingCardsSkeleton } from '../../components/listings/ListingCard';
 import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
-import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { useLiveShortlist } from '../../hooks/useLiveShortlist';
 import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,7 +22,7 @@ export function ShortlistScreen({ route, navigation }: ScreenProps<'Shortlist'>)
   const query = useLiveShortlist(matchId);
   const shortlist = query.data;
   const header = <NavigationBar title={getText('shortlist.title')} />;
-  const skeleton = <RowsSkeleton leading="photo" />;
+  const skeleton = <ListingCardsSkeleton />;
 
   if (hasErrorCode(query.error, 'not_found')) {
     return (

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useController, useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldLabel } from '../../components/ui/FieldLabel';
 import { IconButton } from '../../components/ui/IconButton';
 import { TextButton } from '../../components/ui/TextButton';
 import { getText } from '../../locales';
@@ -19,6 +20,7 @@ export function TimeRows({ control }: { control: Control<OfferValues> }): ReactE
   const lastTime = useWatch({ control, name: 'times' }).at(-1)?.startsAt;
   return (
     <View>
+      <FieldLabel text={getText('viewingOffer.timesLabel')} />
       {fields.map(({ id }, index) => (
         <TimeRow
           key={id}

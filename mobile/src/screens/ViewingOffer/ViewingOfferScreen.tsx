@@ -11,7 +11,6 @@ import { Button } from '../../components/ui/Button';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { ControlledTextField } from '../../components/ui/ControlledTextField';
 import { FieldError } from '../../components/ui/FieldError';
-import { Introduction } from '../../components/ui/Introduction';
 import { NavigationBar } from '../../components/ui/NavigationBar';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SubmitError } from '../../components/ui/SubmitError';
@@ -58,7 +57,7 @@ export function ViewingOfferScreen({ route }: ScreenProps<'ViewingOffer'>): Reac
 
   return (
     <ScrollScreen
-      header={<NavigationBar />}
+      header={<NavigationBar title={getText('viewingOffer.title')} />}
       footer={
         <>
           <FieldError message={describeOfferErrors(offer.error).times} />
@@ -73,10 +72,6 @@ export function ViewingOfferScreen({ route }: ScreenProps<'ViewingOffer'>): Reac
         </>
       }
     >
-      <Introduction
-        title={getText('viewingOffer.title')}
-        message={getText('viewingOffer.message')}
-      />
       <View role="radiogroup" aria-label={getText('viewingOffer.modeLabel')} style={styles.mode}>
         <ChipGroup>
           {VIEWING_MODES.map((value) => (
