@@ -6,6 +6,7 @@ import { fetchRoomPhoto } from '../../dev/client/devService.ts';
 import { uploadMedia } from '../../dev/client/media.ts';
 import { openApp } from '../support/app.ts';
 import { getButton } from '../support/listingEditor.ts';
+import { captureLoadStates } from '../support/loadStates.ts';
 import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';
 
@@ -91,6 +92,7 @@ scene(
 
     await setOffline(page);
     await sendText('Great, let me check my train.');
+    await expect(page.getByText(text.conversation.state.queued, { exact: true })).toBeInViewport();
     await capture('11-queued');
     await setOffline(page, false);
 
@@ -153,10 +155,10 @@ scene('history', async ({ page, text, stack, seeker, lister, createActiveListing
 
 scene('unavailable', async ({ page, text, stack, seeker, createActiveListing, capture }) => {
   const conversationId = await startConversation(stack, seeker, (await createActiveListing()).id);
-  await stallRequests(page, /\/messages$/);
-  await openApp(page, seeker, buildTap(conversationId));
-  await expect(page.getByRole('textbox')).toBeVisible();
-  await capture('16-messages-loading');
+  await captureLoadStates({ page, text, capture }, '16-messages', /\/messages$/, async () => {
+    await openApp(page, seeker, buildTap(conversationId));
+    await expect(page.getByRole('textbox')).toBeVisible();
+  });
 
   await openApp(page, seeker, buildTap(crypto.randomUUID()));
   await expect(page.getByText(text.conversation.gone.title)).toBeVisible();
@@ -171,4 +173,13 @@ scene('notifications', async ({ page, text, seeker, capture }) => {
     await expect(page.getByText(text.notifications.footnote)).toBeVisible();
     await capture(`18-notifications-${pushPermission}`);
   }
+});
+
+scene('notifications not loaded', async ({ page, text, seeker, capture }) => {
+  const apiPath = '/me/notification-settings';
+  await captureLoadStates({ page, text, capture }, '18-notifications', apiPath, async () => {
+    await openApp(page, seeker);
+    await getButton(page, text.account.title).click();
+    await getButton(page, text.notifications.title).click();
+  });
 });

@@ -1,6 +1,7 @@
 import { listCasesOfAuthor, reportTarget, resolveCase } from '../../dev/client/safety.ts';
 import { openApp } from '../support/app.ts';
 import { getButton } from '../support/listingEditor.ts';
+import { captureLoadStates } from '../support/loadStates.ts';
 import { chooseMenuAction, limitList, openQueueOfKind } from '../support/safety.ts';
 import { expect, scene } from '../support/scene.ts';
 
@@ -77,4 +78,33 @@ scene('past decisions', async ({ page, text, logins, capture }) => {
   await chooseMenuAction(page, text.suspendedAccounts.title, text);
   await expect(page.getByText('Rick Stone')).toBeVisible();
   await capture('4b-suspended-accounts');
+});
+
+scene('case not loaded', async ({ page, text, logins, capture }) => {
+  const apiPath = /^\/moderation\/reports\/[^/]+$/;
+  await captureLoadStates({ page, text, capture }, '5a-case', apiPath, async () => {
+    await openApp(page, logins.moderator);
+    await openQueueOfKind(page, 'reports', text);
+    await page.getByRole('button', { name: 'Luxury studio' }).click();
+  });
+});
+
+scene('no past decisions', async ({ page, text, logins, capture }) => {
+  const apiPath = '/moderation/decisions';
+  await captureLoadStates({ page, text, capture }, '5b-log', apiPath, async () => {
+    await openApp(page, logins.moderator);
+    await openQueueOfKind(page, 'reports', text);
+    await chooseMenuAction(page, text.decisionLog.title, text);
+  });
+
+  await limitList(page, apiPath, async () => []);
+  await getButton(page, text.common.retry).click();
+  await expect(page.getByText(text.decisionLog.emptyTitle)).toBeVisible();
+  await capture('5c-log-empty');
+
+  await limitList(page, '/moderation/suspensions', async () => []);
+  await getButton(page, text.common.back).click();
+  await chooseMenuAction(page, text.suspendedAccounts.title, text);
+  await expect(page.getByText(text.suspendedAccounts.emptyTitle)).toBeVisible();
+  await capture('5d-nobody-suspended');
 });

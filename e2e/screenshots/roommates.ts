@@ -4,6 +4,7 @@ import type { Schemas } from '../../dev/client/api.ts';
 import { createRoommate, likeStudent, verifyStudent } from '../../dev/client/roommates.ts';
 import { openApp } from '../support/app.ts';
 import { getButton } from '../support/listingEditor.ts';
+import { captureLoadStates } from '../support/loadStates.ts';
 import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { dragTopCard, getTopCard, openNearbyDeck, openRoommatesTab } from '../support/roommates.ts';
 import { expect, scene } from '../support/scene.ts';
@@ -116,6 +117,10 @@ scene('match', async ({ page, text, stack, university, capture }) => {
   await page.getByRole('button', { name: text.matches.title }).click();
   await expect(page.getByText(text.matches.empty.title)).toBeVisible();
   await capture('5b-no-matches');
+  await getButton(page, text.matches.ended.title).click();
+  await expect(page.getByText(text.matches.ended.emptyTitle)).toBeVisible();
+  await capture('5b-no-ended-matches');
+  await getButton(page, text.common.back).click();
   await getButton(page, text.matches.empty.action).click();
   await getButton(page, text.deck.like).click();
   await expect(page.getByRole('dialog')).toBeVisible();
@@ -138,6 +143,9 @@ scene('matches', async ({ page, text, logins, capture }) => {
   const menuButton = getButton(page, text.matches.actionsFor.replace('%{name}', 'Mei'));
   await expect(menuButton).toBeVisible();
   await capture('6b-matches');
+  await setOffline(page);
+  await capture('6b-matches-offline');
+  await setOffline(page, false);
   await menuButton.click();
   await capture('6c-menu');
   await getButton(page, text.matches.unmatch.action).click();
@@ -150,6 +158,21 @@ scene('matches', async ({ page, text, logins, capture }) => {
   await getButton(page, text.common.back).click();
   await getButton(page, text.matches.ended.title).click();
   await capture('6f-ended');
+});
+
+scene('matches not loaded', async ({ page, text, logins, capture }) => {
+  await captureLoadStates({ page, text, capture }, '6g-matches', '/matches', async () => {
+    await openRoommatesTab(page, logins.seeker, text);
+    await page.getByRole('button', { name: text.matches.title }).click();
+  });
+});
+
+scene('profile gone', async ({ page, text, logins, capture }) => {
+  await failRequests(page, /^\/roommate-profiles\//, 'not_found');
+  await openRoommatesTab(page, logins.seeker, text);
+  await getButton(page, text.deck.openProfile).click();
+  await expect(page.getByText(text.roommateProfile.gone.title)).toBeVisible();
+  await capture('6h-profile-gone');
 });
 
 scene('editor', async ({ page, text, logins, capture }) => {

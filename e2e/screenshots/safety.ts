@@ -4,7 +4,8 @@ import { signIn } from '../../dev/client/users.ts';
 import { openApp } from '../support/app.ts';
 import { getMessage } from '../support/chat.ts';
 import { getButton } from '../support/listingEditor.ts';
-import { failRequests } from '../support/network.ts';
+import { captureLoadStates } from '../support/loadStates.ts';
+import { failRequests, setOffline } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';
 import { readScreenshotOptions } from '../support/screenshotOptions.ts';
 
@@ -47,12 +48,23 @@ scene(
     const unblockButton = getButton(page, text.block.unblock.actionFor.replace('%{name}', 'Lena'));
     await expect(unblockButton).toBeVisible();
     await capture('2b-blocked-users');
+    await setOffline(page);
+    await capture('2b-blocked-users-offline');
+    await setOffline(page, false);
     await unblockButton.click();
     await getButton(page, text.block.unblock.action).click();
     await expect(page.getByText(text.block.list.emptyTitle)).toBeVisible();
     await capture('2c-nobody-blocked');
   },
 );
+
+scene('blocked users not loaded', async ({ page, text, seeker, capture }) => {
+  await captureLoadStates({ page, text, capture }, '2d-blocked-users', '/blocks', async () => {
+    await openApp(page, seeker);
+    await getButton(page, text.account.title).click();
+    await getButton(page, text.block.list.title).click();
+  });
+});
 
 scene('account deletion', async ({ page, text, logins, capture }) => {
   await openApp(page, logins.seeker);

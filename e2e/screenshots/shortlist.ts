@@ -55,7 +55,7 @@ scene('states', async ({ page, text, stack, university, capture }) => {
 
   await restoreRequests();
   await page.getByRole('button', { name: text.common.retry }).click();
-  await expect(page.getByText(text.shortlist.empty.title)).toBeVisible();
+  await expect(page.getByRole('heading', { name: text.shortlist.empty.title })).toBeVisible();
   await capture('6-empty');
 
   await ben.api.DELETE('/matches/{id}', { params: { path: { id } } });

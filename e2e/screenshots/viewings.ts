@@ -8,7 +8,8 @@ import {
 } from '../../dev/client/viewings.ts';
 import { openApp } from '../support/app.ts';
 import { getButton } from '../support/listingEditor.ts';
-import { failRequests, stallRequests } from '../support/network.ts';
+import { captureLoadStates } from '../support/loadStates.ts';
+import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';
 
 const TITLE = 'Bright room near campus';
@@ -44,6 +45,9 @@ scene(
     const enquiry = page.getByRole('button', { name: /^Ana, / });
     await expect(enquiry).toBeVisible();
     await capture('04-enquiries');
+    await setOffline(page);
+    await capture('04-enquiries-offline');
+    await setOffline(page, false);
 
     await enquiry.click();
     await getButton(page, text.viewingOffer.title).click();
@@ -72,17 +76,17 @@ scene(
     const rivalChatId = await startConversation(stack, rival, id);
     await bookViewing(rival, await offerViewing(lister, rivalChatId, { times }));
 
-    const restoreStalled = await stallRequests(page, `/viewings/${viewing.id}`);
-    await openApp(page, seeker);
     const openChat = async () => {
+      await openApp(page, seeker);
       await page.getByRole('tab', { name: text.tabs.chats }).click();
       await page.getByRole('button', { name: /^Lena, / }).click();
     };
-    await openChat();
-    await expect(page.getByText(text.viewing.title.in_person, { exact: true })).toBeVisible();
-    await capture('08-card-loading');
-    await restoreStalled();
-    await page.reload();
+    await captureLoadStates(
+      { page, text, capture },
+      '08-card',
+      `/viewings/${viewing.id}`,
+      openChat,
+    );
     await openChat();
     const choice = page.getByText(text.viewing.choose, { exact: true }).first();
     await expect(choice).toBeVisible();
