@@ -96,6 +96,7 @@ impl RateLimitConfig {
 }
 
 /// One subject's counter under one limit.
+#[derive(Clone)]
 pub struct Counter {
     pub key: Vec<u8>,
     pub max_count: i64,

@@ -8,7 +8,12 @@ use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 
 use crate::{
-    auth::TokenCodec, clock::Clock, config::Config, mail::Mailer, media::MediaStore,
+    auth::TokenCodec,
+    chat::{MessageWrite, ReceiptWrite, WriteQueue},
+    clock::Clock,
+    config::Config,
+    mail::Mailer,
+    media::MediaStore,
     realtime::EventBus,
 };
 
@@ -26,6 +31,8 @@ pub struct Services {
     /// For the operator's geocoder and push gateway.
     pub http_client: reqwest::Client,
     pub event_bus: EventBus,
+    pub message_queue: WriteQueue<MessageWrite>,
+    pub receipt_queue: WriteQueue<ReceiptWrite>,
     pub token_codec: TokenCodec,
     /// Cancelled when the process begins to shut down.
     pub shutdown: CancellationToken,
@@ -38,16 +45,18 @@ impl AppState {
         // Half the cores stay free for requests while hashes and photos queue.
         let core_count = thread::available_parallelism().map_or(1, NonZeroUsize::get);
         Ok(Self(Arc::new(Services {
-            pool,
             mailer: Mailer::new(&config)?,
             media_store: MediaStore::new(&config.media_storage_url)?,
             http_client: reqwest::Client::builder().user_agent(USER_AGENT).build()?,
             event_bus: EventBus::default(),
+            message_queue: WriteQueue::new(&pool),
+            receipt_queue: WriteQueue::new(&pool),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
             shutdown: CancellationToken::new(),
             clock,
             cpu_permits: Arc::new(Semaphore::new(core_count.div_ceil(2))),
             config,
+            pool,
         })))
     }
 

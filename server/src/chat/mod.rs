@@ -1,5 +1,6 @@
 //! Conversations and their messages. `realtime` carries their events.
 
+mod batching;
 mod conversations;
 mod enquiries;
 mod erasure;
@@ -13,6 +14,7 @@ mod types;
 mod unacknowledged;
 
 pub use self::{
+    batching::WriteQueue,
     enquiries::announce_rented_listing,
     erasure::{erase_message, erase_sent_messages},
     event_messages::{MessageEvent, NewEventMessage, store_event_message},
@@ -20,9 +22,9 @@ pub use self::{
         announce_closed_conversations, close_conversation, create_match_conversation,
         is_conversation_member,
     },
-    receipts::{record_receipt, relay_typing},
+    receipts::{ReceiptWrite, record_receipt, relay_typing},
     routes::create_router,
-    sending::send_message,
+    sending::{MessageWrite, send_message},
     types::{ConversationKind, Message, MessageState, NewMessage},
     unacknowledged::{enqueue_due_notifications, run_notification_timer},
 };

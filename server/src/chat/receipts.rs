@@ -1,8 +1,14 @@
 //! Delivery and read receipts, and typing. Events for an unknown conversation are ignored.
 
+use chrono::{DateTime, Utc};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{MessageState, unacknowledged::PUSH_DELAY};
+use super::{
+    MessageState,
+    batching::{BatchedWrite, collect_column},
+    unacknowledged::PUSH_DELAY,
+};
 use crate::{realtime::ServerEvent, state::AppState};
 
 /// Raises the user's high-water mark for `new_state`, which is `Delivered` or `Read`.
@@ -13,45 +19,70 @@ pub async fn record_receipt(
     new_state: MessageState,
     sequence: i32,
 ) -> sqlx::Result<()> {
-    // If later messages are still unacknowledged, their push gets the full delay.
-    let row = sqlx::query!(
-        r#"UPDATE conversation_members member SET
-               delivered_sequence = greatest(member.delivered_sequence, c.sequence),
-               read_sequence = CASE WHEN $4 THEN c.sequence ELSE member.read_sequence END,
-               push_due_at = CASE
-                   WHEN c.sequence < member.incoming_sequence AND push_due_at IS NOT NULL
-                   THEN $5::timestamptz
-               END,
-               mail_due_at = CASE
-                   WHEN NOT $4 OR c.sequence < member.incoming_sequence THEN mail_due_at
-               END
-           FROM (
-               SELECT least($3, last_sequence) AS sequence, is_open FROM visible_conversations
-               WHERE conversation_id = $1 AND user_id = $2
-           ) AS c
-           WHERE conversation_id = $1 AND user_id = $2
-             AND c.sequence > CASE WHEN $4 THEN member.read_sequence ELSE member.delivered_sequence END
-           RETURNING c.sequence AS "sequence!", CASE WHEN is_open THEN other_user_id END AS other_user_id"#,
+    let write = ReceiptWrite {
         conversation_id,
         user_id,
         sequence,
-        new_state == MessageState::Read,
-        state.now() + PUSH_DELAY,
-    )
-    .fetch_optional(&state.pool)
-    .await?;
-    if let Some(row) = row {
+        is_read: new_state == MessageState::Read,
+        push_at: state.now() + PUSH_DELAY,
+    };
+    let result = state.receipt_queue.commit_write(write).await?;
+    if let Some(sequence) = result.new_sequence {
         let event = ServerEvent::MessageState {
             conversation_id,
             user_id,
             state: new_state,
-            sequence: row.sequence,
+            sequence,
             client_message_id: None,
         };
-        let user_ids: Vec<Uuid> = row.other_user_id.into_iter().chain([user_id]).collect();
+        let user_ids: Vec<Uuid> = result.notified_id.into_iter().chain([user_id]).collect();
         state.event_bus.relay_event(&user_ids, &event).await;
     }
     Ok(())
+}
+
+pub struct ReceiptWrite {
+    conversation_id: Uuid,
+    user_id: Uuid,
+    sequence: i32,
+    is_read: bool,
+    push_at: DateTime<Utc>,
+}
+
+pub struct ReceiptResult {
+    /// `None` if the mark has not moved.
+    new_sequence: Option<i32>,
+    /// The other member, if the conversation is open.
+    notified_id: Option<Uuid>,
+}
+
+impl BatchedWrite for ReceiptWrite {
+    type Output = ReceiptResult;
+
+    fn get_conversation_id(&self) -> Uuid {
+        self.conversation_id
+    }
+
+    async fn execute_batch(
+        connection: &mut PgConnection,
+        batch: &[Self],
+    ) -> sqlx::Result<Vec<ReceiptResult>> {
+        sqlx::query_as!(
+            ReceiptResult,
+            "SELECT new_sequence, notified_id
+             FROM unnest($1::uuid[], $2::uuid[], $3::integer[], $4::boolean[], $5::timestamptz[])
+                 WITH ORDINALITY AS batch (conversation_id, user_id, sequence, is_read, push_at, position),
+                 record_receipt(conversation_id, user_id, sequence, is_read, push_at)
+             ORDER BY position",
+            &collect_column(batch, |write| write.conversation_id),
+            &collect_column(batch, |write| write.user_id),
+            &collect_column(batch, |write| write.sequence),
+            &collect_column(batch, |write| write.is_read),
+            &collect_column(batch, |write| write.push_at),
+        )
+        .fetch_all(connection)
+        .await
+    }
 }
 
 pub async fn relay_typing(

@@ -1,8 +1,10 @@
 use chrono::{DateTime, Utc};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
     Message, MessageState, NewMessage,
+    batching::{BatchedWrite, collect_column},
     messages::load_message_by_client_id,
     unacknowledged::{MAIL_DELAY, PUSH_DELAY},
 };
@@ -30,7 +32,7 @@ enum SendOutcome {
 }
 
 /// The function `store_message` sets the fields that its outcome needs.
-struct SendResult {
+pub struct SendResult {
     outcome: SendOutcome,
     recipient_id: Option<Uuid>,
     sequence: Option<i32>,
@@ -45,8 +47,11 @@ pub async fn send_message(
 ) -> ApiResult<Message> {
     let draft = build_message(request, sender_id, state.now())?;
     let counter = Counter::new(state, RateLimit::MESSAGES, sender_id);
-    let result = store_message(state, &draft, &counter).await?;
-    match result {
+    let write = MessageWrite {
+        draft: draft.clone(),
+        counter: counter.clone(),
+    };
+    match state.message_queue.commit_write(write).await? {
         SendResult {
             outcome: SendOutcome::Stored,
             recipient_id: Some(recipient_id),
@@ -116,30 +121,53 @@ fn build_message(request: &NewMessage, sender_id: Uuid, now: DateTime<Utc>) -> A
     })
 }
 
-async fn store_message(
-    state: &AppState,
-    message: &Message,
-    counter: &Counter,
-) -> sqlx::Result<SendResult> {
-    sqlx::query_as!(
-        SendResult,
-        r#"SELECT outcome AS "outcome!: _", recipient_id, new_sequence AS sequence, retry_at
-           FROM store_message($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)"#,
-        message.id,
-        message.conversation_id,
-        message.sender_id,
-        message.client_message_id,
-        message.body,
-        message.image_key,
-        message.sent_at,
-        message.sent_at + PUSH_DELAY,
-        message.sent_at + MAIL_DELAY,
-        counter.key,
-        counter.max_count,
-        message.sent_at + counter.window,
-    )
-    .fetch_one(&state.pool)
-    .await
+pub struct MessageWrite {
+    draft: Message,
+    counter: Counter,
+}
+
+impl BatchedWrite for MessageWrite {
+    type Output = SendResult;
+
+    fn get_conversation_id(&self) -> Uuid {
+        self.draft.conversation_id
+    }
+
+    async fn execute_batch(
+        connection: &mut PgConnection,
+        batch: &[Self],
+    ) -> sqlx::Result<Vec<SendResult>> {
+        sqlx::query_as!(
+            SendResult,
+            r#"SELECT outcome AS "outcome!: _", recipient_id, new_sequence AS sequence, retry_at
+               FROM unnest(
+                   $1::uuid[], $2::uuid[], $3::uuid[], $4::text[], $5::text[], $6::uuid[],
+                   $7::timestamptz[], $8::timestamptz[], $9::timestamptz[],
+                   $10::bytea[], $11::bigint[], $12::timestamptz[]
+               ) WITH ORDINALITY AS batch (
+                   id, conversation_id, sender_id, client_id, body, image_key,
+                   sent_at, push_at, mail_at, limit_key, limit_count, window_end, position
+               ), store_message(
+                   id, conversation_id, sender_id, client_id, body, image_key,
+                   sent_at, push_at, mail_at, limit_key, limit_count, window_end
+               )
+               ORDER BY position"#,
+            &collect_column(batch, |write| write.draft.id),
+            &collect_column(batch, |write| write.draft.conversation_id),
+            &collect_column(batch, |write| write.draft.sender_id),
+            &collect_column(batch, |write| write.draft.client_message_id.clone()),
+            &collect_column(batch, |write| write.draft.body.clone()),
+            &collect_column(batch, |write| write.draft.image_key) as _,
+            &collect_column(batch, |write| write.draft.sent_at),
+            &collect_column(batch, |write| write.draft.sent_at + PUSH_DELAY),
+            &collect_column(batch, |write| write.draft.sent_at + MAIL_DELAY),
+            &collect_column(batch, |write| write.counter.key.clone()),
+            &collect_column(batch, |write| write.counter.max_count),
+            &collect_column(batch, |write| write.draft.sent_at + write.counter.window),
+        )
+        .fetch_all(connection)
+        .await
+    }
 }
 
 fn convert_refusal(result: SendResult, draft: &Message, counter: &Counter) -> ApiError {

@@ -66,7 +66,7 @@ pub async fn load_viewer_relations(
 ) -> sqlx::Result<HashMap<Uuid, ViewerRelation>> {
     let relations = sqlx::query_as!(
         ViewerRelation,
-        r#"SELECT id AS listing_id, owner_id, status AS "status: _", approval AS "approval: _",
+        r#"SELECT listings.id AS listing_id, owner_id, status AS "status: _", approval AS "approval: _",
                   EXISTS (
                       SELECT FROM verifications
                       WHERE subject_type = 'listing' AND subject_id = listings.id
@@ -75,29 +75,28 @@ pub async fn load_viewer_relations(
                   EXISTS (
                       SELECT FROM list_hidden_users($1) WHERE user_id = listings.owner_id
                   ) AS "is_owner_hidden!",
-                  EXISTS (
-                      SELECT FROM conversations
-                      WHERE listing_id = listings.id AND enquirer_id = $1 AND last_sequence > 0
-                  ) AS "has_enquired!",
+                  enquiry.id IS NOT NULL AS "has_enquired!",
                   EXISTS (
                       SELECT FROM shortlist_entries JOIN matches ON matches.id = match_id
                       WHERE listing_id = listings.id AND $1 IN (first_user_id, second_user_id)
                   ) AS "is_shortlisted!",
-                  EXISTS (
-                      SELECT FROM visible_conversations c
-                      WHERE listing_id = listings.id AND enquirer_id = $1 AND user_id = $1
-                        AND is_open AND last_sequence > 0
-                        AND (NOT exact_address_after_reply OR EXISTS (
-                            SELECT FROM messages m
-                            WHERE m.conversation_id = c.conversation_id AND sender_id = owner_id
-                              -- The notice to all enquirers is not a reply.
-                              AND event IS DISTINCT FROM 'listing_rented'
-                        ))
-                  ) AS "is_address_shared!",
+                  -- As an EXISTS, this could read all of the viewer's conversations.
+                  (
+                      SELECT is_open AND (NOT exact_address_after_reply OR EXISTS (
+                          SELECT FROM messages
+                          WHERE conversation_id = enquiry.id AND sender_id = owner_id
+                            -- The notice to all enquirers is not a reply.
+                            AND event IS DISTINCT FROM 'listing_rented'
+                      ))
+                      FROM visible_conversations WHERE conversation_id = enquiry.id AND user_id = $1
+                  ) IS TRUE AS "is_address_shared!",
                   EXISTS (
                       SELECT FROM saved_listings WHERE user_id = $1 AND listing_id = listings.id
                   ) AS "is_saved!"
-           FROM listings WHERE id = ANY ($2)"#,
+           FROM listings
+           LEFT JOIN conversations enquiry
+               ON enquiry.listing_id = listings.id AND enquirer_id = $1 AND last_sequence > 0
+           WHERE listings.id = ANY ($2)"#,
         viewer_id,
         listing_ids,
     )

@@ -51,15 +51,17 @@ async fn list_suspensions(
     let (after_suspended_at, after_id) = page.after.unzip();
     let rows = sqlx::query_as!(
         Suspension,
-        r#"SELECT id AS user_id, display_name, avatar_key, suspension_reason AS "reason!",
-                  suspended_at AS "suspended_at!"
-           FROM users, LATERAL (
-               SELECT coalesce(max(decided_at), created_at) AS suspended_at FROM moderation_decisions
-               WHERE user_id = users.id AND action = 'suspend_account'
-           ) AS decision
-           WHERE suspension_reason IS NOT NULL
-             AND (suspended_at, id) < (coalesce($1::timestamptz, 'infinity'), $2)
-           ORDER BY suspended_at DESC, id DESC LIMIT $3"#,
+        r#"SELECT user_id, display_name, avatar_key, suspension_reason AS "reason!",
+                  decided_at AS suspended_at
+           FROM moderation_decisions decision JOIN users ON users.id = user_id
+           WHERE action = 'suspend_account' AND suspension_reason IS NOT NULL
+             AND decision.id = (
+                 SELECT id FROM moderation_decisions
+                 WHERE user_id = decision.user_id AND action = 'suspend_account'
+                 ORDER BY decided_at DESC, id DESC LIMIT 1
+             )
+             AND (decided_at, user_id) < (coalesce($1::timestamptz, 'infinity'), $2)
+           ORDER BY decided_at DESC, user_id DESC LIMIT $3"#,
         after_suspended_at,
         after_id.unwrap_or_default(),
         page.row_limit(),

@@ -1,20 +1,20 @@
 //! Finds the saved searches that a new listing matches, and alerts their owners.
 
 use rust_i18n::t;
-use sqlx::{PgPool, types::Json};
+use sqlx::{PgConnection, PgPool, types::Json};
 use uuid::Uuid;
 
-use super::records::filter_matching_ids;
 use crate::{
     geo::MAX_CITY_DISTANCE_KM,
     jobs::{Job, enqueue_job},
-    listings::search::ListingFilter,
+    listings::search::{ListingFilter, MAX_FILTER_COUNT, match_filters},
     notifications::{Notification, enqueue_push},
     state::AppState,
 };
 
 /// A listing and a university of its city each lie within 50 km of the city's centre.
 const CANDIDATE_RADIUS_KM: f64 = 2.0 * MAX_CITY_DISTANCE_KM;
+const USERS_PER_TRANSACTION: usize = 100;
 
 struct Candidate {
     id: Uuid,
@@ -26,25 +26,28 @@ struct Candidate {
 /// Runs when a listing enters search. A repeated run continues where the last one stopped.
 pub async fn match_new_listing(state: &AppState, listing_id: Uuid) -> anyhow::Result<()> {
     let candidates = list_candidates(state, listing_id).await?;
-    for searches in candidates.chunk_by(|first, second| first.user_id == second.user_id) {
-        let user_id = searches[0].user_id;
-        let mut search_ids = Vec::new();
-        for search in searches {
-            let matches =
-                filter_matching_ids(state, user_id, &search.filter, &[listing_id]).await?;
-            if !matches.is_empty() {
-                search_ids.push(search.id);
-            }
+    let mut matches = Vec::new();
+    for chunk in candidates.chunks(MAX_FILTER_COUNT) {
+        let filters: Vec<_> = chunk.iter().map(|search| &search.filter.0).collect();
+        let results = match_filters(&state.pool, &filters, &[listing_id], state.now()).await?;
+        let pairs = chunk.iter().zip(results);
+        matches.extend(pairs.filter_map(|(search, ids)| (!ids.is_empty()).then_some(search)));
+    }
+
+    let matches_by_user: Vec<_> = matches
+        .chunk_by(|first, second| first.user_id == second.user_id)
+        .collect();
+    for chunk in matches_by_user.chunks(USERS_PER_TRANSACTION) {
+        let mut transaction = state.pool.begin().await?;
+        for searches in chunk {
+            record_matches(&mut transaction, state, searches, listing_id).await?;
         }
-        if !search_ids.is_empty() {
-            let uses_push = searches[0].has_push_token && state.config.push_gateway_url.is_some();
-            record_matches(state, user_id, &search_ids, listing_id, uses_push).await?;
-        }
+        transaction.commit().await?;
     }
     Ok(())
 }
 
-/// Lists the searches in the listing's area, grouped by user. Their filters decide the rest.
+/// Lists by user the searches in the listing's area whose users may see it, except the owner's.
 async fn list_candidates(state: &AppState, listing_id: Uuid) -> sqlx::Result<Vec<Candidate>> {
     sqlx::query_as!(
         Candidate,
@@ -56,7 +59,8 @@ async fn list_candidates(state: &AppState, listing_id: Uuid) -> sqlx::Result<Vec
            FROM listings l
            JOIN saved_searches s ON s.city_id = l.city_id OR s.city_id IS NULL
            LEFT JOIN universities u ON u.id = s.university_id
-           WHERE l.id = $1 AND s.created_at < l.listed_at
+           WHERE l.id = $1 AND s.created_at < l.listed_at AND s.user_id <> l.owner_id
+             AND NOT EXISTS (SELECT FROM list_hidden_users(s.user_id) h WHERE h.user_id = l.owner_id)
              AND (s.city_id IS NOT NULL OR calculate_distance_km(u.lat, u.lng, l.lat, l.lng) <= $3)
              AND NOT EXISTS (
                  SELECT FROM saved_search_matches WHERE saved_search_id = s.id AND listing_id = $1
@@ -70,16 +74,16 @@ async fn list_candidates(state: &AppState, listing_id: Uuid) -> sqlx::Result<Vec
     .await
 }
 
-/// The user gets one alert for the listing, however many of their searches it matches.
+/// `searches` are those of one user, who gets one alert however many of them match.
 async fn record_matches(
+    connection: &mut PgConnection,
     state: &AppState,
-    user_id: Uuid,
-    search_ids: &[Uuid],
+    searches: &[&Candidate],
     listing_id: Uuid,
-    uses_push: bool,
 ) -> sqlx::Result<()> {
-    let now = state.now();
-    let mut transaction = state.pool.begin().await?;
+    let (user_id, now) = (searches[0].user_id, state.now());
+    let uses_push = searches[0].has_push_token && state.config.push_gateway_url.is_some();
+    let search_ids: Vec<Uuid> = searches.iter().map(|search| search.id).collect();
     let alerting_search_id = sqlx::query_scalar!(
         r#"WITH inserted AS (
                INSERT INTO saved_search_matches (saved_search_id, listing_id, is_mail_pending, matched_at)
@@ -88,12 +92,12 @@ async fn record_matches(
            )
            SELECT id FROM inserted JOIN saved_searches ON id = saved_search_id
            WHERE is_alert_enabled ORDER BY id DESC LIMIT 1"#,
-        search_ids,
+        &search_ids,
         listing_id,
         uses_push,
         now,
     )
-    .fetch_optional(&mut *transaction)
+    .fetch_optional(&mut *connection)
     .await?;
     match alerting_search_id {
         Some(saved_search_id) if uses_push => {
@@ -101,12 +105,11 @@ async fn record_matches(
                 saved_search_id,
                 listing_id,
             };
-            enqueue_push(&mut transaction, user_id, notification, now).await?;
+            enqueue_push(connection, user_id, notification, now).await
         }
-        Some(_) => enqueue_job(&mut *transaction, &Job::SendAlertMail { user_id }, now).await?,
-        None => {}
+        Some(_) => enqueue_job(connection, &Job::SendAlertMail { user_id }, now).await,
+        None => Ok(()),
     }
-    transaction.commit().await
 }
 
 /// Returns a title and a body, or `None` if the alert is disabled or the listing is gone or seen.

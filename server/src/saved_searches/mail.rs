@@ -6,7 +6,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::{
-    records::{SavedSearchRecord, filter_matching_ids, list_records},
+    records::{SavedSearchRecord, list_records},
     unsubscribe::build_unsubscribe_url,
 };
 use crate::{
@@ -29,7 +29,7 @@ pub async fn send_alert_mail(state: &AppState, user_id: Uuid) -> anyhow::Result<
     .fetch_optional(&state.pool)
     .await?;
     let Some(user) = user else { return Ok(()) };
-    let searches = list_records(&state.pool, user_id).await?;
+    let searches = list_records(state, user_id).await?;
     let Some(body) = compose_body(state, user_id, &searches, user.locale).await? else {
         return Ok(());
     };
@@ -61,8 +61,8 @@ async fn compose_body(
 ) -> anyhow::Result<Option<String>> {
     let (mut sections, language) = (Vec::new(), locale.as_str());
     for search in searches.iter().filter(|search| search.is_alert_enabled) {
-        let unmailed_ids = &search.unmailed_listing_ids;
-        let mut ids = filter_matching_ids(state, user_id, &search.filter, unmailed_ids).await?;
+        let mut ids = search.new_listing_ids.clone();
+        ids.retain(|id| search.unmailed_listing_ids.contains(id));
         if ids.is_empty() {
             continue;
         }

@@ -1,10 +1,10 @@
 use chrono::{DateTime, Utc};
-use sqlx::{PgConnection, PgPool, QueryBuilder, types::Json};
+use sqlx::{PgConnection, PgPool, types::Json};
 use uuid::Uuid;
 
 use crate::{
     error::{ApiError, ApiResult, ErrorCode},
-    listings::search::{ListingFilter, ListingSearch, ListingSort, Searcher},
+    listings::search::{ListingFilter, match_filters},
     state::AppState,
 };
 
@@ -16,49 +16,42 @@ pub struct SavedSearchRecord {
     pub is_alert_enabled: bool,
     /// The name of the filter's university, or else of its city.
     pub location_name: String,
-    /// A listing may have stopped matching since.
-    pub unseen_listing_ids: Vec<Uuid>,
-    /// Those of `unseen_listing_ids` that await the alert mail.
+    /// The unseen listings that the filter still matches, newest first.
+    pub new_listing_ids: Vec<Uuid>,
+    /// The unseen listings that await the alert mail, whether or not they still match.
     pub unmailed_listing_ids: Vec<Uuid>,
 }
 
-/// Returns those of `listing_ids` that a search by `user_id` finds now, without the user's own.
-pub async fn filter_matching_ids(
-    state: &AppState,
-    user_id: Uuid,
-    filter: &ListingFilter,
-    listing_ids: &[Uuid],
-) -> ApiResult<Vec<Uuid>> {
-    if listing_ids.is_empty() {
-        return Ok(Vec::new());
+/// Lists the user's searches, newest first.
+pub async fn list_records(state: &AppState, user_id: Uuid) -> sqlx::Result<Vec<SavedSearchRecord>> {
+    let mut records = load_unchecked_records(&state.pool, user_id).await?;
+    let filters: Vec<_> = records.iter().map(|record| &record.filter.0).collect();
+    let unseen_ids: Vec<Uuid> = records
+        .iter()
+        .flat_map(|record| record.new_listing_ids.clone())
+        .collect();
+    let matches = match_filters(&state.pool, &filters, &unseen_ids, state.now()).await?;
+    for (record, mut matching_ids) in records.iter_mut().zip(matches) {
+        matching_ids.retain(|id| record.new_listing_ids.contains(id));
+        record.new_listing_ids = matching_ids;
     }
-    // The filter names its own location, so the user's has no influence on the result.
-    let searcher = Searcher {
-        user_id,
-        university_id: None,
-        city_id: None,
-    };
-    let (filter, sort) = (filter.clone(), ListingSort::Newest);
-    let search =
-        ListingSearch::resolve_filter(&state.pool, searcher, filter, sort, state.now()).await?;
-    let mut sql = QueryBuilder::new("SELECT id");
-    search.push_source(&mut sql);
-    sql.push(" AND id = ANY (").push_bind(listing_ids);
-    sql.push(") AND owner_id <> ").push_bind(user_id);
-    sql.push(" ORDER BY recency_rank");
-    Ok(sql.build_query_scalar().fetch_all(&state.pool).await?)
+    Ok(records)
 }
 
-/// Lists the user's searches, newest first.
-pub async fn list_records(pool: &PgPool, user_id: Uuid) -> sqlx::Result<Vec<SavedSearchRecord>> {
+/// Leaves in `new_listing_ids` the listings that have stopped matching.
+async fn load_unchecked_records(
+    pool: &PgPool,
+    user_id: Uuid,
+) -> sqlx::Result<Vec<SavedSearchRecord>> {
     sqlx::query_as!(
         SavedSearchRecord,
         r#"SELECT s.id, filter AS "filter: Json<ListingFilter>", is_alert_enabled,
                   coalesce(u.short_name, c.name, '') AS "location_name!",
                   ARRAY(
-                      SELECT listing_id FROM saved_search_matches
+                      SELECT listing_id FROM saved_search_matches JOIN listings l ON l.id = listing_id
                       WHERE saved_search_id = s.id AND NOT is_seen
-                  ) AS "unseen_listing_ids!",
+                        AND owner_id NOT IN (SELECT hidden.user_id FROM list_hidden_users($1) hidden)
+                  ) AS "new_listing_ids!",
                   ARRAY(
                       SELECT listing_id FROM saved_search_matches
                       WHERE saved_search_id = s.id AND NOT is_seen AND is_mail_pending

@@ -4,7 +4,7 @@ use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::records::{filter_matching_ids, insert_search, list_records};
+use super::records::{insert_search, list_records};
 use crate::{
     auth::CurrentUser,
     error::{ApiError, ApiResult},
@@ -49,7 +49,7 @@ async fn list_saved_searches(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<Json<SavedSearchList>> {
-    let records = list_records(&state.pool, user.id).await?;
+    let records = list_records(&state, user.id).await?;
     let filters = || records.iter().map(|record| &record.filter);
     let city_ids: Vec<Uuid> = filters().filter_map(|filter| filter.city_id).collect();
     let university_ids: Vec<Uuid> = filters()
@@ -60,7 +60,7 @@ async fn list_saved_searches(
 
     let mut items = Vec::new();
     for record in records {
-        let (filter, unseen_ids) = (record.filter.0, record.unseen_listing_ids);
+        let filter = record.filter.0;
         let city = cities.iter().find(|city| Some(city.id) == filter.city_id);
         let university = universities
             .iter()
@@ -70,7 +70,7 @@ async fn list_saved_searches(
             city: city.cloned(),
             university: university.cloned(),
             is_alert_enabled: record.is_alert_enabled,
-            new_listing_ids: filter_matching_ids(&state, user.id, &filter, &unseen_ids).await?,
+            new_listing_ids: record.new_listing_ids,
             filter,
         });
     }

@@ -3,6 +3,7 @@
 
 mod authorisation;
 mod catalogue;
+mod chat_batches;
 mod chat_closing;
 mod chat_conversations;
 mod chat_delivery;

@@ -1,84 +1,27 @@
-use chrono::{DateTime, Utc};
-use sqlx::{PgExecutor, Postgres, QueryBuilder};
-use uuid::Uuid;
+//! The SQL that decides whether a listing matches a filter.
 
-use super::{
-    ListingFilter, ListingSort,
-    scope::{SearchScope, load_scope},
-};
-use crate::{
-    auth::CurrentUser,
-    error::ApiResult,
-    geo::Point,
-    validation::{FieldError, FieldErrorCode},
-};
+use chrono::NaiveDate;
+use sqlx::{Postgres, QueryBuilder};
+
+use super::{ListingFilter, scope::SearchScope};
+use crate::geo::Point;
 
 pub const UNIVERSITY_RADIUS_KM: f64 = 5.0;
 
 pub type SqlBuilder = QueryBuilder<Postgres>;
 
-/// The user for whom a search runs.
-#[derive(Clone, Copy)]
-pub struct Searcher {
-    pub user_id: Uuid,
-    pub university_id: Option<Uuid>,
-    pub city_id: Option<Uuid>,
+pub struct FilterConditions<'a> {
+    pub filter: &'a ListingFilter,
+    pub scope: &'a SearchScope,
+    /// Whether only listings in the currency of the scope's city match.
+    pub compares_prices: bool,
+    pub today: NaiveDate,
 }
 
-impl From<&CurrentUser> for Searcher {
-    fn from(user: &CurrentUser) -> Self {
-        Self {
-            user_id: user.id,
-            university_id: user.university_id,
-            city_id: user.city_id,
-        }
-    }
-}
-
-/// A validated filter, resolved against the catalogue for one user.
-pub struct ListingSearch {
-    pub(super) user_id: Uuid,
-    pub(super) filter: ListingFilter,
-    pub(super) sort: ListingSort,
-    pub(super) scope: SearchScope,
-    pub(super) now: DateTime<Utc>,
-}
-
-impl ListingSearch {
-    pub async fn resolve_filter(
-        executor: impl PgExecutor<'_>,
-        searcher: Searcher,
-        filter: ListingFilter,
-        sort: ListingSort,
-        now: DateTime<Utc>,
-    ) -> ApiResult<Self> {
-        filter.validate_fields()?;
-        let scope = load_scope(executor, searcher, &filter).await?;
-        let search = Self {
-            user_id: searcher.user_id,
-            filter,
-            sort,
-            scope,
-            now,
-        };
-        if search.compares_prices() && search.scope.city.is_none() {
-            let message = "is required to give prices a currency";
-            return Err(FieldError::new(FieldErrorCode::Required, message).into_api_error("cityId"));
-        }
-        Ok(search)
-    }
-
-    fn compares_prices(&self) -> bool {
-        self.sort == ListingSort::Cheapest
-            || self.filter.price_min.is_some()
-            || self.filter.price_max.is_some()
-    }
-
-    /// Appends `FROM listings WHERE <the listing matches>`. More `AND` conditions can follow.
-    pub fn push_source(&self, sql: &mut SqlBuilder) {
-        sql.push(" FROM listings WHERE status = 'active'");
-        sql.push(" AND owner_id NOT IN (SELECT user_id FROM list_hidden_users(");
-        sql.push_bind(self.user_id).push("))");
+impl FilterConditions<'_> {
+    /// Appends conditions on a row of `listings`, joined by `AND`.
+    pub fn push_conditions(&self, sql: &mut SqlBuilder) {
+        sql.push("status = 'active'");
         self.push_location_conditions(sql);
         self.push_price_conditions(sql);
         self.push_date_conditions(sql);
@@ -120,7 +63,7 @@ impl ListingSearch {
     }
 
     fn push_price_conditions(&self, sql: &mut SqlBuilder) {
-        if let Some(city) = self.scope.city.as_ref().filter(|_| self.compares_prices()) {
+        if let Some(city) = self.scope.city.as_ref().filter(|_| self.compares_prices) {
             sql.push(" AND currency = ").push_bind(&city.currency);
         }
         if let Some(price_min) = self.filter.price_min {
@@ -133,7 +76,7 @@ impl ListingSearch {
 
     fn push_date_conditions(&self, sql: &mut SqlBuilder) {
         let (move_in, move_out) = (self.filter.move_in_date, self.filter.move_out_date);
-        let today = self.now.date_naive();
+        let today = self.today;
         // A stored filter can hold a date that has passed, which counts as today.
         if let Some(first_day) = move_in.or(move_out).map(|day| day.max(today)) {
             sql.push(" AND available_from <= ").push_bind(first_day);

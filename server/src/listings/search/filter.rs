@@ -48,6 +48,10 @@ pub enum ListingSort {
 }
 
 impl ListingFilter {
+    pub fn has_price_limit(&self) -> bool {
+        self.price_min.is_some() || self.price_max.is_some()
+    }
+
     pub fn validate_fields(&self) -> ApiResult<()> {
         let mut errors = FieldErrors::default();
         let price_min = self.price_min.unwrap_or(0);

@@ -7,6 +7,11 @@ use crate::{
     listings::ReferenceUniversity,
 };
 
+/// A pin lies within 50 km of its city, so a listing near a university belongs to a city within
+/// this distance of it.
+const CITY_RADIUS_KM: f64 = MAX_CITY_DISTANCE_KM + UNIVERSITY_RADIUS_KM;
+const CITY_RADIUS_DEGREES: f64 = CITY_RADIUS_KM / MIN_KM_PER_LATITUDE_DEGREE;
+
 /// What the catalogue knows about a search.
 pub struct SearchScope {
     /// The filter's university, or else the searcher's.
@@ -28,51 +33,76 @@ pub async fn load_scope(
     searcher: Searcher,
     filter: &ListingFilter,
 ) -> sqlx::Result<SearchScope> {
-    // A pin lies within 50 km of its city, so a listing near the university belongs to a city
-    // within this distance of it.
-    let city_radius_km = MAX_CITY_DISTANCE_KM + UNIVERSITY_RADIUS_KM;
-    let row = sqlx::query!(
-        r#"SELECT u.id AS "university_id?", u.short_name AS "short_name?", u.lat AS "lat?",
-                  u.lng AS "lng?", c.lat AS "city_lat?", c.lng AS "city_lng?",
-                  c.currency AS "currency?",
-                  CASE WHEN $2::uuid IS NOT NULL THEN ARRAY[$2] WHEN $1 IS NOT NULL THEN ARRAY(
-                      SELECT id FROM cities near
-                      WHERE near.lat BETWEEN u.lat - $6 AND u.lat + $6
-                        AND calculate_distance_km(near.lat, near.lng, u.lat, u.lng) <= $5
-                      UNION SELECT u.city_id WHERE u.id IS NOT NULL
-                  ) END AS candidate_city_ids
-           FROM (SELECT) AS search
-           LEFT JOIN universities u ON u.id = coalesce($1::uuid, $3)
-           LEFT JOIN cities c
-               ON c.id = coalesce($2, CASE WHEN $1 IS NOT NULL THEN u.city_id END, $4, u.city_id)"#,
+    let query = sqlx::query_as!(
+        ScopeRow,
+        "SELECT * FROM resolve_search_scope($1, $2, $3, $4, $5, $6)",
         filter.university_id,
         filter.city_id,
         searcher.university_id,
         searcher.city_id,
-        city_radius_km,
-        city_radius_km / MIN_KM_PER_LATITUDE_DEGREE,
-    )
-    .fetch_one(executor)
-    .await?;
+        CITY_RADIUS_KM,
+        CITY_RADIUS_DEGREES,
+    );
+    Ok(query.fetch_one(executor).await?.into())
+}
 
-    let university = match (row.university_id, row.short_name, row.lat, row.lng) {
-        (Some(id), Some(short_name), Some(lat), Some(lng)) => Some(ReferenceUniversity {
-            id,
-            short_name,
-            point: Point::new(lat, lng),
-        }),
-        _ => None,
-    };
-    let city = match (row.city_lat, row.city_lng, row.currency) {
-        (Some(lat), Some(lng), Some(currency)) => Some(SearchCity {
-            centre: Point::new(lat, lng),
-            currency,
-        }),
-        _ => None,
-    };
-    Ok(SearchScope {
-        university,
-        city,
-        candidate_city_ids: row.candidate_city_ids,
-    })
+/// Returns the scope that each filter has without a searcher, in the order of `filters`.
+pub async fn load_filter_scopes(
+    executor: impl PgExecutor<'_>,
+    filters: &[&ListingFilter],
+) -> sqlx::Result<Vec<SearchScope>> {
+    let (university_ids, city_ids): (Vec<_>, Vec<_>) = filters
+        .iter()
+        .map(|filter| (filter.university_id, filter.city_id))
+        .unzip();
+    sqlx::query_as!(
+        ScopeRow,
+        "SELECT scope.*
+         FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS filters (university_id, city_id, position),
+              resolve_search_scope(filters.university_id, filters.city_id, NULL, NULL, $3, $4) AS scope
+         ORDER BY position",
+        university_ids as _,
+        city_ids as _,
+        CITY_RADIUS_KM,
+        CITY_RADIUS_DEGREES,
+    )
+    .map(SearchScope::from)
+    .fetch_all(executor)
+    .await
+}
+
+struct ScopeRow {
+    university_id: Option<Uuid>,
+    short_name: Option<String>,
+    lat: Option<f64>,
+    lng: Option<f64>,
+    city_lat: Option<f64>,
+    city_lng: Option<f64>,
+    currency: Option<String>,
+    candidate_city_ids: Option<Vec<Uuid>>,
+}
+
+impl From<ScopeRow> for SearchScope {
+    fn from(row: ScopeRow) -> Self {
+        let university = match (row.university_id, row.short_name, row.lat, row.lng) {
+            (Some(id), Some(short_name), Some(lat), Some(lng)) => Some(ReferenceUniversity {
+                id,
+                short_name,
+                point: Point::new(lat, lng),
+            }),
+            _ => None,
+        };
+        let city = match (row.city_lat, row.city_lng, row.currency) {
+            (Some(lat), Some(lng), Some(currency)) => Some(SearchCity {
+                centre: Point::new(lat, lng),
+                currency,
+            }),
+            _ => None,
+        };
+        Self {
+            university,
+            city,
+            candidate_city_ids: row.candidate_city_ids,
+        }
+    }
 }

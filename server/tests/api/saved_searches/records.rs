@@ -113,6 +113,34 @@ async fn listing_that_stops_matching_is_not_new() {
 }
 
 #[tokio::test]
+async fn each_search_has_only_its_own_matches() {
+    let scenario = spawn_scenario().await;
+    let filter = json!({ "cityId": AACHEN, "priceMin": 55_000 });
+    scenario.seeker.save_search(filter).await;
+    let cheap_id = scenario
+        .publish_listing(json!({ "priceMonthly": 40_000 }))
+        .await;
+    let expensive_id = scenario
+        .publish_listing(json!({ "priceMonthly": 60_000 }))
+        .await;
+
+    let searches = scenario.seeker.list_items("/saved-searches").await;
+
+    assert_eq!(searches[0]["newListingIds"], json!([expensive_id]));
+    assert_eq!(searches[1]["newListingIds"], json!([cheap_id]));
+}
+
+#[tokio::test]
+async fn listing_of_a_suspended_lister_is_not_new() {
+    let scenario = spawn_scenario().await;
+    scenario.publish_listing(json!({})).await;
+
+    scenario.app.suspend_user(&scenario.lister, "Spam").await;
+
+    assert_eq!(scenario.get_search().await["newListingIds"], json!([]));
+}
+
+#[tokio::test]
 async fn export_holds_the_search_and_its_matches() {
     let scenario = spawn_scenario().await;
     let id = scenario.publish_listing(json!({})).await;
