@@ -6,6 +6,7 @@ pub mod blocks;
 pub mod chat;
 pub mod clock;
 pub mod config;
+pub mod cpu_pool;
 pub mod database;
 pub mod error;
 pub mod geo;

@@ -1,10 +1,9 @@
-use std::{num::NonZeroUsize, ops::Deref, sync::Arc, thread};
+use std::{ops::Deref, sync::Arc};
 
 use chrono::{DateTime, Utc};
 use hmac::{Hmac, KeyInit, Mac};
 use sha2::Sha256;
 use sqlx::PgPool;
-use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 
 use crate::{
@@ -12,6 +11,7 @@ use crate::{
     chat::{MessageWrite, ReceiptWrite, WriteQueue},
     clock::Clock,
     config::Config,
+    cpu_pool::CpuPool,
     mail::Mailer,
     media::MediaStore,
     realtime::EventBus,
@@ -26,6 +26,7 @@ pub struct AppState(Arc<Services>);
 pub struct Services {
     pub config: Config,
     pub pool: PgPool,
+    pub cpu_pool: CpuPool,
     pub mailer: Mailer,
     pub media_store: MediaStore,
     /// For the operator's geocoder and push gateway.
@@ -37,13 +38,10 @@ pub struct Services {
     /// Cancelled when the process begins to shut down.
     pub shutdown: CancellationToken,
     clock: Arc<dyn Clock>,
-    cpu_permits: Arc<Semaphore>,
 }
 
 impl AppState {
     pub fn new(config: Config, pool: PgPool, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
-        // Half the cores stay free for requests while hashes and photos queue.
-        let core_count = thread::available_parallelism().map_or(1, NonZeroUsize::get);
         Ok(Self(Arc::new(Services {
             mailer: Mailer::new(&config)?,
             media_store: MediaStore::new(&config.media_storage_url)?,
@@ -54,7 +52,7 @@ impl AppState {
             token_codec: TokenCodec::new(&config.jwt_secret)?,
             shutdown: CancellationToken::new(),
             clock,
-            cpu_permits: Arc::new(Semaphore::new(core_count.div_ceil(2))),
+            cpu_pool: CpuPool::new()?,
             config,
             pool,
         })))
@@ -62,20 +60,6 @@ impl AppState {
 
     pub fn now(&self) -> DateTime<Utc> {
         self.clock.now()
-    }
-
-    /// Runs CPU-bound work on a bounded number of blocking threads.
-    pub async fn run_cpu_task<T: Send + 'static>(
-        &self,
-        task: impl FnOnce() -> T + Send + 'static,
-    ) -> anyhow::Result<T> {
-        let permit = self.cpu_permits.clone().acquire_owned().await?;
-        // The thread owns the permit, because it keeps running when the request is cancelled.
-        let handle = tokio::task::spawn_blocking(move || {
-            let _permit = permit;
-            task()
-        });
-        Ok(handle.await?)
     }
 
     /// Returns a keyed hash, which can be stored to recognise an email or IP address without

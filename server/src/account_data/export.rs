@@ -10,7 +10,8 @@ pub async fn build_export(state: &AppState, user_id: Uuid) -> ApiResult<String> 
         .fetch_one(&state.pool)
         .await?;
     Ok(state
-        .run_cpu_task(|| format!("{:#}\n", convert_keys(records)))
+        .cpu_pool
+        .run_task(|| format!("{:#}\n", convert_keys(records)))
         .await?)
 }
 

@@ -90,7 +90,8 @@ pub async fn send_code(state: &AppState, code_id: Uuid) -> anyhow::Result<()> {
     );
     let code_bytes = code.clone().into_bytes();
     let code_hash = state
-        .run_cpu_task(move || Argon2::default().hash_password(&code_bytes))
+        .cpu_pool
+        .run_task(move || Argon2::default().hash_password(&code_bytes))
         .await??;
     let request = sqlx::query!(
         r#"UPDATE email_codes SET code_hash = $2, expires_at = $3 WHERE id = $1
@@ -161,7 +162,8 @@ pub async fn verify_code(
     if let Some(code_hash) = row.code_hash
         && row.attempt_count <= MAX_ATTEMPTS
         && state
-            .run_cpu_task(move || matches_hash(&code, &code_hash))
+            .cpu_pool
+            .run_task(move || matches_hash(&code, &code_hash))
             .await?
     {
         return Ok(VerifiedCode {

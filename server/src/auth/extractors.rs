@@ -1,5 +1,6 @@
 use axum::{extract::FromRequestParts, http::request::Parts};
 use axum_extra::headers::{Authorization, HeaderMapExt, authorization::Bearer};
+use sqlx::{Postgres, pool::PoolConnection};
 use uuid::Uuid;
 
 use super::sessions::authenticate_token;
@@ -60,12 +61,32 @@ impl FromRequestParts<AppState> for PossiblySuspended {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let Some(header) = parts.headers.typed_get::<Authorization<Bearer>>() else {
-            let message = "Authorization header with a bearer token is required";
-            return Err(ApiError::new(ErrorCode::Unauthenticated, message));
-        };
-        authenticate_token(state, header.token()).await
+        Ok(authenticate_request(parts, state).await?.0)
     }
+}
+
+/// A `CurrentUser`, with the connection that authenticated them. The pool tests each connection
+/// that returns to it, so a route that keeps this one saves a round trip.
+pub struct ConnectedUser(pub CurrentUser, pub PoolConnection<Postgres>);
+
+impl FromRequestParts<AppState> for ConnectedUser {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let (caller, connection) = authenticate_request(parts, state).await?;
+        Ok(Self(caller.into_active_user()?, connection))
+    }
+}
+
+async fn authenticate_request(
+    parts: &Parts,
+    state: &AppState,
+) -> ApiResult<(PossiblySuspended, PoolConnection<Postgres>)> {
+    let Some(header) = parts.headers.typed_get::<Authorization<Bearer>>() else {
+        let message = "Authorization header with a bearer token is required";
+        return Err(ApiError::new(ErrorCode::Unauthenticated, message));
+    };
+    authenticate_token(state, header.token()).await
 }
 
 /// A signed-in caller with the moderator role. Any other account gets 403.

@@ -7,7 +7,7 @@ pub mod sessions;
 mod tokens;
 
 pub use self::{
-    extractors::{CurrentUser, Moderator, PossiblySuspended},
+    extractors::{ConnectedUser, CurrentUser, Moderator, PossiblySuspended},
     routes::create_router,
     tokens::TokenCodec,
 };

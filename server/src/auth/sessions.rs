@@ -1,5 +1,5 @@
 use chrono::{DateTime, TimeDelta, Utc};
-use sqlx::{PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor, PgPool, Postgres, pool::PoolConnection};
 use uuid::Uuid;
 
 use super::{CurrentUser, PossiblySuspended};
@@ -33,7 +33,11 @@ pub async fn create_session(
     Ok(state.token_codec.encode_token(session_id)?)
 }
 
-pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<PossiblySuspended> {
+/// Returns the caller, and the connection that looked them up.
+pub async fn authenticate_token(
+    state: &AppState,
+    token: &str,
+) -> ApiResult<(PossiblySuspended, PoolConnection<Postgres>)> {
     let create_error = || {
         ApiError::new(
             ErrorCode::Unauthenticated,
@@ -44,7 +48,7 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Poss
         .token_codec
         .decode_session_id(token)
         .ok_or_else(create_error)?;
-    let now = state.now();
+    let (mut connection, now) = (state.pool.acquire().await?, state.now());
     let row = sqlx::query!(
         r#"SELECT users.id, roles AS "roles: Vec<Role>", university_id, city_id, student_verified,
                   locale AS "locale: Locale", suspension_reason, sessions.expires_at
@@ -53,14 +57,14 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Poss
         session_id,
         now,
     )
-    .fetch_optional(&state.pool)
+    .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(create_error)?;
 
     if row.expires_at + RENEWAL_INTERVAL <= now + SESSION_LIFETIME {
-        renew_session(&state.pool, session_id, now).await?;
+        renew_session(&mut connection, session_id, now).await?;
     }
-    Ok(PossiblySuspended {
+    let caller = PossiblySuspended {
         is_suspended: row.suspension_reason.is_some(),
         user: CurrentUser {
             id: row.id,
@@ -71,16 +75,21 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Poss
             student_verified: row.student_verified,
             locale: row.locale,
         },
-    })
+    };
+    Ok((caller, connection))
 }
 
-async fn renew_session(pool: &PgPool, session_id: Uuid, now: DateTime<Utc>) -> sqlx::Result<()> {
+async fn renew_session(
+    connection: &mut PgConnection,
+    session_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE sessions SET expires_at = $2 WHERE id = $1",
         session_id,
         now + SESSION_LIFETIME,
     )
-    .execute(pool)
+    .execute(connection)
     .await?;
     Ok(())
 }

@@ -30,7 +30,7 @@ pub struct ProcessedImage {
     pub perceptual_hash: Option<i64>,
 }
 
-/// Encodes every size. This is CPU-bound, so call it on a blocking thread.
+/// Encodes every size. This is CPU-bound, so call it on the CPU pool.
 pub fn process_image(file: &[u8]) -> Result<ProcessedImage, ImageProcessingError> {
     let full = decode_full_size(file)?;
     let card = scale_down(&full, full.width(), CARD_WIDTH)?;

@@ -95,7 +95,10 @@ pub async fn store_upload(state: &AppState, owner_id: Uuid, form: UploadForm) ->
     let (objects, perceptual_hash) = if is_pdf {
         (vec![(Variant::Pdf, file)], None)
     } else {
-        let image = state.run_cpu_task(move || process_image(&file)).await??;
+        let image = state
+            .cpu_pool
+            .run_task(move || process_image(&file))
+            .await??;
         let objects = image
             .sizes
             .into_iter()

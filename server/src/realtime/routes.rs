@@ -39,9 +39,8 @@ async fn open_socket(
             "the subprotocol bearer.<token> is required",
         )
     })?;
-    let user = authenticate_token(&state, token)
-        .await?
-        .into_active_user()?;
+    let (caller, _) = authenticate_token(&state, token).await?;
+    let user = caller.into_active_user()?;
     let key = SocketKey {
         id: Uuid::new_v4(),
         user_id: user.id,

@@ -12,10 +12,14 @@ use crate::{
 };
 
 const NEARBY_RADIUS_KM: f64 = 50.0;
+/// A student of another university lacks its 20 points, or 10 of them if it is not visible.
+const MAX_SCORE_WITH_OTHER_UNIVERSITY: i32 = 80;
+const MAX_SCORE_WITH_PRIVATE_UNIVERSITY: i32 = 90;
 
 /// A verified seeker with an active profile.
 pub struct DeckViewer {
     pub id: Uuid,
+    university_id: Option<Uuid>,
     lat: f64,
     lng: f64,
     /// The bounds of the current calendar day in the viewer's city.
@@ -42,7 +46,7 @@ pub async fn load_deck_viewer(
     require_verified_student(user)?;
     sqlx::query_as!(
         DeckViewer,
-        r#"SELECT user_id AS id, lat, lng,
+        r#"SELECT user_id AS id, university_id, lat, lng,
                   midnight AT TIME ZONE time_zone AS "day_start!",
                   (midnight + interval '1 day') AT TIME ZONE time_zone AS "day_end!"
            FROM roommate_profiles
@@ -60,22 +64,67 @@ pub async fn load_deck_viewer(
     })
 }
 
-/// Ranks every eligible candidate, and returns one page of their ids.
+#[derive(Clone, Copy, PartialEq, Eq)]
+enum CandidateGroup {
+    OwnUniversity,
+    OtherUniversities,
+}
+
+#[derive(PartialEq, Eq, PartialOrd, Ord)]
+struct Candidate {
+    score: i32,
+    user_id: Uuid,
+}
+
+/// Returns one page of the ids of all eligible candidates, in exact order of their score.
 ///
-/// A match has been swiped, so all candidates are strangers. A city would give the university
-/// away, so a candidate whose university is not visible is never nearby.
+/// The viewer's own university usually fills the page with scores that no other student can reach,
+/// and then the others are not read.
 pub async fn rank_candidates(
     connection: &mut PgConnection,
     viewer: &DeckViewer,
     is_nearby_only: bool,
     page: &PageRequest<(i32, Uuid)>,
 ) -> sqlx::Result<Page<Uuid>> {
+    let group = CandidateGroup::OwnUniversity;
+    let mut candidates = rank_group(connection, viewer, group, is_nearby_only, page).await?;
+    let max_other_score = if is_nearby_only {
+        MAX_SCORE_WITH_OTHER_UNIVERSITY
+    } else {
+        MAX_SCORE_WITH_PRIVATE_UNIVERSITY
+    };
+    let last_candidate = candidates.get(page.row_limit() as usize - 1);
+    if last_candidate.is_none_or(|candidate| candidate.score <= max_other_score) {
+        let group = CandidateGroup::OtherUniversities;
+        candidates.extend(rank_group(connection, viewer, group, is_nearby_only, page).await?);
+        candidates.sort_by(|first, second| second.cmp(first));
+    }
+    let ranked = page.build_page(candidates, |candidate| (candidate.score, candidate.user_id));
+    Ok(ranked.map(|candidate| candidate.user_id))
+}
+
+/// A match has been swiped, so all candidates are strangers. A city would give the university
+/// away, so a candidate whose university is not visible is never nearby.
+async fn rank_group(
+    connection: &mut PgConnection,
+    viewer: &DeckViewer,
+    group: CandidateGroup,
+    is_nearby_only: bool,
+    page: &PageRequest<(i32, Uuid)>,
+) -> sqlx::Result<Vec<Candidate>> {
     let (after_score, after_id) = page.after.unzip();
-    // One branch of the union runs. Unlike an OR, it lets a cached plan use the index.
+    // One branch of the union runs. Unlike an OR, it lets a cached plan use the indexes.
     // OFFSET 0 keeps the cursor's condition from calculating each score a second time.
-    let rows = sqlx::query!(
+    sqlx::query_as!(
+        Candidate,
         r#"WITH candidates AS NOT MATERIALIZED (
-               SELECT * FROM list_compatibility_scores($1, 'everyone')
+               SELECT score, user_id, university_id,
+                      is_university_visible AND city_id = ANY (ARRAY(
+                          SELECT id FROM cities
+                          WHERE lat BETWEEN $3::float8 - $6 AND $3 + $6
+                            AND calculate_distance_km(lat, lng, $3, $4) <= $5
+                      )) AS is_nearby
+               FROM list_compatibility_scores($1, 'everyone')
                WHERE is_in_deck AND user_id NOT IN (
                    SELECT $1
                    UNION ALL SELECT to_id FROM swipes WHERE from_id = $1
@@ -83,14 +132,14 @@ pub async fn rank_candidates(
                )
            )
            SELECT score AS "score!", user_id AS "user_id!" FROM (
-               SELECT score, user_id FROM candidates WHERE NOT $2
+               SELECT score, user_id FROM candidates
+               WHERE $10 AND university_id = $11 AND (NOT $2 OR is_nearby)
                UNION ALL
                SELECT score, user_id FROM candidates
-               WHERE $2 AND is_university_visible AND city_id = ANY (ARRAY(
-                   SELECT id FROM cities
-                   WHERE lat BETWEEN $3::float8 - $6 AND $3 + $6
-                     AND calculate_distance_km(lat, lng, $3, $4) <= $5
-               ))
+               WHERE NOT $10 AND (university_id = $11) IS NOT TRUE AND $2 AND is_nearby
+               UNION ALL
+               SELECT score, user_id FROM candidates
+               WHERE NOT $10 AND (university_id = $11) IS NOT TRUE AND NOT $2
                OFFSET 0
            ) AS ranked
            WHERE $7::integer IS NULL OR (score, user_id) < ($7, $8)
@@ -104,9 +153,9 @@ pub async fn rank_candidates(
         after_score,
         after_id,
         page.row_limit(),
+        group == CandidateGroup::OwnUniversity,
+        viewer.university_id,
     )
     .fetch_all(connection)
-    .await?;
-    let ranked = page.build_page(rows, |row| (row.score, row.user_id));
-    Ok(ranked.map(|row| row.user_id))
+    .await
 }

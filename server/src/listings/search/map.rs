@@ -5,7 +5,11 @@ use sqlx::{FromRow, PgConnection};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{ListingSearch, bounds::MapBounds, conditions::SqlBuilder};
+use super::{
+    ListingSearch,
+    bounds::MapBounds,
+    conditions::{CityIndex, SqlBuilder},
+};
 
 // On a phone, a cell of this grid is about as large as a price pin.
 const MAX_COLUMN_COUNT: f64 = 8.0;
@@ -67,7 +71,7 @@ impl ListingSearch {
                         min(approximate_lat) AS south, min(approximate_lng) AS west,
                         max(approximate_lat) AS north, max(approximate_lng) AS east",
         );
-        self.push_source(&mut sql);
+        self.push_source(&mut sql, CityIndex::Any);
         self.push_bounds_conditions(&mut sql, bounds);
         // One integer per cell sorts faster than a row and a column do.
         sql.push(" GROUP BY (1e7 * floor(approximate_lat / ");

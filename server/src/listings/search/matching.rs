@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::{
     ListingFilter,
-    conditions::{FilterConditions, SqlBuilder},
+    conditions::{CityIndex, FilterConditions, SqlBuilder},
     scope::load_filter_scopes,
 };
 
@@ -31,6 +31,7 @@ pub async fn match_filters(
             filter,
             scope,
             compares_prices: filter.has_price_limit(),
+            city_index: CityIndex::Any,
             today: now.date_naive(),
         };
         sql.push(if index == 0 { "(" } else { ", (" });

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::{
     ListingFilter, ListingSort,
-    conditions::{FilterConditions, SqlBuilder},
+    conditions::{CityIndex, FilterConditions, SqlBuilder},
     scope::{SearchScope, load_scope},
 };
 use crate::{
@@ -71,11 +71,12 @@ impl ListingSearch {
     }
 
     /// Appends `FROM listings WHERE <the listing matches>`. More `AND` conditions can follow.
-    pub fn push_source(&self, sql: &mut SqlBuilder) {
+    pub fn push_source(&self, sql: &mut SqlBuilder, city_index: CityIndex) {
         let conditions = FilterConditions {
             filter: &self.filter,
             scope: &self.scope,
             compares_prices: self.compares_prices(),
+            city_index,
             today: self.now.date_naive(),
         };
         sql.push(" FROM listings WHERE ");

@@ -8,7 +8,7 @@ use uuid::Uuid;
 use super::{
     ListingSearch, ListingSort,
     bounds::MapBounds,
-    conditions::{SqlBuilder, push_point},
+    conditions::{CityIndex, SqlBuilder, push_point},
 };
 use crate::{
     error::ApiResult,
@@ -64,7 +64,7 @@ impl ListingSearch {
 
     pub async fn count_matches(&self, executor: impl PgExecutor<'_>) -> sqlx::Result<i64> {
         let mut sql = SqlBuilder::new("SELECT count(*)");
-        self.push_source(&mut sql);
+        self.push_source(&mut sql, CityIndex::Any);
         sql.build_query_scalar().fetch_one(executor).await
     }
 
@@ -82,11 +82,12 @@ impl ListingSearch {
         self.push_sort_value(&mut sql);
         sql.push(" AS sort_value, verified = (verified_changed_at > ");
         sql.push_bind(started_at).push(") AS is_unverified");
-        self.push_source(&mut sql);
-        if self.get_sort_origin().is_some() {
-            // This admits the partial index listings_city_position_idx.
-            sql.push(" AND lat IS NOT NULL");
-        }
+        // The few listings within bounds can be the last ones that the position index returns.
+        let city_index = match (self.get_sort_origin(), bounds) {
+            (Some(_), None) => CityIndex::Position,
+            _ => CityIndex::Any,
+        };
+        self.push_source(&mut sql, city_index);
         if let Some(bounds) = bounds {
             self.push_bounds_conditions(&mut sql, bounds);
         }

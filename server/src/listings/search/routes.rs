@@ -10,7 +10,7 @@ use super::{
     map::ListingMap,
 };
 use crate::{
-    auth::CurrentUser,
+    auth::ConnectedUser,
     error::{ApiError, ApiResult},
     http::{Json, Query},
     listings::ListingCard,
@@ -32,8 +32,7 @@ struct SortQuery {
     sort: Option<ListingSort>,
 }
 
-/// The caller's search, with the connection that resolved it. The pool tests each connection that
-/// returns to it, so keeping one for all queries saves round trips.
+/// The caller's search, with the connection that resolved it.
 struct OpenSearch(ListingSearch, PoolConnection<Postgres>);
 
 /// Authenticates the caller and resolves the `ListingFilter` and `SortQuery` parameters.
@@ -41,11 +40,11 @@ impl FromRequestParts<AppState> for OpenSearch {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let user = CurrentUser::from_request_parts(parts, state).await?;
+        let ConnectedUser(user, mut connection) =
+            ConnectedUser::from_request_parts(parts, state).await?;
         let Query(filter) = Query::from_request_parts(parts, state).await?;
         let Query(SortQuery { sort }) = Query::from_request_parts(parts, state).await?;
         let (searcher, sort) = (Searcher::from(&user), sort.unwrap_or_default());
-        let mut connection = state.pool.acquire().await?;
         let search =
             ListingSearch::resolve_filter(&mut *connection, searcher, filter, sort, state.now())
                 .await?;

@@ -3,5 +3,6 @@ mod matches;
 mod privacy;
 mod privacy_properties;
 mod profiles;
+mod ranking;
 mod score;
 mod swipes;
