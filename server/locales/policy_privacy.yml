@@ -64,7 +64,7 @@ policies.privacy.body:
       <dd>Until you delete it or your account.</dd>
     </dl>
     <h2>Your rights</h2>
-    <p>Under Profile &amp; privacy you can correct your details, download your data and delete your account. Deletion is immediate: people you wrote to keep their own messages and see “Deleted user”. We keep the date and kind of moderators' decisions without your name. If your account was suspended, we keep a hash of your email address so that it can't sign up again.</p>
+    <p>Under Profile &amp; privacy you can correct your details, download your data and delete your account. Deletion is immediate: people you wrote to keep their own messages and see “Deleted user”. We keep the date and kind of moderators' decisions without your name. If your account was suspended, we keep hashes of your email address and your university address so that they can't be used again. If a report about you is open, we keep these hashes until it is decided, and longer only if it leads to a suspension. That suspension also applies to a new account with one of these addresses.</p>
     <p>To object to a use of your data or ask about it, write to %{email}. You can also complain to your data protection authority.</p>
   de: |
     <p>%{operator} betreibt Semestead und ist für deine Daten verantwortlich. Wir nutzen sie, um die App bereitzustellen und sicher zu halten. Es gibt keine Werbung und kein Tracking, und wir verkaufen sie nicht.</p>
@@ -118,7 +118,7 @@ policies.privacy.body:
       <dd>Bis du es oder dein Konto löschst.</dd>
     </dl>
     <h2>Deine Rechte</h2>
-    <p>In deinem Profil kannst du deine Angaben berichtigen, deine Daten herunterladen und dein Konto löschen. Die Löschung wirkt sofort: Wem du geschrieben hast, behält die eigenen Nachrichten und sieht ein gelöschtes Konto. Datum und Art von Moderationsentscheidungen behalten wir ohne deinen Namen. War dein Konto gesperrt, behalten wir einen Hash deiner E-Mail-Adresse, damit sie sich nicht erneut registrieren kann.</p>
+    <p>In deinem Profil kannst du deine Angaben berichtigen, deine Daten herunterladen und dein Konto löschen. Die Löschung wirkt sofort: Wem du geschrieben hast, behält die eigenen Nachrichten und sieht ein gelöschtes Konto. Datum und Art von Moderationsentscheidungen behalten wir ohne deinen Namen. War dein Konto gesperrt, behalten wir Hashes deiner E-Mail-Adresse und deiner Hochschuladresse, damit sie nicht erneut verwendet werden können. Ist eine Meldung über dich offen, behalten wir diese Hashes bis zur Entscheidung und nur bei einer Sperre länger. Diese Sperre gilt auch für ein neues Konto mit einer dieser Adressen.</p>
     <p>Für einen Widerspruch oder Fragen zu deinen Daten schreib an %{email}. Du kannst dich auch bei deiner Datenschutzbehörde beschweren.</p>
   fr: |
     <p>%{operator} exploite Semestead et est responsable de tes données. Nous les utilisons pour fournir l'application et la garder sûre. Il n'y a ni publicité ni traceur, et nous ne les vendons pas.</p>
@@ -172,7 +172,7 @@ policies.privacy.body:
       <dd>Jusqu'à sa suppression ou celle de ton compte.</dd>
     </dl>
     <h2>Tes droits</h2>
-    <p>Dans ton profil, tu peux corriger tes informations, télécharger tes données et supprimer ton compte. La suppression est immédiate : tes contacts gardent leurs propres messages et voient un compte supprimé. Nous gardons la date et le type des décisions de modération, sans ton nom. Si ton compte était suspendu, nous gardons une empreinte de ton adresse e-mail pour empêcher une nouvelle inscription.</p>
+    <p>Dans ton profil, tu peux corriger tes informations, télécharger tes données et supprimer ton compte. La suppression est immédiate : tes contacts gardent leurs propres messages et voient un compte supprimé. Nous gardons la date et le type des décisions de modération, sans ton nom. Si ton compte était suspendu, nous gardons une empreinte de ton adresse e-mail et de ton adresse universitaire pour empêcher leur réutilisation. Si un signalement te concernant est en cours, nous gardons ces empreintes jusqu'à la décision, et au-delà seulement en cas de suspension. Cette suspension vaut aussi pour un nouveau compte avec l'une de ces adresses.</p>
     <p>Pour t'opposer à un usage de tes données ou poser une question, écris à %{email}. Tu peux aussi saisir ton autorité de protection des données.</p>
   es: |
     <p>%{operator} gestiona Semestead y es responsable de tus datos. Los usamos para ofrecer la aplicación y mantenerla segura. No hay publicidad ni rastreadores, y no los vendemos.</p>
@@ -226,7 +226,7 @@ policies.privacy.body:
       <dd>Hasta que lo elimines o elimines tu cuenta.</dd>
     </dl>
     <h2>Tus derechos</h2>
-    <p>En tu perfil puedes corregir tus datos, descargarlos y eliminar tu cuenta. La eliminación es inmediata: las personas a las que escribiste conservan sus propios mensajes y ven una cuenta eliminada. Conservamos la fecha y el tipo de las decisiones de moderación, sin tu nombre. Si tu cuenta estaba suspendida, guardamos un hash de tu correo para que no pueda registrarse de nuevo.</p>
+    <p>En tu perfil puedes corregir tus datos, descargarlos y eliminar tu cuenta. La eliminación es inmediata: las personas a las que escribiste conservan sus propios mensajes y ven una cuenta eliminada. Conservamos la fecha y el tipo de las decisiones de moderación, sin tu nombre. Si tu cuenta estaba suspendida, guardamos un hash de tu correo y otro de tu correo universitario para que no puedan volver a usarse. Si hay una denuncia abierta sobre ti, guardamos esos hashes hasta la decisión, y más tiempo solo si acaba en una suspensión. Esa suspensión también se aplica a una cuenta nueva con uno de esos correos.</p>
     <p>Para oponerte a un uso de tus datos o preguntar por ellos, escribe a %{email}. También puedes reclamar ante tu autoridad de protección de datos.</p>
   tr: |
     <p>Semestead'i %{operator} işletir ve verilerinden sorumludur. Verilerini uygulamayı sunmak ve güvenli tutmak için kullanırız. Reklam ve izleyici yoktur, verilerini satmayız.</p>
@@ -280,5 +280,5 @@ policies.privacy.body:
       <dd>Sen onu veya hesabını silene kadar.</dd>
     </dl>
     <h2>Hakların</h2>
-    <p>Profilinden bilgilerini düzeltebilir, verilerini indirebilir ve hesabını silebilirsin. Silme hemen gerçekleşir: yazıştığın kişiler kendi mesajlarını saklar ve silinmiş bir hesap görür. Moderatör kararlarının tarihini ve türünü adın olmadan saklarız. Hesabın askıya alınmışsa, yeniden kaydolunamaması için e-posta adresinin özetini saklarız.</p>
+    <p>Profilinden bilgilerini düzeltebilir, verilerini indirebilir ve hesabını silebilirsin. Silme hemen gerçekleşir: yazıştığın kişiler kendi mesajlarını saklar ve silinmiş bir hesap görür. Moderatör kararlarının tarihini ve türünü adın olmadan saklarız. Hesabın askıya alınmışsa, yeniden kullanılamamaları için e-posta adresinin ve üniversite adresinin özetlerini saklarız. Hakkında açık bir şikâyet varsa bu özetleri karar verilene kadar, yalnızca askıya alma kararı çıkarsa daha uzun süre saklarız. Bu karar, bu adreslerden biriyle açılan yeni bir hesap için de geçerlidir.</p>
     <p>Verilerinin kullanımına itiraz etmek veya soru sormak için %{email} adresine yaz. Veri koruma kurumuna da şikâyette bulunabilirsin.</p>

@@ -10,7 +10,7 @@ use crate::{
     chat,
     jobs::{Job, schedule_job},
     media,
-    moderation::suspensions,
+    moderation::addresses,
     reports, roommates,
     state::AppState,
     viewings,
@@ -24,20 +24,17 @@ pub async fn delete_user(
     state: &AppState,
     user_id: Uuid,
 ) -> sqlx::Result<()> {
-    let user = sqlx::query!(
-        r#"SELECT email AS "email!", suspension_reason FROM users
-           WHERE id = $1 AND NOT deleted FOR NO KEY UPDATE"#,
+    let email = sqlx::query_scalar!(
+        r#"SELECT email AS "email!" FROM users WHERE id = $1 AND NOT deleted FOR NO KEY UPDATE"#,
         user_id,
     )
     .fetch_optional(&mut *connection)
     .await?;
     // A concurrent request has deleted the account.
-    let Some(user) = user else { return Ok(()) };
+    let Some(email) = email else { return Ok(()) };
 
-    if user.suspension_reason.is_some() {
-        suspensions::retain_suspended_address(connection, state, &user.email).await?;
-    }
-    sqlx::query!("DELETE FROM email_codes WHERE subject = $1", user.email)
+    addresses::retain_addresses(connection, state, user_id).await?;
+    sqlx::query!("DELETE FROM email_codes WHERE subject = $1", email)
         .execute(&mut *connection)
         .await?;
     let now = state.now();
@@ -65,6 +62,8 @@ async fn erase_user_records(
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sessions::revoke_sessions(&mut *connection, user_id, None).await?;
+    // Without the lock, a concurrent like could create a match that the next step does not end.
+    roommates::lock_profiles(connection, &[user_id]).await?;
     roommates::end_user_matches(connection, user_id, None, now).await?;
     viewings::erase_user_viewings(connection, user_id, now).await?;
     chat::erase_sent_messages(connection, user_id).await?;

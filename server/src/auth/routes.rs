@@ -9,10 +9,10 @@ use super::{
     sessions,
 };
 use crate::{
-    error::ApiResult,
+    error::{ApiError, ApiResult, ErrorCode},
     http::{ClientIp, Json},
     locale::Locale,
-    moderation::suspensions,
+    moderation::addresses,
     rate_limits::{RateLimit, enforce_rate_limit},
     state::AppState,
     users::{self, User},
@@ -104,7 +104,10 @@ async fn verify_sign_in(
 
     let mut transaction = state.pool.begin().await?;
     codes::consume_code(&mut transaction, &code).await?;
-    suspensions::check_address_allowed(&mut transaction, &state, &code.email).await?;
+    if addresses::is_address_suspended(&mut transaction, &state, &code.email).await? {
+        let message = "email belonged to a suspended account";
+        return Err(ApiError::new(ErrorCode::AccountSuspended, message));
+    }
     let user_id =
         users::find_or_create_user(&mut *transaction, &code.email, code.locale, state.now())
             .await?;

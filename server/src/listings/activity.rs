@@ -22,7 +22,7 @@ use crate::{
     auth::CurrentUser,
     error::ApiResult,
     http::{Json, Path},
-    notifications::{Notification, enqueue_mail, enqueue_push},
+    notifications::{Notification, enqueue_push_and_mail},
     state::AppState,
 };
 
@@ -154,8 +154,7 @@ async fn notify_owner(
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     let notification = Notification::ListingAvailability { listing_id };
-    enqueue_push(connection, owner_id, notification, now).await?;
-    enqueue_mail(connection, owner_id, notification, now).await
+    enqueue_push_and_mail(connection, owner_id, notification, now).await
 }
 
 /// Returns the title and the body of the question or of the pause, or `None` after an answer.

@@ -33,7 +33,7 @@ pub use self::{
     lifecycle::ListingStatus,
     proofs::delete_expired_proofs,
     review::{ListingReview, decide_listing, load_listing_reviews, remove_listing},
-    street::remove_house_number,
+    street::extract_street_name,
 };
 use crate::state::AppState;
 

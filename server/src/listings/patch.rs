@@ -4,7 +4,7 @@ use serde_with::rust::double_option;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{ListingType, content::ListingContent, remove_house_number};
+use super::{ListingType, content::ListingContent, extract_street_name};
 use crate::validation::{
     FieldError, FieldErrorCode, FieldErrors, validate_list, validate_multiline,
     validate_single_line,
@@ -161,7 +161,7 @@ pub fn validate_address(text: &str) -> Result<String, FieldError> {
 }
 
 /// Returns the changes of `street` and `exactAddress`. Either fills in for the other, and the
-/// street never keeps a house number.
+/// street keeps neither the number nor the name of a house.
 fn resolve_address(
     errors: &mut FieldErrors,
     street: TextChange,
@@ -174,10 +174,13 @@ fn resolve_address(
         (_, Some(Some(text))) => ("exactAddress", text.clone()),
         _ => return (street, exact_address),
     };
-    let Some(street_name) = remove_house_number(&typed_text) else {
+    let Some(street_name) = extract_street_name(&typed_text) else {
         errors.add_field(
             field,
-            FieldError::new(FieldErrorCode::Invalid, "must contain a street name"),
+            FieldError::new(
+                FieldErrorCode::Invalid,
+                "must contain exactly one part that can be a street name",
+            ),
         );
         return (None, None);
     };

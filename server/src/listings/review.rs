@@ -1,5 +1,7 @@
 //! What a moderator sees of a listing, and what a decision does to it.
 
+use std::collections::HashMap;
+
 use chrono::{DateTime, Utc};
 use serde::Serialize;
 use sqlx::PgConnection;
@@ -19,14 +21,14 @@ use crate::{
     auth::CurrentUser,
     error::ApiResult,
     moderation::verifications::{self, Decision, Verification},
-    notifications::{Notification, enqueue_mail, enqueue_push},
+    notifications::{Notification, enqueue_push_and_mail},
 };
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct ListingReview {
     /// With the exact address and the proof.
-    pub listing: Listing,
+    listing: Listing,
     /// Whether `listing.proofKey` is a PDF and not an image.
     is_proof_pdf: bool,
     /// The listing at its last approval, or null if it has never been approved. The photos that
@@ -38,11 +40,12 @@ pub struct ListingReview {
     risk_signals: Vec<RiskSignal>,
 }
 
+/// Returns the reviews by listing id.
 pub async fn load_listing_reviews(
     connection: &mut PgConnection,
     moderator: &CurrentUser,
     listing_ids: &[Uuid],
-) -> sqlx::Result<Vec<ListingReview>> {
+) -> sqlx::Result<HashMap<Uuid, ListingReview>> {
     let records = records::load_records(connection, listing_ids).await?;
     let listings = present_listings(connection, moderator, &records, None).await?;
     let mut risk_signals = load_risk_signals(connection, &records).await?;
@@ -63,13 +66,14 @@ pub async fn load_listing_reviews(
             .content
             .proof_key
             .is_some_and(|key| pdf_keys.contains(&key));
-        Some(ListingReview {
+        let review = ListingReview {
             listing,
             is_proof_pdf,
             approved_content,
             changed_fields,
             risk_signals: risk_signals.remove(&record.id).unwrap_or_default(),
-        })
+        };
+        Some((record.id, review))
     });
     Ok(reviews.collect())
 }
@@ -107,8 +111,7 @@ pub async fn decide_listing(
     let notification = Notification::ListingStatus {
         listing_id: previous.id,
     };
-    enqueue_push(connection, previous.owner_id, notification, now).await?;
-    Ok(enqueue_mail(connection, previous.owner_id, notification, now).await?)
+    Ok(enqueue_push_and_mail(connection, previous.owner_id, notification, now).await?)
 }
 
 /// Rejects a reported listing, if it still exists. Its owner can edit it and ask for a new review.

@@ -12,7 +12,7 @@ use super::{
     patch::{ListingPatch, validate_address},
     records,
     risk::determine_review_requirement,
-    street::remove_house_number,
+    street::extract_street_name,
     validation::validate_edit,
 };
 use crate::{
@@ -137,7 +137,7 @@ async fn get_public_street(
 ) -> ApiResult<Json<PublicStreet>> {
     let address = validate_address(&request.exact_address)
         .map_err(|error| error.into_api_error("exactAddress"))?;
-    let street = remove_house_number(&address).map(str::to_owned);
+    let street = extract_street_name(&address).map(str::to_owned);
     Ok(Json(PublicStreet { street }))
 }
 

@@ -1,4 +1,4 @@
-//! Suspended accounts, and the addresses of those that were deleted while suspended.
+//! Suspended accounts. The addresses of deleted ones are in `addresses`.
 
 use axum::{extract::State, http::StatusCode};
 use chrono::{DateTime, Utc};
@@ -12,14 +12,12 @@ use super::decisions::{self, ModerationAction, NewDecision};
 use crate::{
     auth::Moderator,
     chat,
-    error::{ApiError, ApiResult, ErrorCode},
+    error::{ApiError, ApiResult},
     http::{Json, Path, Query},
     pagination::{Page, PageQuery},
     state::AppState,
     viewings,
 };
-
-const HMAC_PURPOSE: &str = "suspended_address";
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -118,39 +116,4 @@ pub async fn suspend_user(
     .await?;
     viewings::cancel_user_viewings(connection, user_id, None, now).await?;
     chat::announce_closed_conversations(connection, user_id, None).await
-}
-
-pub async fn retain_suspended_address(
-    connection: &mut PgConnection,
-    state: &AppState,
-    email: &str,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "INSERT INTO suspended_addresses (email_hmac) VALUES ($1) ON CONFLICT DO NOTHING",
-        state.calculate_hmac(HMAC_PURPOSE, email),
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-/// Answers 403 for the address of an account that was deleted while suspended.
-pub async fn check_address_allowed(
-    connection: &mut PgConnection,
-    state: &AppState,
-    email: &str,
-) -> ApiResult<()> {
-    let is_suspended = sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT FROM suspended_addresses WHERE email_hmac = $1) AS "exists!""#,
-        state.calculate_hmac(HMAC_PURPOSE, email),
-    )
-    .fetch_one(connection)
-    .await?;
-    if is_suspended {
-        return Err(ApiError::new(
-            ErrorCode::AccountSuspended,
-            "email belonged to a suspended account",
-        ));
-    }
-    Ok(())
 }

@@ -55,7 +55,7 @@ pub async fn compose_content(
             compose_match(pool, user_id, conversation_id, locale).await?
         }
         Notification::ViewingReminder { viewing_id, .. } if user.notify_messages => {
-            viewings::compose_reminder(pool, user_id, viewing_id, locale).await?
+            viewings::compose_reminder(pool, user_id, viewing_id, channel, locale).await?
         }
         Notification::ListingAvailability { listing_id } if user.notify_listing_status => {
             listings::compose_availability_text(pool, listing_id, locale).await?

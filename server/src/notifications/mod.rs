@@ -11,7 +11,9 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-pub use self::{mail::send_notification_mail, push::send_push, routes::create_router};
+pub use self::{
+    content::Channel, mail::send_notification_mail, push::send_push, routes::create_router,
+};
 use crate::jobs::{Job, enqueue_job};
 
 /// What a notification is about. It is the `data` of a push, which tells the app what a tap opens.
@@ -80,4 +82,14 @@ pub async fn enqueue_mail(
         now,
     )
     .await
+}
+
+pub async fn enqueue_push_and_mail(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    notification: Notification,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    enqueue_push(connection, user_id, notification, now).await?;
+    enqueue_mail(connection, user_id, notification, now).await
 }

@@ -99,14 +99,7 @@ async fn resolve_report_case(
     if body.action == ReportResolution::Dismiss && has_unseen_reports {
         return Err(resolution::create_outdated_error());
     }
-    resolution::resolve_case(
-        &mut transaction,
-        &case,
-        moderator.id,
-        &resolution,
-        state.now(),
-    )
-    .await?;
+    resolution::resolve_case(&mut transaction, &state, &case, moderator.id, &resolution).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -11,9 +11,11 @@ use crate::{
     listings,
     media::{self, Attachment, MediaCategory},
     moderation::{
+        addresses,
         decisions::{self, ModerationAction, NewDecision},
         suspensions,
     },
+    state::AppState,
 };
 
 /// A decision with the reason that the affected user is told.
@@ -86,11 +88,19 @@ pub async fn lock_open_case(
 
 pub async fn resolve_case(
     connection: &mut PgConnection,
+    state: &AppState,
     case: &OpenCase,
     moderator_id: Uuid,
     resolution: &Resolution,
-    now: DateTime<Utc>,
 ) -> ApiResult<()> {
+    let (author_id, now) = (case.target.author_id, state.now());
+    // With the lock, a concurrent deletion has stored the case's addresses or finds it resolved.
+    sqlx::query!(
+        "SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE",
+        author_id
+    )
+    .execute(&mut *connection)
+    .await?;
     sqlx::query!(
         "UPDATE report_cases SET resolved_at = $2 WHERE id = $1",
         case.id,
@@ -98,6 +108,7 @@ pub async fn resolve_case(
     )
     .execute(&mut *connection)
     .await?;
+    let mut affected_ids = vec![author_id];
     let (action, reason) = match resolution {
         Resolution::Dismiss { note } => (ModerationAction::DismissReport, note.as_ref()),
         Resolution::Remove { reason } => (
@@ -105,18 +116,27 @@ pub async fn resolve_case(
             Some(reason),
         ),
         Resolution::Suspend { reason } => {
-            suspensions::suspend_user(connection, case.target.author_id, reason, now).await?;
+            // An author who has deleted the account may have signed up again.
+            affected_ids
+                .extend(addresses::suspend_case_addresses(connection, state, case.id).await?);
+            for &user_id in &affected_ids {
+                suspensions::suspend_user(connection, user_id, reason, now).await?;
+            }
             (ModerationAction::SuspendAccount, Some(reason))
         }
     };
-    let decision = NewDecision {
-        moderator_id,
-        action,
-        user_id: case.target.author_id,
-        subject_name: case.listing_title.as_deref(),
-        reason: reason.map(String::as_str),
-    };
-    Ok(decisions::log_decision(connection, decision, now).await?)
+    addresses::delete_case_addresses(connection, case.id).await?;
+    for user_id in affected_ids {
+        let decision = NewDecision {
+            moderator_id,
+            action,
+            user_id,
+            subject_name: case.listing_title.as_deref(),
+            reason: reason.map(String::as_str),
+        };
+        decisions::log_decision(connection, decision, now).await?;
+    }
+    Ok(())
 }
 
 /// Content that its author has deleted already is no error.

@@ -11,7 +11,7 @@ use crate::{
     realtime::{ServerEvent, publish_event},
 };
 
-const MAX_ENTRIES: i64 = 30;
+const MAX_ENTRY_COUNT: i64 = 30;
 
 #[derive(Clone, Copy, Debug, Deserialize, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
@@ -62,7 +62,8 @@ pub async fn begin_entry_change(
     begin_change(connection, user_id, match_id).await
 }
 
-/// Returns the entry's id. A listing that is already on the shortlist keeps its entry.
+/// Returns the entry's id. A listing that is already on the shortlist keeps its entry. Only the
+/// entries that the user sees count toward the limit, because they cannot remove the others.
 pub async fn insert_entry(
     connection: &mut PgConnection,
     user_id: Uuid,
@@ -85,7 +86,10 @@ pub async fn insert_entry(
     let entry_id = sqlx::query_scalar!(
         "INSERT INTO shortlist_entries (id, match_id, listing_id, added_by, added_at)
          SELECT $1, $2, $3, $4, $5
-         WHERE (SELECT count(*) FROM shortlist_entries WHERE match_id = $2 AND listing_id <> $3) < $6
+         FROM shortlist_entries JOIN listings ON listings.id = listing_id
+         WHERE match_id = $2 AND approval <> 'missing'
+           AND owner_id NOT IN (SELECT user_id FROM list_hidden_users($4))
+         HAVING count(*) < $6 OR bool_or(listing_id = $3)
          ON CONFLICT (match_id, listing_id) DO UPDATE SET added_at = shortlist_entries.added_at
          RETURNING id",
         Uuid::now_v7(),
@@ -93,12 +97,12 @@ pub async fn insert_entry(
         listing_id,
         user_id,
         now,
-        MAX_ENTRIES,
+        MAX_ENTRY_COUNT,
     )
     .fetch_optional(connection)
     .await?;
     entry_id.ok_or_else(|| {
-        let message = format!("a shortlist can have at most {MAX_ENTRIES} entries");
+        let message = format!("a shortlist can have at most {MAX_ENTRY_COUNT} entries");
         ApiError::new(ErrorCode::ShortlistFull, message)
     })
 }

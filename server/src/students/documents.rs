@@ -1,5 +1,7 @@
 //! Admission letters. A caller locks the user's row before it writes the letter or its queue item.
 
+use std::collections::HashMap;
+
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
 use sqlx::{PgConnection, PgPool};
@@ -11,7 +13,7 @@ use crate::{
     error::ApiResult,
     media::{self, Attachment, MediaCategory},
     moderation::verifications::{self, Decision, SubjectType, Verification},
-    notifications::{Notification, enqueue_mail, enqueue_push},
+    notifications::{Notification, enqueue_push_and_mail},
     universities::{University, find_universities_by_ids},
 };
 
@@ -21,7 +23,7 @@ const DOCUMENT_RETENTION: TimeDelta = TimeDelta::days(30);
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct StudentReview {
-    pub user_id: Uuid,
+    user_id: Uuid,
     #[schema(required)]
     display_name: Option<String>,
     university: University,
@@ -77,16 +79,17 @@ pub(super) async fn delete_document(
     replace_file(connection, user_id, None, now).await
 }
 
+/// Returns the reviews by user id.
 pub async fn load_student_reviews(
     connection: &mut PgConnection,
     user_ids: &[Uuid],
-) -> sqlx::Result<Vec<StudentReview>> {
+) -> sqlx::Result<HashMap<Uuid, StudentReview>> {
     let rows = sqlx::query!(
         r#"SELECT user_id, display_name, university_id AS "university_id!", key, is_pdf
            FROM student_documents
            JOIN users ON users.id = user_id
            JOIN media ON key = document_key
-           WHERE user_id = ANY ($1) ORDER BY array_position($1, user_id)"#,
+           WHERE user_id = ANY ($1)"#,
         user_ids,
     )
     .fetch_all(&mut *connection)
@@ -95,13 +98,14 @@ pub async fn load_student_reviews(
     let universities = find_universities_by_ids(connection, &university_ids).await?;
     let reviews = rows.into_iter().filter_map(|row| {
         let university = universities.iter().find(|it| it.id == row.university_id)?;
-        Some(StudentReview {
+        let review = StudentReview {
             user_id: row.user_id,
             display_name: row.display_name,
             university: university.clone(),
             document_key: row.key,
             is_document_pdf: row.is_pdf,
-        })
+        };
+        Some((row.user_id, review))
     });
     Ok(reviews.collect())
 }
@@ -134,8 +138,7 @@ pub async fn decide_student_document(
     )
     .execute(&mut *connection)
     .await?;
-    enqueue_push(connection, user_id, Notification::StudentStatus, now).await?;
-    Ok(enqueue_mail(connection, user_id, Notification::StudentStatus, now).await?)
+    Ok(enqueue_push_and_mail(connection, user_id, Notification::StudentStatus, now).await?)
 }
 
 /// Deletes each letter 30 days after the decision on it.

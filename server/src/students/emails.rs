@@ -5,6 +5,8 @@ use uuid::Uuid;
 
 use crate::{
     error::{ApiError, ApiResult, ErrorCode},
+    moderation::addresses::is_address_suspended,
+    state::AppState,
     validation::{FieldError, FieldErrorCode},
 };
 
@@ -46,20 +48,24 @@ pub(super) fn remove_address_tag(email: &str) -> String {
     format!("{mailbox}@{domain}")
 }
 
-/// Fails with `student_email_taken` if the address has verified another account.
+/// Fails with `student_email_taken` if the address has verified another account, also a suspended
+/// one that has been deleted.
 pub(super) async fn claim_email(
     connection: &mut PgConnection,
+    state: &AppState,
     user_id: Uuid,
     email: &str,
 ) -> ApiResult<()> {
+    let email = remove_address_tag(email);
+    // The insert comes first, because it waits for a concurrent deletion of the other account.
     let result = sqlx::query!(
         "INSERT INTO student_emails (user_id, email) VALUES ($1, $2) ON CONFLICT DO NOTHING",
         user_id,
-        remove_address_tag(email),
+        email,
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
-    if result.rows_affected() == 0 {
+    if result.rows_affected() == 0 || is_address_suspended(connection, state, &email).await? {
         let message = "email has already verified another account";
         return Err(ApiError::new(ErrorCode::StudentEmailTaken, message));
     }

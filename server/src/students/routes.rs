@@ -96,7 +96,7 @@ async fn confirm_student_code(
     codes::consume_code(&mut transaction, &code).await?;
     // The user may have chosen another university since the code was sent.
     emails::check_university_domain(&mut transaction, university_id, &code.email).await?;
-    emails::claim_email(&mut transaction, user.id, &code.email).await?;
+    emails::claim_email(&mut transaction, &state, user.id, &code.email).await?;
     status::mark_verified(&mut transaction, user.id).await?;
     documents::delete_document(&mut transaction, user.id, state.now()).await?;
     let verified_user = users::load_user(&mut transaction, user.id).await?;

@@ -16,6 +16,7 @@ use crate::{
     jobs::{Job, enqueue_job},
     listings::{ListingLocation, find_listing_location},
     locale::Locale,
+    notifications::Channel,
     state::AppState,
 };
 
@@ -60,7 +61,7 @@ pub async fn send_viewing_mail(
         ViewingStatus::Cancelled => ("cancelled", "CANCEL"),
         ViewingStatus::Offered | ViewingStatus::Booked => ("booked", "PUBLISH"),
     };
-    let (subject, body) = appointment.compose_text(text_key, locale);
+    let (subject, body) = appointment.compose_text(text_key, Channel::Mail, locale);
     let calendar = Calendar::new()
         .append_property(Property::new("METHOD", method))
         .push(appointment.build_event(state, locale))
@@ -79,10 +80,11 @@ pub async fn compose_reminder(
     pool: &PgPool,
     user_id: Uuid,
     viewing_id: Uuid,
+    channel: Channel,
     locale: &str,
 ) -> sqlx::Result<Option<(String, String)>> {
     let appointment = find_appointment(pool, user_id, viewing_id, ViewingStatus::Booked).await?;
-    Ok(appointment.map(|appointment| appointment.compose_text("reminder", locale)))
+    Ok(appointment.map(|appointment| appointment.compose_text("reminder", channel, locale)))
 }
 
 /// A viewing with a chosen time, and what one member may see of its listing.
@@ -116,7 +118,7 @@ async fn find_appointment(
 
 impl Appointment {
     /// Returns the title and the body under `viewings.<text_key>`.
-    fn compose_text(&self, text_key: &str, locale: &str) -> (String, String) {
+    fn compose_text(&self, text_key: &str, channel: Channel, locale: &str) -> (String, String) {
         let time_zone = self.viewing.time_zone.parse().unwrap_or(Tz::UTC);
         let pattern = t!("viewings.time_pattern", locale = locale);
         let local_time = self.starts_at.with_timezone(&time_zone);
@@ -133,6 +135,13 @@ impl Appointment {
             if self.viewing.video_url.is_none() {
                 body += &format!("\n{}", listing.address);
             }
+        }
+        // A push is truncated, which would break the link.
+        if let Some(video_url) = &self.viewing.video_url
+            && self.viewing.status == ViewingStatus::Booked
+            && channel == Channel::Mail
+        {
+            body += &format!("\n\n{video_url}");
         }
         (title.into(), body)
     }

@@ -41,6 +41,27 @@ impl Scenario {
         viewer.get_shortlist(self.match_id).await.expect_json()
     }
 
+    /// Adds listings of `lister` up to the limit of 30. Returns another lister's listing to add.
+    async fn fill_shortlist(&self) -> Uuid {
+        for _ in 1..30 {
+            let id = self
+                .app
+                .create_active_listing(&self.lister, json!({}))
+                .await;
+            self.adder.shortlist_listing(self.match_id, id).await;
+        }
+        let other_lister = self.app.create_user().await;
+        self.app
+            .create_active_listing(&other_lister, json!({}))
+            .await
+    }
+
+    async fn add_listing(&self, listing_id: Uuid) -> TestResponse {
+        self.adder
+            .post_shortlist_entry(self.match_id, listing_id)
+            .await
+    }
+
     async fn set_vote(&self, voter: &TestUser, vote: Value) -> TestResponse {
         let path = format!("/shortlist-entries/{}/vote", self.entry_id);
         voter
@@ -239,29 +260,51 @@ async fn rented_listing_stays_readable_for_the_partner() {
 #[tokio::test]
 async fn entry_past_the_limit_answers_409() {
     let scenario = spawn_scenario().await;
-    let id = scenario
-        .app
-        .create_active_listing(&scenario.lister, json!({}))
-        .await;
-    let insert = sqlx::query(
-        "WITH drafts AS (
-             INSERT INTO listings (id, owner_id, verified_changed_at, created_at, updated_at)
-             SELECT gen_random_uuid(), $2, $3, $3, $3 FROM generate_series(1, 29) RETURNING id
-         )
-         INSERT INTO shortlist_entries SELECT id, $1, id, $2, $3 FROM drafts",
-    );
-    let insert = insert
-        .bind(scenario.match_id)
-        .bind(scenario.adder.id)
-        .bind(scenario.app.state.now());
-    insert.execute(&scenario.app.pool).await.unwrap();
+    let id = scenario.fill_shortlist().await;
 
-    let response = scenario
-        .adder
-        .post_shortlist_entry(scenario.match_id, id)
-        .await;
+    let response = scenario.add_listing(id).await;
 
     response.assert_error(409, "shortlist_full");
+}
+
+#[tokio::test]
+async fn listing_on_a_full_shortlist_can_be_added_again() {
+    let scenario = spawn_scenario().await;
+    scenario.fill_shortlist().await;
+
+    let response = scenario.add_listing(scenario.listing_id).await;
+
+    response.assert_status_success();
+}
+
+#[tokio::test]
+async fn entry_in_review_does_not_count_toward_the_limit() {
+    let scenario = spawn_scenario().await;
+    let id = scenario.fill_shortlist().await;
+    let patch = json!({ "type": "studio" });
+    scenario
+        .lister
+        .edit_listing(scenario.listing_id, patch)
+        .await
+        .assert_status_ok();
+
+    let response = scenario.add_listing(id).await;
+
+    response.assert_status_success();
+}
+
+#[tokio::test]
+async fn entries_hidden_by_a_block_do_not_count_toward_the_limit() {
+    let scenario = spawn_scenario().await;
+    let id = scenario.fill_shortlist().await;
+    scenario
+        .app
+        .insert_block(&scenario.lister, &scenario.adder)
+        .await;
+
+    let response = scenario.add_listing(id).await;
+
+    response.assert_status_success();
 }
 
 #[tokio::test]

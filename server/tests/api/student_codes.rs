@@ -5,30 +5,9 @@ use rstest::rstest;
 use semestead_server::students::is_student_domain;
 use serde_json::{Value, json};
 
-use crate::support::{CHARLES_UNIVERSITY, RWTH, ResponseExt, TestApp, TestUser, spawn_test_app};
+use crate::support::{CHARLES_UNIVERSITY, RWTH, ResponseExt, spawn_test_app};
 
 const EMAIL: &str = "ana@stud.uni.example";
-
-async fn request_code(user: &TestUser, email: &str) -> TestResponse {
-    user.post("/student/code")
-        .json(&json!({ "email": email }))
-        .await
-}
-
-async fn receive_code(app: &TestApp, user: &TestUser, email: &str) -> String {
-    request_code(user, email).await.assert_status_success();
-    app.read_mailed_code(email).await
-}
-
-async fn confirm_code(user: &TestUser, code: &str) -> TestResponse {
-    user.post("/student/confirm")
-        .json(&json!({ "code": code }))
-        .await
-}
-
-async fn verify_student(app: &TestApp, user: &TestUser, email: &str) -> TestResponse {
-    confirm_code(user, &receive_code(app, user, email).await).await
-}
 
 #[rstest]
 #[case("uni.example", true)]
@@ -50,11 +29,13 @@ fn domain_qualifies_if_listed_or_a_student_subdomain(#[case] domain: &str, #[cas
 async fn mailed_code_verifies_student() {
     let app = spawn_test_app().await;
     let user = app.create_unverified_student().await;
-    request_code(&user, " Ana@Stud.Uni.example ")
+    user.request_student_code(" Ana@Stud.Uni.example ")
         .await
         .assert_status_success();
 
-    let response = confirm_code(&user, &app.read_mailed_code(EMAIL).await).await;
+    let response = user
+        .confirm_student_code(&app.read_mailed_code(EMAIL).await)
+        .await;
 
     assert_eq!(response.expect_json()["studentVerified"], true);
 }
@@ -64,7 +45,7 @@ async fn address_of_another_university_is_refused() {
     let app = spawn_test_app().await;
     let user = app.create_unverified_student().await;
 
-    let response = request_code(&user, "ana@cuni.example").await;
+    let response = user.request_student_code("ana@cuni.example").await;
 
     response.assert_field_error("email", "not_university_email");
 }
@@ -74,7 +55,7 @@ async fn code_requires_university() {
     let app = spawn_test_app().await;
     let user = app.create_user().await;
 
-    request_code(&user, EMAIL)
+    user.request_student_code(EMAIL)
         .await
         .assert_field_error("universityId", "required");
 }
@@ -83,11 +64,11 @@ async fn code_requires_university() {
 async fn code_expires_after_15_minutes() {
     let app = spawn_test_app().await;
     let user = app.create_unverified_student().await;
-    let code = receive_code(&app, &user, EMAIL).await;
+    let code = app.receive_student_code(&user, EMAIL).await;
 
     app.clock.advance(TimeDelta::minutes(15));
 
-    confirm_code(&user, &code)
+    user.confirm_student_code(&code)
         .await
         .assert_error(422, "code_expired");
 }
@@ -96,15 +77,15 @@ async fn code_expires_after_15_minutes() {
 async fn concurrent_attempts_count_toward_the_limit_of_five() {
     let app = spawn_test_app().await;
     let user = app.create_unverified_student().await;
-    let code = receive_code(&app, &user, EMAIL).await;
+    let code = app.receive_student_code(&user, EMAIL).await;
     let wrong_code = if code == "000000" { "000001" } else { "000000" };
 
-    let responses = join_all((0..8).map(|_| confirm_code(&user, wrong_code))).await;
+    let responses = join_all((0..8).map(|_| user.confirm_student_code(wrong_code))).await;
 
     let is_incorrect =
         |response: &&TestResponse| response.json::<Value>()["code"] == "code_incorrect";
     assert_eq!(responses.iter().filter(is_incorrect).count(), 4);
-    confirm_code(&user, &code)
+    user.confirm_student_code(&code)
         .await
         .assert_error(422, "code_attempts_exceeded");
 }
@@ -113,12 +94,12 @@ async fn concurrent_attempts_count_toward_the_limit_of_five() {
 async fn code_does_not_verify_a_university_chosen_afterwards() {
     let app = spawn_test_app().await;
     let user = app.create_unverified_student().await;
-    let code = receive_code(&app, &user, EMAIL).await;
+    let code = app.receive_student_code(&user, EMAIL).await;
 
     user.update_account(json!({ "universityId": CHARLES_UNIVERSITY }))
         .await;
 
-    confirm_code(&user, &code)
+    user.confirm_student_code(&code)
         .await
         .assert_field_error("email", "not_university_email");
 }
@@ -131,9 +112,11 @@ async fn one_address_verifies_one_account(#[case] second_email: &str) {
     let app = spawn_test_app().await;
     let first = app.create_unverified_student().await;
     let second = app.create_unverified_student().await;
-    verify_student(&app, &first, EMAIL).await.assert_status_ok();
+    app.verify_student_email(&first, EMAIL)
+        .await
+        .assert_status_ok();
 
-    let response = verify_student(&app, &second, second_email).await;
+    let response = app.verify_student_email(&second, second_email).await;
 
     response.assert_error(409, "student_email_taken");
 }
@@ -142,13 +125,17 @@ async fn one_address_verifies_one_account(#[case] second_email: &str) {
 async fn changing_university_releases_address() {
     let app = spawn_test_app().await;
     let user = app.create_unverified_student().await;
-    verify_student(&app, &user, EMAIL).await.assert_status_ok();
+    app.verify_student_email(&user, EMAIL)
+        .await
+        .assert_status_ok();
 
     user.update_account(json!({ "universityId": CHARLES_UNIVERSITY }))
         .await;
     user.update_account(json!({ "universityId": RWTH })).await;
 
-    verify_student(&app, &user, EMAIL).await.assert_status_ok();
+    app.verify_student_email(&user, EMAIL)
+        .await
+        .assert_status_ok();
 }
 
 #[tokio::test]
@@ -156,12 +143,12 @@ async fn sixth_code_in_an_hour_is_refused_for_any_address() {
     let app = spawn_test_app().await;
     let user = app.create_unverified_student().await;
     for index in 0..5 {
-        request_code(&user, &format!("ana{index}@uni.example"))
+        user.request_student_code(&format!("ana{index}@uni.example"))
             .await
             .assert_status_success();
     }
 
-    request_code(&user, EMAIL)
+    user.request_student_code(EMAIL)
         .await
         .assert_error(429, "rate_limited");
 }

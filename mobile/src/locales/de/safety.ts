@@ -77,7 +77,7 @@ export const accountData: Messages['accountData'] = {
       messages: 'Alle Nachrichten, die du gesendet hast',
     },
     keptTitle: 'Was bleibt',
-    kept: 'Wem du geschrieben hast, behält die eigenen Nachrichten und sieht „Gelöschtes Konto“. Eine Kopie gemeldeter Inhalte bleibt bis 90 Tage nach der Entscheidung gespeichert.',
+    kept: 'Wem du geschrieben hast, behält die eigenen Nachrichten und sieht „Gelöschtes Konto“. Eine Kopie gemeldeter Inhalte bleibt bis 90 Tage nach der Entscheidung gespeichert. Führt eine Meldung zu einer Sperre, sind deine E-Mail-Adressen nicht mehr nutzbar.',
     keptSuspended:
       'Weil dein Konto gesperrt ist, kann sich diese E-Mail-Adresse nicht neu registrieren.',
     action: 'Mein Konto löschen',

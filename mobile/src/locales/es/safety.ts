@@ -81,7 +81,7 @@ export const accountData: Messages['accountData'] = {
       messages: 'Todos los mensajes que has enviado',
     },
     keptTitle: 'Qué se conserva',
-    kept: 'Las personas a las que escribiste conservan sus mensajes y ven «Cuenta eliminada». Guardamos una copia de lo denunciado durante 90 días tras la decisión.',
+    kept: 'Las personas a las que escribiste conservan sus mensajes y ven «Cuenta eliminada». Guardamos una copia de lo denunciado durante 90 días tras la decisión. Si una denuncia acaba en una suspensión, tus correos no podrán volver a usarse.',
     keptSuspended: 'Como tu cuenta está suspendida, este correo no podrá volver a registrarse.',
     action: 'Eliminar mi cuenta',
     confirm: {

@@ -82,7 +82,7 @@ export const accountData: Messages['accountData'] = {
       messages: 'Tous les messages que tu as envoyés',
     },
     keptTitle: 'Ce qui reste',
-    kept: 'Les personnes à qui tu as écrit gardent leurs propres messages et voient « Compte supprimé ». Une copie de tout contenu signalé est conservée 90 jours après la décision.',
+    kept: 'Les personnes à qui tu as écrit gardent leurs propres messages et voient « Compte supprimé ». Une copie de tout contenu signalé est conservée 90 jours après la décision. Si un signalement entraîne une suspension, tes adresses e-mail ne pourront plus être utilisées.',
     keptSuspended: 'Ton compte étant suspendu, cette adresse e-mail ne pourra pas se réinscrire.',
     action: 'Supprimer mon compte',
     confirm: {

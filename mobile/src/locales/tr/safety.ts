@@ -80,7 +80,7 @@ export const accountData: Messages['accountData'] = {
       messages: 'Gönderdiğin tüm mesajlar',
     },
     keptTitle: 'Kalanlar',
-    kept: 'Yazıştığın kişilerin kendi mesajları kalır, adının yerinde “Silinmiş kullanıcı” yazar. Şikâyet edilen içeriklerin kopyası karardan sonra 90 gün saklanır.',
+    kept: 'Yazıştığın kişilerin kendi mesajları kalır, adının yerinde “Silinmiş kullanıcı” yazar. Şikâyet edilen içeriklerin kopyası karardan sonra 90 gün saklanır. Bir şikâyet askıya almayla sonuçlanırsa e-posta adreslerin yeniden kullanılamaz.',
     keptSuspended: 'Hesabın askıda olduğu için bu e-posta adresiyle yeniden kayıt olunamaz.',
     action: 'Hesabımı sil',
     confirm: {

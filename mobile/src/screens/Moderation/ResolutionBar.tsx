@@ -39,6 +39,18 @@ export function ResolutionBar({
     setOpenSheet('reasons');
   }
 
+  const removeAction = {
+    label: getText(`reportReview.remove.${targetType}`),
+    icon: EyeOff,
+    onPress: () => askForReason('remove'),
+  };
+  const suspendAction = {
+    label: getText('reportReview.suspend'),
+    icon: Ban,
+    isDestructive: true,
+    onPress: () => askForReason('suspend'),
+  };
+
   return (
     <>
       {variables && <SubmitError error={error} onRetry={() => onResolve(variables)} />}
@@ -49,34 +61,20 @@ export function ResolutionBar({
           isLoading={isDismissing}
           isDisabled={isGuarding || (isPending && !isDismissing)}
           onPress={() => onResolve({ action: 'dismiss', reportCount })}
-          style={isAuthorDeleted && styles.wide}
         />
-        {!isAuthorDeleted && (
-          <Button
-            label={getText('reportReview.act')}
-            isLoading={isPending && !isDismissing}
-            isDisabled={isDismissing}
-            onPress={() => setOpenSheet('actions')}
-            style={styles.wide}
-          />
-        )}
+        <Button
+          label={getText('reportReview.act')}
+          isLoading={isPending && !isDismissing}
+          isDisabled={isDismissing}
+          onPress={() => setOpenSheet('actions')}
+          style={styles.wide}
+        />
       </View>
       <ActionSheet
         isOpen={openSheet === 'actions'}
         title={getText('reportReview.act')}
-        actions={[
-          {
-            label: getText(`reportReview.remove.${targetType}`),
-            icon: EyeOff,
-            onPress: () => askForReason('remove'),
-          },
-          {
-            label: getText('reportReview.suspend'),
-            icon: Ban,
-            isDestructive: true,
-            onPress: () => askForReason('suspend'),
-          },
-        ]}
+        // A deleted account has no content left, but its addresses can still be suspended.
+        actions={isAuthorDeleted ? [suspendAction] : [removeAction, suspendAction]}
         onClose={() => setOpenSheet(null)}
       />
       <RejectSheet

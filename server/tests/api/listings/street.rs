@@ -1,5 +1,5 @@
 use rstest::rstest;
-use semestead_server::listings::remove_house_number;
+use semestead_server::listings::extract_street_name;
 use serde_json::json;
 
 use crate::support::{ResponseExt, spawn_test_app};
@@ -28,7 +28,7 @@ use crate::support::{ResponseExt, spawn_test_app};
 #[case("Váci utca 12.", "Váci utca")]
 #[case("神南1丁目2-3", "神南")]
 fn house_number_is_removed(#[case] typed: &str, #[case] expected: &str) {
-    assert_eq!(remove_house_number(typed), Some(expected));
+    assert_eq!(extract_street_name(typed), Some(expected));
 }
 
 #[rstest]
@@ -40,7 +40,7 @@ fn house_number_is_removed(#[case] typed: &str, #[case] expected: &str) {
 #[case("1453. Sokak No: 7", "1453. Sokak")]
 #[case("Calle 26 # 13-19", "Calle 26")]
 fn number_in_street_name_is_kept(#[case] typed: &str, #[case] expected: &str) {
-    assert_eq!(remove_house_number(typed), Some(expected));
+    assert_eq!(extract_street_name(typed), Some(expected));
 }
 
 #[rstest]
@@ -52,12 +52,59 @@ fn number_in_street_name_is_kept(#[case] typed: &str, #[case] expected: &str) {
 #[case("Résidence Colbert, 12 rue de Rivoli", "rue de Rivoli")]
 #[case("Cumhuriyet Mah., Atatürk Cad. No:12", "Atatürk Cad.")]
 fn text_before_street_is_removed(#[case] typed: &str, #[case] expected: &str) {
-    assert_eq!(remove_house_number(typed), Some(expected));
+    assert_eq!(extract_street_name(typed), Some(expected));
 }
 
-#[test]
-fn number_alone_is_no_street() {
-    assert_eq!(remove_house_number("No. 12a"), None);
+#[rstest]
+#[case("Rose Cottage, Broadway", "Broadway")]
+#[case("Rose Cottage Broadway", "Broadway")]
+#[case("Rose Cottage High Street", "High Street")]
+#[case("2 Rose House, Broadway", "Broadway")]
+#[case("Dunroamin, 12 Broadway, Leeds", "Broadway")]
+#[case("Flat 2, Dunroamin, 12 Broadway", "Broadway")]
+#[case("Haus Sonnenschein, Am Markt", "Am Markt")]
+#[case("Pontwall Haus Sonnenschein", "Pontwall")]
+#[case("Villa Rosa, Am Markt 3", "Am Markt")]
+#[case("Torre Azul, Alcalá, 12, Madrid", "Alcalá")]
+fn house_name_is_removed(#[case] typed: &str, #[case] expected: &str) {
+    assert_eq!(extract_street_name(typed), Some(expected));
+}
+
+#[rstest]
+#[case("Twelve Baker Street", "Baker Street")]
+#[case("Number one hundred and twenty-one Broadway", "Broadway")]
+#[case("Flat 2, Fourteen High St", "High St")]
+#[case("Turmstraße zwölf", "Turmstraße")]
+#[case("Am Markt Nummer einundzwanzig a", "Am Markt")]
+#[case("Turmstraße dreizehn Hinterhaus, 52072 Aachen", "Turmstraße")]
+#[case("vingt et un rue de Rivoli", "rue de Rivoli")]
+#[case("Calle Mayor treinta y cinco", "Calle Mayor")]
+#[case("Calle Mayor dieciséis, 3º B", "Calle Mayor")]
+#[case("Atatürk Cad. No: On İki", "Atatürk Cad.")]
+fn spelled_house_number_is_removed(#[case] typed: &str, #[case] expected: &str) {
+    assert_eq!(extract_street_name(typed), Some(expected));
+}
+
+#[rstest]
+#[case("12 Seven Sisters Road", "Seven Sisters Road")]
+#[case("12, rue des Quatre Vents", "rue des Quatre Vents")]
+#[case("Calle Dos de Mayo, nº 5", "Calle Dos de Mayo")]
+#[case("3 Carlton House Terrace", "Carlton House Terrace")]
+#[case("7 Old Farm Road", "Old Farm Road")]
+#[case("Tennyson Road", "Tennyson Road")]
+#[case("Broadway", "Broadway")]
+fn street_named_like_a_number_or_a_house_is_kept(#[case] typed: &str, #[case] expected: &str) {
+    assert_eq!(extract_street_name(typed), Some(expected));
+}
+
+#[rstest]
+#[case("No. 12a")]
+#[case("Twelve")]
+#[case("Rose Cottage")]
+#[case("Dunroamin, Broadway")]
+#[case("Dunroamin, Broadway, Leeds LS1 4AB")]
+fn address_without_a_recognisable_street_has_none(#[case] typed: &str) {
+    assert_eq!(extract_street_name(typed), None);
 }
 
 #[tokio::test]

@@ -1,10 +1,10 @@
-use axum::http::Method;
 use chrono::TimeDelta;
 use futures_util::future::join_all;
 use serde_json::{Value, json};
-use wiremock::{Mock, MockServer, ResponseTemplate, matchers::method};
 
-use crate::support::{ResponseExt, get_id, spawn_test_app, spawn_test_app_with};
+use crate::support::{
+    ResponseExt, get_id, spawn_push_gateway, spawn_test_app, spawn_test_app_with,
+};
 
 #[tokio::test]
 async fn like_of_a_student_who_passed_makes_no_match() {
@@ -74,32 +74,18 @@ async fn match_is_sent_to_open_socket() {
 
 #[tokio::test]
 async fn match_is_pushed_to_the_student_who_liked_first() {
-    let gateway = MockServer::start().await;
-    Mock::given(method("POST"))
-        .respond_with(ResponseTemplate::new(204))
-        .mount(&gateway)
-        .await;
-    let app = spawn_test_app_with(&[("PUSH_GATEWAY_URL", &gateway.uri())]).await;
+    let gateway = spawn_push_gateway(204).await;
+    let app = spawn_test_app_with(&[("PUSH_GATEWAY_URL", &gateway.url)]).await;
     let (swiper, other) = app.create_roommate_pair().await;
-    for (user, token) in [(&swiper, "swiper"), (&other, "other")] {
-        let request = user.request(Method::PUT, "/me/push-token");
-        request
-            .json(&json!({ "token": token }))
-            .await
-            .assert_status_success();
-    }
+    swiper.set_push_token(Some("swiper")).await;
+    other.set_push_token(Some("other")).await;
 
     swiper.create_match(&other).await;
     app.run_jobs().await;
 
-    let requests = gateway.received_requests().await.unwrap();
-    let pushes = requests
-        .iter()
-        .map(|request| request.body_json::<Value>().unwrap());
-    assert_eq!(
-        pushes.map(|push| push["token"].clone()).collect::<Vec<_>>(),
-        ["other"]
-    );
+    let pushes = gateway.list_pushes().await;
+    let tokens: Vec<&Value> = pushes.iter().map(|push| &push["token"]).collect();
+    assert_eq!(tokens, ["other"]);
 }
 
 #[tokio::test]

@@ -1,6 +1,9 @@
+use std::time::Duration;
+
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::AssertSqlSafe;
+use tokio::time;
 
 use crate::support::{
     PRIVATE_TEXTS, ResponseExt, TestApp, spawn_populated_account, spawn_test_app,
@@ -152,4 +155,39 @@ async fn write_that_overlapped_with_the_deletion_is_erased() {
     app.run_jobs().await;
 
     assert_eq!(app.count_rows("blocks").await, 0);
+}
+
+async fn wait_for_blocked_statements(app: &TestApp, expected_count: i64) {
+    let blocked =
+        "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+    let poll = async { while app.count_rows(blocked).await < expected_count {} };
+    time::timeout(Duration::from_secs(30), poll).await.unwrap();
+}
+
+#[tokio::test]
+async fn like_that_overlaps_with_the_deletion_leaves_no_match() {
+    let app = spawn_test_app().await;
+    let (user, other) = app.create_roommate_pair().await;
+    user.swipe(&other, true).await.assert_status_ok();
+    // The lock stops the like just before it inserts the match.
+    let mut transaction = app.pool.begin().await.unwrap();
+    sqlx::query("LOCK matches IN SHARE MODE")
+        .execute(&mut *transaction)
+        .await
+        .unwrap();
+
+    let (response, ..) = tokio::join!(
+        other.swipe(&user, true),
+        async {
+            wait_for_blocked_statements(&app, 1).await;
+            user.delete_account().await;
+        },
+        async {
+            wait_for_blocked_statements(&app, 2).await;
+            transaction.commit().await.unwrap();
+        },
+    );
+
+    response.assert_status_ok();
+    assert_eq!(app.count_rows("matches WHERE ended_at IS NULL").await, 0);
 }

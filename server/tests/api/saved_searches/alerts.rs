@@ -4,7 +4,7 @@ use super::spawn_push_scenario;
 use crate::support::{AACHEN, RWTH, WUERSELEN};
 
 #[tokio::test]
-async fn approved_match_is_pushed_and_not_mailed() {
+async fn approved_match_is_pushed() {
     let scenario = spawn_push_scenario().await;
 
     let id = scenario.publish_listing(json!({})).await;
@@ -15,6 +15,14 @@ async fn approved_match_is_pushed_and_not_mailed() {
         "data": { "type": "saved_search", "savedSearchId": scenario.search_id, "listingId": id },
     });
     assert_eq!(pushes, [expected]);
+}
+
+#[tokio::test]
+async fn pushed_match_is_not_mailed() {
+    let scenario = spawn_push_scenario().await;
+
+    scenario.publish_listing(json!({})).await;
+
     assert!(
         scenario
             .app

@@ -2,29 +2,25 @@ mod alerts;
 mod mail;
 mod records;
 
-use axum::http::Method;
 use serde_json::{Value, json};
 use uuid::Uuid;
-use wiremock::{Mock, MockServer, ResponseTemplate, matchers::method};
 
-use crate::support::{AACHEN, TestApp, TestUser, spawn_test_app_with};
+use crate::support::{
+    AACHEN, FakePushGateway, TestApp, TestUser, spawn_push_gateway, spawn_test_app_with,
+};
 
 /// A seeker who has saved a search for up to €500 in Aachen.
 struct Scenario {
     app: TestApp,
-    gateway: MockServer,
+    gateway: FakePushGateway,
     seeker: TestUser,
     lister: TestUser,
     search_id: Uuid,
 }
 
 async fn spawn_scenario() -> Scenario {
-    let gateway = MockServer::start().await;
-    Mock::given(method("POST"))
-        .respond_with(ResponseTemplate::new(204))
-        .mount(&gateway)
-        .await;
-    let app = spawn_test_app_with(&[("PUSH_GATEWAY_URL", &gateway.uri())]).await;
+    let gateway = spawn_push_gateway(204).await;
+    let app = spawn_test_app_with(&[("PUSH_GATEWAY_URL", &gateway.url)]).await;
     app.insert_catalogue().await;
     let (seeker, lister) = (app.create_user().await, app.create_user().await);
     let search_id = seeker
@@ -41,11 +37,7 @@ async fn spawn_scenario() -> Scenario {
 
 async fn spawn_push_scenario() -> Scenario {
     let scenario = spawn_scenario().await;
-    let request = scenario.seeker.request(Method::PUT, "/me/push-token");
-    request
-        .json(&json!({ "token": "phone" }))
-        .await
-        .assert_status_success();
+    scenario.seeker.set_push_token(Some("phone")).await;
     scenario
 }
 
@@ -75,12 +67,6 @@ impl Scenario {
     }
 
     async fn list_alert_pushes(&self) -> Vec<Value> {
-        let requests = self.gateway.received_requests().await.unwrap();
-        let pushes = requests
-            .iter()
-            .map(|request| request.body_json::<Value>().unwrap());
-        pushes
-            .filter(|push| push["data"]["type"] == "saved_search")
-            .collect()
+        self.gateway.list_pushes_of_type("saved_search").await
     }
 }

@@ -7,12 +7,14 @@ mod database;
 mod listings;
 mod media;
 mod populated_account;
+mod push;
 mod roommates;
 mod safety;
 mod schema;
 mod searches;
 mod smtp;
 mod socket;
+mod students;
 mod users;
 
 pub use self::{
@@ -23,6 +25,7 @@ pub use self::{
     listings::{EXACT_ADDRESS, get_id, get_item_ids},
     media::{create_jpeg, encode_image},
     populated_account::{PRIVATE_TEXTS, PopulatedAccount, spawn_populated_account},
+    push::{FakePushGateway, spawn_push_gateway},
     roommates::create_profile,
     socket::{TestSocket, create_send_event},
     users::TestUser,

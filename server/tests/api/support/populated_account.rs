@@ -1,7 +1,6 @@
 //! An account with a record in every table that refers to users, for the tests of authorisation,
 //! export and deletion. A new feature adds its records here.
 
-use axum::http::Method;
 use serde_json::json;
 use uuid::Uuid;
 
@@ -115,12 +114,7 @@ async fn create_owner(app: &TestApp) -> TestUser {
             "universityId": RWTH, "avatarKey": owner.upload_photo("avatar").await,
         }))
         .await;
-    let token = json!({ "token": PUSH_TOKEN });
-    owner
-        .request(Method::PUT, "/me/push-token")
-        .json(&token)
-        .await
-        .assert_status_success();
+    owner.set_push_token(Some(PUSH_TOKEN)).await;
     verify_student(app, &owner).await;
     let profile = json!({
         "bio": HIDDEN_BIO, "visibility": { "bio": "hidden" },
@@ -132,10 +126,8 @@ async fn create_owner(app: &TestApp) -> TestUser {
 
 /// Leaves the records of all three states: a pending code, an approved letter and an address.
 async fn verify_student(app: &TestApp, owner: &TestUser) {
-    let address = json!({ "email": STUDENT_EMAIL });
     owner
-        .post("/student/code")
-        .json(&address)
+        .request_student_code(STUDENT_EMAIL)
         .await
         .assert_status_success();
     let letter = json!({ "documentKey": owner.upload_photo("proof").await });

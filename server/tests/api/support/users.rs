@@ -98,11 +98,14 @@ impl TestApp {
         self.server.post("/auth/verify").json(&body).await
     }
 
-    /// Runs the jobs, and returns the code in the latest mail to `email`.
+    /// Runs the jobs, and returns the latest code that was mailed to `email`.
     pub async fn read_mailed_code(&self, email: &str) -> String {
         self.run_jobs().await;
-        let mail = self.smtp.get_mails(email).pop().expect("no mail was sent");
-        mail.subject.chars().filter(char::is_ascii_digit).collect()
+        let mails = self.smtp.get_mails(email).into_iter();
+        mails
+            .map(|mail| mail.subject.replace(|c: char| !c.is_ascii_digit(), ""))
+            .rfind(|digits| digits.len() == 6)
+            .expect("no code was mailed")
     }
 
     pub async fn request_sign_in_code(&self, email: &str) -> String {

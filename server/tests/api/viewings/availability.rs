@@ -1,4 +1,5 @@
 use chrono::TimeDelta;
+use rstest::rstest;
 use serde_json::{Value, json};
 
 use super::{Scenario, spawn_scenario};
@@ -17,20 +18,48 @@ async fn advance_days(scenario: &Scenario, day_count: i64) -> Value {
         .expect_json()
 }
 
+#[rstest]
+#[case(29, 0)]
+#[case(30, 1)]
 #[tokio::test]
-async fn owner_is_asked_once_after_30_days() {
+async fn owner_is_asked_after_30_days(#[case] day_count: i64, #[case] expected_count: usize) {
     let scenario = spawn_scenario().await;
+
+    advance_days(&scenario, day_count).await;
+
     assert_eq!(
-        advance_days(&scenario, 29).await["activity"]["pausesAt"],
-        Value::Null
+        scenario.count_mails(&scenario.lister, QUESTION_SUBJECT),
+        expected_count
     );
+}
 
-    advance_days(&scenario, 1).await;
-    let listing = advance_days(&scenario, 6).await;
+#[tokio::test]
+async fn open_question_is_not_repeated() {
+    let scenario = spawn_scenario().await;
+    advance_days(&scenario, 30).await;
 
-    let expected_time = scenario.app.state.now() + TimeDelta::days(1);
-    assert_eq!(listing["activity"]["pausesAt"], json!(expected_time));
+    advance_days(&scenario, 6).await;
+
     assert_eq!(scenario.count_mails(&scenario.lister, QUESTION_SUBJECT), 1);
+}
+
+#[tokio::test]
+async fn listing_without_a_question_has_no_pause_time() {
+    let scenario = spawn_scenario().await;
+
+    let listing = advance_days(&scenario, 29).await;
+
+    assert_eq!(listing["activity"]["pausesAt"], Value::Null);
+}
+
+#[tokio::test]
+async fn open_question_shows_when_the_listing_pauses() {
+    let scenario = spawn_scenario().await;
+
+    let listing = advance_days(&scenario, 30).await;
+
+    let expected_time = scenario.app.state.now() + TimeDelta::days(7);
+    assert_eq!(listing["activity"]["pausesAt"], json!(expected_time));
 }
 
 #[tokio::test]

@@ -24,15 +24,24 @@ async fn unanswered_enquiries_come_first_across_pages() {
 }
 
 #[tokio::test]
-async fn enquiry_shows_the_verified_student_and_the_booked_viewing() {
+async fn enquiry_shows_a_verified_student() {
     let scenario = spawn_scenario().await;
     scenario.app.mark_verified(&scenario.seeker).await;
-    scenario.create_booking().await;
 
     let path = format!("/listings/{}/enquiries", scenario.listing_id);
     let enquiry = &scenario.lister.list_items(&path).await[0];
 
     assert_eq!(enquiry["otherMember"]["studentVerified"], true);
+}
+
+#[tokio::test]
+async fn enquiry_shows_the_booked_viewing() {
+    let scenario = spawn_scenario().await;
+    scenario.create_booking().await;
+
+    let path = format!("/listings/{}/enquiries", scenario.listing_id);
+    let enquiry = &scenario.lister.list_items(&path).await[0];
+
     assert_eq!(enquiry["viewingStartsAt"], THURSDAY);
 }
 

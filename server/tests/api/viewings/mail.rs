@@ -1,11 +1,9 @@
-use chrono::TimeDelta;
 use serde_json::json;
 
-use super::{THURSDAY, spawn_scenario, spawn_scenario_with};
+use super::{THURSDAY, TIME_UNTIL_REMINDER, VIDEO_URL, spawn_scenario, spawn_scenario_with};
 use crate::support::EXACT_ADDRESS;
 
 const REMINDER_SUBJECT: &str = "Your viewing is coming up";
-const TIME_UNTIL_REMINDER: TimeDelta = TimeDelta::minutes((3 * 24 + 2) * 60 + 30);
 
 #[tokio::test]
 async fn both_members_get_a_calendar_file() {
@@ -113,4 +111,41 @@ async fn cancelled_viewing_has_no_reminder() {
     scenario.app.run_jobs().await;
 
     assert_eq!(scenario.count_mails(&scenario.seeker, REMINDER_SUBJECT), 0);
+}
+
+#[tokio::test]
+async fn booking_mail_holds_the_video_url() {
+    let scenario = spawn_scenario().await;
+
+    scenario.create_video_booking().await;
+
+    let body = scenario.read_last_mail_body(&scenario.seeker);
+    assert!(body.contains(VIDEO_URL), "{body}");
+}
+
+#[tokio::test]
+async fn reminder_mail_holds_the_video_url() {
+    let scenario = spawn_scenario().await;
+    scenario.create_video_booking().await;
+
+    scenario.app.clock.advance(TIME_UNTIL_REMINDER);
+    scenario.app.run_jobs().await;
+
+    let body = scenario.read_last_mail_body(&scenario.seeker);
+    assert!(
+        body.starts_with("It starts on") && body.contains(VIDEO_URL),
+        "{body}"
+    );
+}
+
+#[tokio::test]
+async fn cancellation_mail_omits_the_video_url() {
+    let scenario = spawn_scenario().await;
+    let id = scenario.create_video_booking().await;
+
+    scenario.lister.cancel_viewing(id).await.assert_status_ok();
+    scenario.app.run_jobs().await;
+
+    let body = scenario.read_last_mail_body(&scenario.seeker);
+    assert!(!body.contains(VIDEO_URL), "{body}");
 }

@@ -4,8 +4,10 @@ mod cancellation;
 mod enquiries;
 mod mail;
 mod offers;
+mod pushes;
 
 use axum_test::TestResponse;
+use chrono::TimeDelta;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
@@ -13,6 +15,9 @@ use crate::support::{ResponseExt, TestApp, TestUser, get_id, spawn_test_app_with
 
 const THURSDAY: &str = "2027-03-04T16:30:00Z";
 const FRIDAY: &str = "2027-03-05T09:00:00Z";
+const VIDEO_URL: &str = "https://meet.example/room";
+/// From the start of a scenario to two hours before `THURSDAY`.
+const TIME_UNTIL_REMINDER: TimeDelta = TimeDelta::minutes((3 * 24 + 2) * 60 + 30);
 
 /// An active listing with one enquiry.
 struct Scenario {
@@ -70,7 +75,17 @@ impl Scenario {
 
     /// Books Thursday, and sends the mail.
     async fn create_booking(&self) -> Uuid {
-        let id = self.create_offer().await;
+        self.book_offer(self.create_offer().await).await
+    }
+
+    /// `create_booking` for a call at `VIDEO_URL`.
+    async fn create_video_booking(&self) -> Uuid {
+        let offer = json!({ "mode": "video", "videoUrl": VIDEO_URL, "times": [THURSDAY] });
+        let response = self.lister.offer_viewing(self.conversation_id, offer).await;
+        self.book_offer(get_id(&response.expect_json())).await
+    }
+
+    async fn book_offer(&self, id: Uuid) -> Uuid {
         self.seeker
             .book_viewing(id, THURSDAY)
             .await
@@ -85,6 +100,10 @@ impl Scenario {
         let mails = self.app.smtp.get_mails(&user.email).into_iter();
         let calendars = mails.filter_map(|mail| mail.attachment);
         calendars.map(|text| text.replace("\r\n ", "")).collect()
+    }
+
+    fn read_last_mail_body(&self, user: &TestUser) -> String {
+        self.app.smtp.get_mails(&user.email).pop().unwrap().body
     }
 
     fn count_mails(&self, user: &TestUser, subject: &str) -> usize {
