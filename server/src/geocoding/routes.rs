@@ -12,8 +12,8 @@ use crate::{
     http::Json,
     rate_limits::{RateLimit, enforce_rate_limit},
     state::AppState,
-    universities::{City, find_city_by_id},
-    validation::{FieldError, FieldErrorCode, validate_single_line},
+    universities::{City, load_requested_city},
+    validation::validate_single_line,
 };
 
 const MAX_QUERY_LENGTH: usize = 200;
@@ -31,11 +31,7 @@ async fn geocode_address(
 ) -> ApiResult<Json<GeocodeResponse>> {
     let query = validate_single_line(&request.query, MAX_QUERY_LENGTH)
         .map_err(|error| error.into_api_error("query"))?;
-    let city = find_city_by_id(&state.pool, request.city_id)
-        .await?
-        .ok_or_else(|| {
-            FieldError::new(FieldErrorCode::NotFound, "must name a city").into_api_error("cityId")
-        })?;
+    let city = load_requested_city(&state.pool, request.city_id).await?;
     enforce_rate_limit(&state.pool, &state, RateLimit::GEOCODING, user.id).await?;
     let addresses = find_addresses(&state, &city, &query).await?;
     Ok(Json(GeocodeResponse {

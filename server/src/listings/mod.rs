@@ -2,6 +2,7 @@
 
 mod access;
 mod activity;
+mod availability;
 mod cards;
 mod commands;
 mod content;
@@ -24,9 +25,8 @@ use utoipa_axum::router::OpenApiRouter;
 
 pub use self::{
     access::can_view_listing,
-    activity::{check_inactive_listings, compose_availability_text},
+    availability::{check_inactive_listings, compose_availability_text},
     cards::{ListingCard, ReferenceUniversity, UniversityDistance, load_cards},
-    commands::delete_owned_listing,
     content::ListingType,
     detail::Listing,
     headers::{ListingHeader, ListingLocation, find_listing_location, load_listing_headers},
@@ -40,7 +40,7 @@ use crate::state::AppState;
 pub fn create_router() -> OpenApiRouter<AppState> {
     routes::create_router()
         .merge(price_range::create_router())
-        .merge(activity::create_router())
+        .merge(availability::create_router())
         .merge(saved::create_router())
         .merge(search::create_router())
 }

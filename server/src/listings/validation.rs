@@ -7,7 +7,7 @@ use sqlx::PgConnection;
 use super::{ListingStatus, content::ListingContent, patch::ListingPatch, records::ListingRecord};
 use crate::{
     error::{ApiError, ApiResult},
-    geo::{MAX_CITY_DISTANCE_KM, Point},
+    geo::Point,
     money::{BASE_PRICE_CAP, MIN_PRICE},
     universities::{self, City},
     validation::{FieldError, FieldErrorCode, FieldErrors, validate_date, validate_range},
@@ -123,25 +123,14 @@ fn check_amounts(errors: &mut FieldErrors, content: &ListingContent, city: Optio
 }
 
 fn validate_pin(content: &ListingContent, city: Option<&City>) -> Result<(), FieldError> {
-    let pin = match (content.lat, content.lng) {
-        (None, None) => return Ok(()),
-        (Some(lat), Some(lng)) if lat.abs() <= 90.0 && lng.abs() <= 180.0 => Point::new(lat, lng),
-        _ => {
-            let message = "and lng must both be set, within ±90 and ±180 degrees";
-            return Err(FieldError::new(FieldErrorCode::Invalid, message));
-        }
-    };
-    let distance_km = city.map_or(0.0, |city| {
-        pin.calculate_distance_km(Point::new(city.lat, city.lng))
-    });
-    if distance_km > MAX_CITY_DISTANCE_KM {
-        let message = format!(
-            "and lng must be within {MAX_CITY_DISTANCE_KM} km of the city, got {distance_km:.1} km"
-        );
-        let error = FieldError::new(FieldErrorCode::TooFarFromCity, message);
-        return Err(error.with_limit(MAX_CITY_DISTANCE_KM as i64));
+    match (content.lat, content.lng) {
+        (None, None) => Ok(()),
+        (Some(lat), Some(lng)) => universities::validate_point(Point::new(lat, lng), city),
+        _ => Err(FieldError::new(
+            FieldErrorCode::Invalid,
+            "and lng must both be set",
+        )),
     }
-    Ok(())
 }
 
 async fn check_universities(

@@ -15,7 +15,6 @@ use utoipa_axum::router::OpenApiRouter;
 
 pub use self::{
     matches::{ENDED_MATCH_RETENTION, end_match, end_user_matches},
-    own_profile::{OwnRoommateProfile, find_own_profile},
     profiles::{RoommateProfile, can_view_photos, load_profiles},
     swipes::lock_profiles,
 };

@@ -6,9 +6,9 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
-    OwnRoommateProfile, RoommateProfile, deck, load_profiles,
+    RoommateProfile, deck, load_profiles,
     matches::{self, Match},
-    own_profile,
+    own_profile::{self, OwnRoommateProfile},
     swipes::{self, SwipeAllowance},
 };
 use crate::{

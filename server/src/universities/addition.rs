@@ -7,13 +7,14 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    City, University, find_city_by_id,
+    City, University,
     import::lock_catalogue,
     import_file::{MAX_SHORT_NAME_LENGTH, is_domain_name},
+    load_requested_city, validate_point,
 };
 use crate::{
     error::ApiResult,
-    geo::{MAX_CITY_DISTANCE_KM, Point},
+    geo::Point,
     validation::{
         FieldError, FieldErrorCode, FieldErrors, is_blank, is_invisible, validate_list,
         validate_single_line,
@@ -47,8 +48,7 @@ pub async fn add_university(
     fields: NewUniversity,
 ) -> ApiResult<University> {
     lock_catalogue(connection).await?;
-    let city = find_city_by_id(&mut *connection, fields.city_id).await?;
-    let city = city.ok_or_else(|| FieldError::not_found().into_api_error("cityId"))?;
+    let city = load_requested_city(&mut *connection, fields.city_id).await?;
     let university = validate_university(fields, city)?;
     let result = sqlx::query!(
         "INSERT INTO universities (id, name, short_name, city_id, lat, lng, email_domains)
@@ -91,7 +91,7 @@ fn validate_university(fields: NewUniversity, city: City) -> ApiResult<Universit
     let email_domains = errors.check_field("emailDomains", validate_domains(&fields.email_domains));
     errors.check_field(
         "lat",
-        validate_campus(Point::new(fields.lat, fields.lng), &city),
+        validate_point(Point::new(fields.lat, fields.lng), Some(&city)),
     );
     let (Some(name), Some(email_domains)) = (name, email_domains) else {
         return Err(errors.into());
@@ -106,16 +106,6 @@ fn validate_university(fields: NewUniversity, city: City) -> ApiResult<Universit
         lng: fields.lng,
         email_domains,
     })
-}
-
-fn validate_campus(campus: Point, city: &City) -> Result<(), FieldError> {
-    let distance_km = campus.calculate_distance_km(Point::new(city.lat, city.lng));
-    if campus.lat.abs() > 90.0 || campus.lng.abs() > 180.0 || distance_km > MAX_CITY_DISTANCE_KM {
-        let message = format!("and lng must be within {MAX_CITY_DISTANCE_KM} km of the city");
-        let error = FieldError::new(FieldErrorCode::TooFarFromCity, message);
-        return Err(error.with_limit(MAX_CITY_DISTANCE_KM as i64));
-    }
-    Ok(())
 }
 
 fn validate_domains(values: &[String]) -> Result<Vec<String>, FieldError> {

@@ -10,6 +10,7 @@ mod requests;
 mod routes;
 mod starter;
 mod types;
+mod validation;
 
 use utoipa_axum::router::OpenApiRouter;
 
@@ -21,6 +22,7 @@ pub use self::{
     requests::count_university_requests,
     starter::load_starter_catalogue,
     types::{City, University},
+    validation::{load_requested_city, validate_point},
 };
 use crate::state::AppState;
 

@@ -7,7 +7,7 @@ use uuid::Uuid;
 use super::{
     University,
     addition::{self, MAX_NAME_LENGTH, NewUniversity, validate_domain},
-    find_city_by_id,
+    load_requested_city,
     requests::{self, RequestContent, UniversityRequest},
 };
 use crate::{
@@ -17,7 +17,7 @@ use crate::{
     moderation::decisions::MAX_REASON_LENGTH,
     pagination::{Page, PageQuery},
     state::AppState,
-    validation::{FieldError, is_blank, validate_multiline, validate_single_line},
+    validation::{is_blank, validate_multiline, validate_single_line},
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -54,10 +54,7 @@ async fn request_university(
         .map(validate_domain)
         .transpose()
         .map_err(|error| error.into_api_error("website"))?;
-    let city = find_city_by_id(&state.pool, body.city_id).await?;
-    let city_id = city
-        .ok_or_else(|| FieldError::not_found().into_api_error("cityId"))?
-        .id;
+    let city_id = load_requested_city(&state.pool, body.city_id).await?.id;
     let content = RequestContent {
         name,
         city_id,

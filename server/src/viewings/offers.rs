@@ -11,7 +11,7 @@ use super::{
 use crate::{
     chat::{MessageEvent, NewEventMessage, store_event_message},
     error::{ApiError, ApiResult, ErrorCode},
-    validation::{FieldError, FieldErrorCode, FieldErrors, validate_single_line},
+    validation::{FieldError, FieldErrorCode, FieldErrors, validate_list, validate_single_line},
 };
 
 const MAX_TIME_COUNT: usize = 5;
@@ -101,7 +101,7 @@ async fn ensure_no_upcoming_viewing(
 
 fn validate_offer(offer: ViewingOffer, now: DateTime<Utc>) -> ApiResult<ViewingOffer> {
     let mut errors = FieldErrors::default();
-    let times = errors.check_field("times", validate_times(offer.times, now));
+    let times = errors.check_field("times", validate_times(&offer.times, now));
     let video_url = match offer.mode {
         ViewingMode::InPerson => Some(None),
         ViewingMode::Video => {
@@ -120,22 +120,14 @@ fn validate_offer(offer: ViewingOffer, now: DateTime<Utc>) -> ApiResult<ViewingO
 
 /// Returns the times in ascending order, without repeats.
 fn validate_times(
-    mut times: Vec<DateTime<Utc>>,
+    times: &[DateTime<Utc>],
     now: DateTime<Utc>,
 ) -> Result<Vec<DateTime<Utc>>, FieldError> {
+    let mut times = validate_list(times, MAX_TIME_COUNT)?;
     times.sort();
-    times.dedup();
     let (Some(&first), Some(&last)) = (times.first(), times.last()) else {
         return Err(FieldError::required());
     };
-    if times.len() > MAX_TIME_COUNT {
-        let message = format!(
-            "must have at most {MAX_TIME_COUNT} items, got {}",
-            times.len()
-        );
-        let error = FieldError::new(FieldErrorCode::TooMany, message);
-        return Err(error.with_limit(MAX_TIME_COUNT as i64));
-    }
     if first <= now {
         let message = format!("must be in the future, got {first}");
         return Err(FieldError::new(FieldErrorCode::DateInPast, message));
