@@ -21,8 +21,8 @@ export async function seedViewings(context: SeedContext, listings: SeededListing
   await offerViewing(room.owner, conversationId, { times });
 
   const enquirer = await seedPerson(context, {
-    email: 'ines@mail.example',
-    displayName: 'Inès Moreau',
+    email: 'camille@mail.example',
+    displayName: 'Camille Moreau',
     roles: ['seeker'],
     portrait: ['curly', 1],
   });

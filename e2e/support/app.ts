@@ -27,6 +27,15 @@ export async function openApp(
   await page.goto(`${path}#${new URLSearchParams(options)}`);
 }
 
+/** Starts the app with notifications allowed, and waits until the server has its push token. */
+export async function openRegisteredApp(page: Page, user: SignedInUser): Promise<void> {
+  const registration = page.waitForResponse(
+    (response) => response.url().endsWith('/me/push-token') && response.status() === 204,
+  );
+  await openApp(page, user, { pushPermission: 'granted' });
+  await registration;
+}
+
 /** Runs `openPicker`, and answers the photo or document picker that it opens with `files`. */
 export async function pickFiles(
   page: Page,

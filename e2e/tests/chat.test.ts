@@ -7,7 +7,6 @@ import {
   getMessage,
   openConversation,
   sendText,
-  showConversation,
   test,
 } from '../support/chat.ts';
 import { expect } from '../support/fixtures.ts';
@@ -76,12 +75,28 @@ test.describe('in a conversation', () => {
     await expect(getMessage(otherPage, 'From the plane')).toHaveCount(1);
   });
 
-  test('a message becomes delivered and then read', async ({ page, otherPage, seeker, lister }) => {
+  test('a message becomes delivered when the other app starts', async ({
+    page,
+    otherPage,
+    seeker,
+    lister,
+  }) => {
     await openConversation(page, seeker, 'Lena');
 
     await openApp(otherPage, lister);
+
     await expect(getMarks(page, 'Delivered')).toBeVisible();
-    await showConversation(otherPage, 'Ana');
+  });
+
+  test('a message becomes read when the other member opens the chat', async ({
+    page,
+    otherPage,
+    seeker,
+    lister,
+  }) => {
+    await openConversation(page, seeker, 'Lena');
+
+    await openConversation(otherPage, lister, 'Ana');
 
     await expect(getMarks(page, 'Read')).toBeVisible();
   });

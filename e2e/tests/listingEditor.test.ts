@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { approveListing, createPendingListing } from '../../dev/client/listings.ts';
 import { openApp } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
 import {
@@ -157,13 +156,10 @@ test('saving a draft makes a seeker a lister', async ({ page, seeker }) => {
 
 test('an edit that needs no review keeps the badge', async ({
   page,
-  stack,
-  university,
   lister,
-  moderator,
+  createActiveListing,
 }) => {
-  const { id } = await createPendingListing(stack, lister, university);
-  await approveListing(moderator, id);
+  await createActiveListing();
   await openApp(page, lister);
   await page.getByRole('tab', { name: 'My listings' }).click();
   await page.getByRole('button', { name: /^Bright room/ }).click();

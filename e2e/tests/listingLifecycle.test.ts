@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { approveListing, createPendingListing } from '../../dev/client/listings.ts';
 import { openApp } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { fillNewListing, getButton, listOwnListings, openStep } from '../support/listingEditor.ts';
@@ -43,14 +42,13 @@ test('acceptance 2: a published listing is pending for its owner and absent from
 test('acceptance 3: an approved listing shows in search with the verified badge', async ({
   page,
   otherPage,
-  stack,
   university,
-  lister,
   moderator,
   seeker,
+  createPendingListing,
 }) => {
   const title = `Attic room in ${university.city.name}`;
-  await createPendingListing(stack, lister, university, { title });
+  await createPendingListing({ title });
   await openApp(page, moderator);
   await openQueue(page);
   await openQueueItem(page, title);
@@ -126,13 +124,10 @@ test('a listing is published, rejected, fixed, resubmitted, approved, paused and
 
 test('a rented listing returns to search when it is published again', async ({
   page,
-  stack,
-  university,
   lister,
-  moderator,
+  createActiveListing,
 }) => {
-  const { id } = await createPendingListing(stack, lister, university);
-  await approveListing(moderator, id);
+  await createActiveListing();
   await openApp(page, lister);
   await openTab(page, 'My listings');
   await chooseAction(page, 'Mark as rented');

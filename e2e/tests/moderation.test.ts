@@ -1,4 +1,4 @@
-import { approveListing, createPendingListing } from '../../dev/client/listings.ts';
+import { approveListing } from '../../dev/client/listings.ts';
 import { openApp } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { getButton, listOwnListings } from '../support/listingEditor.ts';
@@ -8,13 +8,12 @@ const PAGE_SIZE = 20;
 
 test('the next item opens after a decision', async ({
   page,
-  stack,
-  university,
   lister,
   moderator,
+  createPendingListing,
 }) => {
-  await createPendingListing(stack, lister, university, { title: 'Older room' });
-  await createPendingListing(stack, lister, university, { title: 'Newer room' });
+  await createPendingListing({ title: 'Older room' });
+  await createPendingListing({ title: 'Newer room' });
   await limitQueueToLister(page, moderator, lister);
   await openApp(page, moderator);
   await openQueue(page);
@@ -27,12 +26,11 @@ test('the next item opens after a decision', async ({
 
 test('a decision on a superseded version leads to the latest one', async ({
   page,
-  stack,
-  university,
   lister,
   moderator,
+  createPendingListing,
 }) => {
-  const { id } = await createPendingListing(stack, lister, university, { title: 'First title' });
+  const { id } = await createPendingListing({ title: 'First title' });
   await limitQueueToLister(page, moderator, lister);
   await openApp(page, moderator);
   await openQueue(page);
@@ -50,17 +48,16 @@ test('a decision on a superseded version leads to the latest one', async ({
 
 test('an item beyond the first page can be opened', async ({
   page,
-  stack,
   university,
-  lister,
   moderator,
+  createPendingListing,
 }) => {
   test.slow();
   const title = `Last room in ${university.city.name}`;
   const earlierListings = await Promise.all(
-    Array.from({ length: PAGE_SIZE }, () => createPendingListing(stack, lister, university)),
+    Array.from({ length: PAGE_SIZE }, () => createPendingListing()),
   );
-  await createPendingListing(stack, lister, university, { title });
+  await createPendingListing({ title });
   await openApp(page, moderator);
   await openQueue(page);
 

@@ -1,18 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { sendMessages, startConversation } from '../../dev/client/chat.ts';
-import type { SignedInUser } from '../../dev/client/users.ts';
-import { openApp, setForeground } from '../support/app.ts';
+import { openApp, openRegisteredApp, setForeground } from '../support/app.ts';
 import { getComposer, getMessage, openConversation, sendText, test } from '../support/chat.ts';
 import { expect } from '../support/fixtures.ts';
-
-async function openRegisteredApp(page: Page, user: SignedInUser) {
-  const registration = page.waitForResponse(
-    (response) => response.url().endsWith('/me/push-token') && response.status() === 204,
-  );
-  await openApp(page, user, { pushPermission: 'granted' });
-  await registration;
-}
 
 test('acceptance 8: a message to an app in the background is pushed, and the tap opens it', async ({
   page,

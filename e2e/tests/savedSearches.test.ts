@@ -1,4 +1,4 @@
-import { openApp } from '../support/app.ts';
+import { openRegisteredApp } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('a search saved from the empty state pushes a new place, which Search marks as new', async ({
@@ -6,11 +6,7 @@ test('a search saved from the empty state pushes a new place, which Search marks
   seeker,
   createActiveListing,
 }) => {
-  const registration = page.waitForResponse(
-    (response) => response.url().endsWith('/me/push-token') && response.status() === 204,
-  );
-  await openApp(page, seeker, { pushPermission: 'granted' });
-  await registration;
+  await openRegisteredApp(page, seeker);
   await page.getByRole('checkbox', { name: 'Studio' }).click();
   await expect(page.getByText('0 places')).toBeVisible();
   await page.getByRole('button', { name: 'Save this search' }).click();

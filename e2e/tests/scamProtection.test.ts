@@ -1,3 +1,4 @@
+import { sendMessages } from '../../dev/client/chat.ts';
 import { fetchRoomPhoto } from '../../dev/client/devService.ts';
 import { createPriceRange } from '../../dev/client/listings.ts';
 import { uploadMedia } from '../../dev/client/media.ts';
@@ -11,7 +12,7 @@ import { limitQueueToLister, openQueue } from '../support/moderation.ts';
 const SCAM_MESSAGE = 'Please pay the deposit before the viewing.';
 const WARNING_TITLE = 'Be careful with paying before a viewing';
 
-test('the recipient of a scam message is warned and reports it', async ({
+test('only the recipient of a scam message is warned', async ({
   page,
   otherPage,
   seeker,
@@ -26,8 +27,21 @@ test('the recipient of a scam message is warned and reports it', async ({
   await expect(getMessage(page, SCAM_MESSAGE)).toBeVisible();
   await expect(page.getByText(WARNING_TITLE)).toBeVisible();
   await expect(otherPage.getByText(WARNING_TITLE)).toBeHidden();
+});
+
+test('a scam warning leads to a report', async ({
+  page,
+  stack,
+  seeker,
+  lister,
+  conversationId,
+}) => {
+  await sendMessages(stack, lister, conversationId, SCAM_MESSAGE);
+  await openConversation(page, seeker, 'Lena');
+
   await getButton(page, 'Report').click();
   await getButton(page, 'Send report').click();
+
   await expect(page.getByText('Thanks for telling us')).toBeVisible();
 });
 

@@ -1,10 +1,18 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createUniversity, createUser, signIn } from '../../dev/client/users';
-import { fillField, pressButton, renderApp, restartApp, stack } from './support/renderApp';
+import { signIn } from '../../dev/client/users';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+  renderApp,
+  restartApp,
+  stack,
+} from './support/renderApp';
+import { createSeeker } from './support/users';
 
 async function openAccount() {
-  const user = await createUser(stack, { university: await createUniversity(stack) });
+  const user = await createSeeker();
   const services = await renderApp(user);
   await pressButton('Profile & privacy');
   return { user, services };
@@ -12,10 +20,6 @@ async function openAccount() {
 
 async function waitForAccount(user, expectedFields) {
   await waitFor(async () => expect((await user.api.GET('/me')).data).toMatchObject(expectedFields));
-}
-
-async function pressOption(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 describe('account details', () => {
@@ -33,7 +37,7 @@ describe('account details', () => {
     const { user } = await openAccount();
     await pressButton('Your details');
 
-    await pressOption(/^I have a place/);
+    await pressRadio(/^I have a place/);
     await pressButton('Save');
 
     await waitForAccount(user, { roles: ['lister'], universityId: expect.any(String) });
@@ -71,7 +75,7 @@ describe('account settings', () => {
   it('keeps the chosen appearance after a restart', async () => {
     const { services } = await openAccount();
     await pressButton(/^Appearance/);
-    await pressOption('Dark');
+    await pressRadio('Dark');
     await screen.findByRole('button', { name: /^Appearance.*Dark/ });
 
     await restartApp(services);

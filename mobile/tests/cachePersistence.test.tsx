@@ -3,19 +3,16 @@ import { dehydrate } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { readData } from '../../dev/client/api';
-import { createUniversity, createUser, type SignedInUser } from '../../dev/client/users';
+import type { SignedInUser } from '../../dev/client/users';
 import { createPersistOptions } from '../src/api/cachePersistence';
 import { createQueryClient } from '../src/api/queryClient';
 import { hydrateStores } from '../src/stores/persistedStore';
 import { startSession } from '../src/stores/sessionLifecycle';
 import { createFakeServices } from './support/fakeServices';
-import { pressButton, renderApp, stack } from './support/renderApp';
+import { pressButton, renderApp } from './support/renderApp';
+import { createSeeker } from './support/users';
 
 const STORAGE_KEY = 'account/query-cache';
-
-async function createSeeker() {
-  return createUser(stack, { university: await createUniversity(stack) });
-}
 
 /** Signs `user` in, and stores a cache with one query for each entry, the oldest first. */
 async function persistCache(user: SignedInUser, dataByKey: Record<string, unknown>) {

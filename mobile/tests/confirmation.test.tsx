@@ -6,25 +6,25 @@ import { answerConfirmation, requestConfirmation } from '../src/stores/confirmat
 import { pressButton } from './support/renderApp';
 
 /** Returns the mock that receives the answer. */
-function askQuestion(title: string) {
+function sendRequest(title: string) {
   const onAnswer = jest.fn();
   void requestConfirmation({ title, message: 'Are you sure?', confirmLabel: 'Yes' }).then(onAnswer);
   return onAnswer;
 }
 
 async function renderDialog(title: string) {
-  const onAnswer = askQuestion(title);
+  const onAnswer = sendRequest(title);
   await render(<ConfirmationHost />, { wrapper: SafeAreaProvider });
   await screen.findByText(title);
   return onAnswer;
 }
 
 describe('a request during the fade-out of a dialog', () => {
-  async function confirmAndAsk(title: string) {
+  async function confirmAndSendRequest(title: string) {
     let onAnswer;
     await act(async () => {
       answerConfirmation(true);
-      onAnswer = askQuestion(title);
+      onAnswer = sendRequest(title);
     });
     await screen.findByText(title);
     return onAnswer;
@@ -33,14 +33,14 @@ describe('a request during the fade-out of a dialog', () => {
   it('leaves that dialog its answer', async () => {
     const onFirstAnswer = await renderDialog('First?');
 
-    await confirmAndAsk('Second?');
+    await confirmAndSendRequest('Second?');
 
     expect(onFirstAnswer).toHaveBeenCalledWith(true);
   });
 
   it('gets its own answer', async () => {
     await renderDialog('First?');
-    const onSecondAnswer = await confirmAndAsk('Second?');
+    const onSecondAnswer = await confirmAndSendRequest('Second?');
 
     await pressButton('Cancel');
 

@@ -1,9 +1,16 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { captureCode, listMail } from '../../dev/client/devService';
 import { createUniversity, createUser, generateEmail } from '../../dev/client/users';
 import { createFakeServices } from './support/fakeServices';
-import { fillField, pressButton, renderApp, restartApp, stack } from './support/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+  renderApp,
+  restartApp,
+  stack,
+} from './support/renderApp';
 
 async function chooseGerman() {
   const university = await createUniversity(stack);
@@ -11,7 +18,7 @@ async function chooseGerman() {
   const services = await renderApp(user);
   await pressButton('Profile & privacy');
   await pressButton(/^Language/);
-  await userEvent.press(await screen.findByRole('radio', { name: 'Deutsch' }));
+  await pressRadio('Deutsch');
   await screen.findByRole('button', { name: /^Sprache.*Deutsch/ });
   return { user, university, services };
 }

@@ -5,7 +5,14 @@ import { readData } from '../../dev/client/api';
 import { approveListing, createPendingListing } from '../../dev/client/listings';
 import { createUniversity, createUser, type SignedInUser } from '../../dev/client/users';
 import { stubRateLimit } from './support/network';
-import { fillField, pressButton, renderApp, restartApp, stack } from './support/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressTab,
+  renderApp,
+  restartApp,
+  stack,
+} from './support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -230,7 +237,7 @@ describe('an edit of an approved listing', () => {
     const moderator = await createUser(stack, { university, roles: ['seeker', 'moderator'] });
     await approveListing(moderator, (await createPendingListing(stack, lister, university)).id);
     await renderApp(lister);
-    await userEvent.press(await screen.findByRole('tab', { name: 'My listings' }));
+    await pressTab('My listings');
     await pressButton(/^Bright room/);
     await openStep('Price');
     await fillField('Monthly rent', '450');

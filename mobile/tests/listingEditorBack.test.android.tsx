@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { createUniversity, createUser } from '../../dev/client/users';
-import { pressButton, renderApp, stack } from './support/renderApp';
+import { pressButton, renderApp } from './support/renderApp';
+import { createSeeker } from './support/users';
 
 it('returns to the previous step on the back button', async () => {
-  await renderApp(await createUser(stack, { university: await createUniversity(stack) }));
+  await renderApp(await createSeeker());
   await pressButton('List a place');
   await pressButton('Next');
   await screen.findByLabelText('Street and house number');

@@ -5,7 +5,9 @@ import { approveListing, createPendingListing } from '../../dev/client/listings'
 import { uploadMedia } from '../../dev/client/media';
 import { loadQueueOfLister } from '../../dev/client/moderation';
 import { createUniversity, createUser, type SignedInUser } from '../../dev/client/users';
+import { stubList } from './support/network';
 import { fillField, pressButton, renderApp, stack } from './support/renderApp';
+import { createSeeker } from './support/users';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -17,20 +19,11 @@ async function createQueueItem() {
   return { lister, moderator, params: { path: { id } } };
 }
 
-/** Leaves the items of other tests out of the queue that the app receives. */
-function limitQueueToLister(moderator: SignedInUser, lister: SignedInUser) {
-  const sendRequest = globalThis.fetch;
-  jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(async (request, options) =>
-      (request as Request).url?.endsWith('/moderation/verifications')
-        ? Response.json(await loadQueueOfLister(moderator, lister))
-        : sendRequest(request, options),
-    );
-}
-
 async function openQueueItem(moderator: SignedInUser, lister: SignedInUser) {
-  limitQueueToLister(moderator, lister);
+  stubList(
+    '/moderation/verifications',
+    async () => (await loadQueueOfLister(moderator, lister)).items,
+  );
   const services = await renderApp(moderator);
   await pressButton('Profile & privacy');
   await pressButton(/^Moderation queue/);
@@ -40,7 +33,7 @@ async function openQueueItem(moderator: SignedInUser, lister: SignedInUser) {
 
 describe('the moderation queue', () => {
   it('has no row for other users', async () => {
-    await renderApp(await createUser(stack, { university: await createUniversity(stack) }));
+    await renderApp(await createSeeker());
 
     await pressButton('Profile & privacy');
 

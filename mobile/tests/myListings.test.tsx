@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { approveListing, createPendingListing, rejectListing } from '../../dev/client/listings';
 import { createUniversity, createUser, type SignedInUser } from '../../dev/client/users';
-import { pressButton, renderApp, stack } from './support/renderApp';
+import { pressButton, pressTab, renderApp, stack } from './support/renderApp';
+import { createSeeker } from './support/users';
 
 async function createListing() {
   const university = await createUniversity(stack);
@@ -14,7 +15,7 @@ async function createListing() {
 
 async function openMyListings(lister: SignedInUser) {
   const services = await renderApp(lister);
-  await userEvent.press(await screen.findByRole('tab', { name: 'My listings' }));
+  await pressTab('My listings');
   return services;
 }
 
@@ -25,7 +26,7 @@ async function chooseAction(label: string) {
 
 describe('My listings', () => {
   it('is no tab for a seeker', async () => {
-    await renderApp(await createUser(stack, { university: await createUniversity(stack) }));
+    await renderApp(await createSeeker());
 
     await screen.findByRole('tab', { name: 'Search' });
 

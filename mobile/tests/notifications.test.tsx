@@ -4,12 +4,13 @@ import { readData } from '../../dev/client/api';
 import { sendMessages, startConversation } from '../../dev/client/chat';
 import { createDraftListing } from '../../dev/client/listings';
 import { collectPushes } from '../../dev/client/push';
-import { createUniversity, createUser, type SignedInUser } from '../../dev/client/users';
+import { createUser, type SignedInUser } from '../../dev/client/users';
 import type { PushPermission } from '../src/services/push';
 import { createConversation, sendText, showConversation } from './support/chat';
 import { createFakeServices } from './support/fakeServices';
 import { createCityWithListings } from './support/listings';
-import { pressButton, renderApp, stack } from './support/renderApp';
+import { pressButton, pressTab, renderApp, stack } from './support/renderApp';
+import { createSeeker } from './support/users';
 
 function renderWithPermission(user: SignedInUser, permission: PushPermission) {
   const services = createFakeServices();
@@ -18,7 +19,7 @@ function renderWithPermission(user: SignedInUser, permission: PushPermission) {
 }
 
 async function openSettings(permission: PushPermission) {
-  const user = await createUser(stack, { university: await createUniversity(stack) });
+  const user = await createSeeker();
   const services = await renderWithPermission(user, permission);
   await pressButton('Profile & privacy');
   await pressButton('Notifications');
@@ -46,7 +47,7 @@ describe('the notification permission', () => {
     const { lister, university } = await createCityWithListings();
     await createDraftListing(stack, lister, university);
     await renderWithPermission(lister, 'undetermined');
-    await userEvent.press(await screen.findByRole('tab', { name: 'My listings' }));
+    await pressTab('My listings');
     await pressButton(/^Bright room/);
     await pressButton(/^Step \d, Proof/);
     await pressButton('Preview');

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   listCasesOfAuthor,
@@ -8,27 +8,16 @@ import {
 } from '../../dev/client/safety';
 import { createUser, type SignedInUser } from '../../dev/client/users';
 import { createCityWithListings } from './support/listings';
-import { fillField, pressButton, renderApp, stack } from './support/renderApp';
+import { stubList } from './support/network';
+import { fillField, pressButton, pressRadio, renderApp, stack } from './support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
-
-/** Answers the list at `path` with `loadItems`, which leaves out the items of other tests. */
-function limitList(path: string, loadItems: () => Promise<unknown[]>) {
-  const sendRequest = globalThis.fetch;
-  jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(async (request, options) =>
-      (request as Request).url?.endsWith(path)
-        ? Response.json({ items: await loadItems(), nextCursor: null })
-        : sendRequest(request, options),
-    );
-}
 
 async function openQueue(moderator: SignedInUser, kind: RegExp) {
   await renderApp(moderator);
   await pressButton('Profile & privacy');
   await pressButton(/^Moderation queue/);
-  await userEvent.press(await screen.findByRole('radio', { name: kind }));
+  await pressRadio(kind);
 }
 
 /** Opens the case about the lister's listing. A later case is about the lister. */
@@ -37,7 +26,7 @@ async function openListingCase() {
   const { seeker, lister, moderator, listings } = city;
   await reportTarget(seeker, 'listing', listings[0]!.id, { details: 'Wants gift cards' });
   await reportTarget(seeker, 'user', lister.id, { reason: 'harassment' });
-  limitList('/moderation/reports', () => listCasesOfAuthor(moderator, lister));
+  stubList('/moderation/reports', () => listCasesOfAuthor(moderator, lister));
   await openQueue(moderator, /^Reports/);
   await pressButton(/^Bright room near campus/);
   await screen.findByText('Wants gift cards');
@@ -53,7 +42,7 @@ async function openUniversityRequest() {
   const { university, seeker, moderator } = await createCityWithListings();
   const cityId = university.city.id;
   await seeker.api.POST('/university-requests', { body: { name: 'Academy of Bees', cityId } });
-  limitList('/moderation/university-requests', () => listRequestsOfCity(moderator, cityId));
+  stubList('/moderation/university-requests', () => listRequestsOfCity(moderator, cityId));
   await openQueue(moderator, /^Universities/);
   await pressButton(/^Academy of Bees/);
 }

@@ -9,7 +9,7 @@ import {
 } from '../../dev/client/roommates';
 import { createUniversity, type SignedInUser } from '../../dev/client/users';
 import { useDeckFilter } from '../src/stores/deckFilter';
-import { fillField, pressButton, renderApp, stack } from './support/renderApp';
+import { fillField, pressButton, pressRadio, renderApp, stack } from './support/renderApp';
 
 async function createStudents(benFields?: ProfileFields) {
   const university = await createUniversity(stack);
@@ -132,13 +132,20 @@ describe('profile editor', () => {
     expect(await screen.findByDisplayValue('I moved in May.')).toBeOnTheScreen();
   });
 
-  it('previews a matches-only budget for a match alone', async () => {
+  it('previews the profile for everyone without a matches-only budget', async () => {
     await openEditor((await createStudents({ visibility: { budget: 'matches' } })).ben);
 
     await pressButton('Preview');
-    const matchOption = await screen.findByRole('radio', { name: 'As a match' });
+    await screen.findByRole('radio', { name: 'As a match' });
+
     expect(screen.queryByText('€400 to €600 a month')).not.toBeOnTheScreen();
-    await userEvent.press(matchOption);
+  });
+
+  it('previews the profile for a match with a matches-only budget', async () => {
+    await openEditor((await createStudents({ visibility: { budget: 'matches' } })).ben);
+    await pressButton('Preview');
+
+    await pressRadio('As a match');
 
     expect(screen.getAllByText('€400 to €600 a month')).not.toHaveLength(0);
   });

@@ -9,7 +9,15 @@ import {
 } from '../../dev/client/safety';
 import { createConversation, showConversation } from './support/chat';
 import { createCityWithListings } from './support/listings';
-import { fillField, pressButton, renderApp, stack } from './support/renderApp';
+import { stubRateLimit } from './support/network';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+  pressTab,
+  renderApp,
+  stack,
+} from './support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -24,20 +32,8 @@ async function openListingReport() {
 }
 
 async function sendScamReport() {
-  await userEvent.press(await screen.findByRole('radio', { name: 'Scam or asks for money' }));
+  await pressRadio('Scam or asks for money');
   await pressButton('Send report');
-}
-
-function refuseWithRateLimit(path: string) {
-  const sendRequest = globalThis.fetch;
-  const body = { code: 'rate_limited', message: 'limit exceeded', retryAfterSeconds: 7200 };
-  jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(async (request, options) =>
-      (request as Request).url?.endsWith(path)
-        ? Response.json(body, { status: 429 })
-        : sendRequest(request, options),
-    );
 }
 
 describe('reporting', () => {
@@ -70,14 +66,23 @@ describe('reporting', () => {
     expect(await screen.findByText('This place is gone')).toBeOnTheScreen();
   });
 
-  it('explains the rate limit and keeps the details', async () => {
+  it('explains the rate limit', async () => {
     await openListingReport();
-    refuseWithRateLimit('/reports');
-    await fillField('Details (optional)', 'He wants gift cards');
+    stubRateLimit('/reports');
 
     await sendScamReport();
 
     expect(await screen.findByText(/Try again in 2 hours/)).toBeOnTheScreen();
+  });
+
+  it('keeps the details after a refusal', async () => {
+    await openListingReport();
+    stubRateLimit('/reports');
+    await fillField('Details (optional)', 'He wants gift cards');
+
+    await sendScamReport();
+    await screen.findByText(/Try again in/);
+
     expect(screen.getByDisplayValue('He wants gift cards')).toBeOnTheScreen();
   });
 
@@ -101,7 +106,7 @@ describe('reporting', () => {
       params: { path: { id: (await createMatch(ana, ben)).id } },
     });
     await renderApp(ana);
-    await userEvent.press(await screen.findByRole('tab', { name: 'Roommates' }));
+    await pressTab('Roommates');
     await pressButton(/^Matches/);
     await pressButton(/Ended matches/i);
 
@@ -154,7 +159,7 @@ describe('account data', () => {
   it('explains the rate limit of a failed download', async () => {
     const { files } = await renderApp((await createCityWithListings()).seeker);
     jest.mocked(files.shareRemoteFile).mockRejectedValue(new Error('download failed'));
-    refuseWithRateLimit('/me/export');
+    stubRateLimit('/me/export');
     await pressButton('Profile & privacy');
 
     await pressButton(/^Download my data/);

@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { approveListing, createPendingListing } from '../../dev/client/listings';
 import { listSavedSearches, saveSearch } from '../../dev/client/searches';
 import { createCityWithListings } from './support/listings';
-import { pressButton, renderApp, stack } from './support/renderApp';
+import { pressButton, pressRadio, renderApp, stack } from './support/renderApp';
 
 async function createSavedSearch() {
   const city = await createCityWithListings({ title: 'Old room' });
@@ -13,7 +13,19 @@ async function createSavedSearch() {
 
 async function showSavedSearches() {
   await pressButton('Saved places');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Searches' }));
+  await pressRadio('Searches');
+}
+
+async function openSearchWithNewMatch() {
+  const { seeker, lister, moderator, university } = await createSavedSearch();
+  const { id } = await createPendingListing(stack, lister, university, { title: 'Fresh room' });
+  await approveListing(moderator, id);
+  await waitFor(async () =>
+    expect(await listSavedSearches(seeker)).toMatchObject([{ newListingIds: [id] }]),
+  );
+  await renderApp(seeker);
+  await pressButton('Saved places, 1 new');
+  await pressButton(/1 new.*Up to €900/);
 }
 
 describe('saved searches', () => {
@@ -29,19 +41,15 @@ describe('saved searches', () => {
   });
 
   it('marks only the new match when the search is opened', async () => {
-    const { seeker, lister, moderator, university } = await createSavedSearch();
-    const { id } = await createPendingListing(stack, lister, university, { title: 'Fresh room' });
-    await approveListing(moderator, id);
-    await waitFor(async () =>
-      expect(await listSavedSearches(seeker)).toMatchObject([{ newListingIds: [id] }]),
-    );
-    await renderApp(seeker);
-    await pressButton('Saved places, 1 new');
-
-    await pressButton(/1 new.*Up to €900/);
+    await openSearchWithNewMatch();
 
     expect(await screen.findByRole('button', { name: /Fresh room.*New/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Old room/ })).not.toHaveTextContent(/New/);
+  });
+
+  it('clears the count of new matches when the search is opened', async () => {
+    await openSearchWithNewMatch();
+
     expect(await screen.findByRole('button', { name: 'Saved places' })).toBeOnTheScreen();
   });
 

@@ -2,24 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createCityWithListings } from './support/listings';
+import { stubList } from './support/network';
 import { fillField, pressButton, renderApp, restartApp } from './support/renderApp';
 
 async function waitUntilCached(text: string) {
   await waitFor(async () =>
     expect(await AsyncStorage.getItem('account/query-cache')).toContain(text),
   );
-}
-
-/** One page holds them all, as the list does after the user has scrolled through them. */
-function replaceSearchResults(items: object[]) {
-  const sendRequest = globalThis.fetch;
-  jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(async (request: Request) =>
-      new URL(request.url).pathname === '/listings'
-        ? Response.json({ items, nextCursor: null })
-        : sendRequest(request),
-    );
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -87,7 +76,7 @@ describe('search', () => {
       ...data.items[0],
       id: crypto.randomUUID(),
     }));
-    replaceSearchResults(items);
+    stubList('/listings', async () => items);
 
     await renderApp(seeker);
 

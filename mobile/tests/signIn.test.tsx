@@ -1,17 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { captureCode, listMail } from '../../dev/client/devService';
-import { createUniversity, createUser, generateEmail, signIn } from '../../dev/client/users';
+import { createUniversity, generateEmail, signIn } from '../../dev/client/users';
 import { fillField, pressButton, renderApp, restartApp, stack } from './support/renderApp';
+import { createSeeker } from './support/users';
 
 async function submitEmail(email: string) {
   await pressButton('Continue with email');
   await fillField('Email', email);
   await pressButton('Send code');
-}
-
-async function createSeeker() {
-  return createUser(stack, { university: await createUniversity(stack) });
 }
 
 describe('sign-in', () => {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { captureCode, fetchRoomPhoto } from '../../dev/client/devService';
 import { rejectLetter, submitLetter } from '../../dev/client/roommates';
@@ -8,7 +8,7 @@ import {
   generateEmail,
   type SignedInUser,
 } from '../../dev/client/users';
-import { fillField, pressButton, renderApp, stack } from './support/renderApp';
+import { fillField, pressButton, pressTab, renderApp, stack } from './support/renderApp';
 
 async function createStudent() {
   const university = await createUniversity(stack);
@@ -17,7 +17,7 @@ async function createStudent() {
 
 async function openRoommatesTab(user: SignedInUser) {
   await renderApp(user);
-  await userEvent.press(await screen.findByRole('tab', { name: 'Roommates' }));
+  await pressTab('Roommates');
 }
 
 async function submitEmail(email: string) {

@@ -17,6 +17,7 @@ jest.mock('expo-notifications', () => ({
 const mocks = jest.mocked(Notifications);
 const data = { type: 'message', conversationId: 'conversation' };
 const notification = { request: { content: { data } } } as unknown as Notifications.Notification;
+const tapResponse = { notification, actionIdentifier: 'default' };
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -45,16 +46,20 @@ describe('devicePushService', () => {
     expect(await devicePushService.getPermission()).toBe(expected);
   });
 
-  it('reports the tap that started the app, and clears it', () => {
-    mocks.getLastNotificationResponse.mockReturnValue({
-      notification,
-      actionIdentifier: 'default',
-    });
+  it('reports the tap that started the app', () => {
+    mocks.getLastNotificationResponse.mockReturnValue(tapResponse);
     const listener = jest.fn();
 
     devicePushService.onTap(listener);
 
     expect(listener).toHaveBeenCalledWith(data);
+  });
+
+  it('clears a tap that it has reported', () => {
+    mocks.getLastNotificationResponse.mockReturnValue(tapResponse);
+
+    devicePushService.onTap(jest.fn());
+
     expect(mocks.clearLastNotificationResponse).toHaveBeenCalled();
   });
 

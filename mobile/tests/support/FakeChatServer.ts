@@ -43,7 +43,10 @@ export class FakeChatServer {
         this.isOpen = false;
       }
     };
-    Object.assign(globalThis, { WebSocket, fetch: (request: Request) => this.answer(request) });
+    Object.assign(globalThis, {
+      WebSocket,
+      fetch: (request: Request) => this.handleRequest(request),
+    });
   }
 
   dropConnections(code = 1006) {
@@ -76,7 +79,12 @@ export class FakeChatServer {
     let message = this.messages.find((stored) => stored.clientMessageId === clientMessageId);
     if (!message) {
       message = {
-        ...{ id: clientMessageId, conversationId, senderId, clientMessageId, body, imageKey },
+        id: clientMessageId,
+        conversationId,
+        senderId,
+        clientMessageId,
+        body,
+        imageKey,
         sequence: this.listMessages(conversationId).length + 1,
         sentAt: new Date().toISOString(),
         isDeleted: false,
@@ -107,12 +115,12 @@ export class FakeChatServer {
       if (event.type === 'ping') {
         this.emitEvent({ type: 'pong' }, [socket]);
       } else if (event.type === 'message.send') {
-        this.emitEvent(this.answerSend(event), [socket]);
+        this.emitEvent(this.handleSend(event), [socket]);
       }
     }, this.getLatencyMs());
   }
 
-  private answerSend(content: Schema<'NewMessage'>): Schema<'ServerEvent'> {
+  private handleSend(content: Schema<'NewMessage'>): Schema<'ServerEvent'> {
     const ids = {
       conversationId: content.conversationId,
       clientMessageId: content.clientMessageId,
@@ -125,7 +133,7 @@ export class FakeChatServer {
     return { type: 'message.state', state: 'sent', userId: OWN_USER_ID, sequence, ...ids };
   }
 
-  private async answer(request: Request) {
+  private async handleRequest(request: Request) {
     const { pathname, searchParams } = new URL(request.url);
     const messages = this.listMessages(pathname.split('/')[2] ?? '');
     const items = searchParams.has('after')

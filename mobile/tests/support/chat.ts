@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { startConversation } from '../../../dev/client/chat';
 import { createCityWithListings } from './listings';
-import { fillField, pressButton, stack } from './renderApp';
+import { fillField, pressButton, pressTab, stack } from './renderApp';
 
 /** The seeker Ana has asked the lister Lena "Is the room still free?". */
 export async function createConversation() {
@@ -13,7 +13,7 @@ export async function createConversation() {
 }
 
 export async function showChats() {
-  await userEvent.press(await screen.findByRole('tab', { name: /^Chats/ }));
+  await pressTab(/^Chats/);
 }
 
 export async function showConversation(otherName: string) {

@@ -36,6 +36,14 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function pressTab(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function pressRadio(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
 /** Replaces the text of the field that is labelled `label`. */
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
