@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCurrentUser } from '../../api/currentUser';
 import { useListingMap } from '../../api/listings';
@@ -15,12 +15,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services';
 import type { MapHandle, MapRegion } from '../../services/map';
 import { useSearchFilters, useSearchSort } from '../../stores/searchFilters';
-import { FLOATING_SHADOW, sizes, spacing } from '../../theme';
+import { contentColumn, FLOATING_SHADOW, sizes, spacing } from '../../theme';
 import { createRegion, fitBounds, toBounds, toCoordinate } from '../../utils/mapRegions';
 import { toSearchParameters } from '../../utils/searchFilters';
 import { ClusterSheet } from './ClusterSheet';
-import { buildListingMarkers, buildUniversityMarker, getMapFocus } from './mapMarkers';
+import { buildListingMarker, buildUniversityMarker, getMapFocus } from './mapMarkers';
 import { MapStatus } from './MapStatus';
+import { calculateLabelSpan, layOutMarkers } from './markerLayout';
 
 const CITY_SPAN_METERS = 3_200;
 const STREET_SPAN_METERS = 500;
@@ -61,6 +62,9 @@ function ResultsMap({ homeRegion, university, onOpenListing }: ResultsMapProps):
   const [listedBounds, setListedBounds] = useState<Schema<'MapBounds'> | null>(null);
   const parameters = toSearchParameters(useSearchFilters(), useSearchSort());
   const query = useListingMap({ ...parameters, ...toBounds(region) });
+  const mapWidth = Math.min(useWindowDimensions().width, contentColumn.maxWidth);
+  const labelSpan = calculateLabelSpan(region, mapWidth);
+  const groups = query.data ? layOutMarkers(query.data, labelSpan, university) : [];
 
   useEffect(() => {
     if (targetRegion) {
@@ -93,7 +97,9 @@ function ResultsMap({ homeRegion, university, onOpenListing }: ResultsMapProps):
         isInteractive
         showsUserLocation={showsUserLocation}
         markers={[
-          ...buildListingMarkers(query.data, { onOpenListing, onOpenCluster: openCluster }),
+          ...groups.map((group) =>
+            buildListingMarker(group, { onOpenListing, onOpenCluster: openCluster }),
+          ),
           ...(university ? [buildUniversityMarker(university)] : []),
         ]}
         onRegionChange={setRegion}

@@ -1,10 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schema } from '../../api/types';
+import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
-import { TextButton } from '../../components/ui/TextButton';
 import { getText } from '../../locales';
 import { createStylesHook, FLOATING_SHADOW, sizes, spacing } from '../../theme';
 
@@ -18,7 +19,16 @@ export function MapStatus({ query }: { query: MapQuery }): ReactElement {
       <Text variant="secondaryStrong" style={styles.text}>
         {getStatusText(query)}
       </Text>
-      {query.isError && <TextButton label={getText('common.retry')} onPress={query.refetch} />}
+      {query.isError && (
+        <IconButton
+          icon={RotateCw}
+          label={getText('common.retry')}
+          fill="elevatedBackground"
+          color="brand"
+          onPress={query.refetch}
+          style={styles.retry}
+        />
+      )}
     </View>
   );
 }
@@ -43,7 +53,6 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.elevatedBackground,
@@ -51,4 +60,5 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: 'auto',
   },
   text: { flexShrink: 1, paddingVertical: spacing.xs },
+  retry: { marginRight: -spacing.sm },
 }));

@@ -7,6 +7,7 @@ import type { MapMarker } from '../../services/map';
 import { toCoordinate } from '../../utils/mapRegions';
 import { formatMoney } from '../../utils/money';
 import type { SearchFilters } from '../../utils/searchFilters';
+import type { MarkerGroup } from './markerLayout';
 
 const CENTER_OF_EUROPE = { lat: 50, lng: 10 };
 
@@ -36,26 +37,26 @@ interface MarkerHandlers {
   onOpenCluster: (cluster: Schema<'ListingCluster'>) => void;
 }
 
-export function buildListingMarkers(
-  map: Schema<'ListingMap'> | undefined,
+export function buildListingMarker(
+  group: MarkerGroup,
   { onOpenListing, onOpenCluster }: MarkerHandlers,
-): MapMarker[] {
-  const pins = (map?.pins ?? []).map((pin) => {
-    const price = formatMoney(pin.priceMonthly, pin.currency);
+): MapMarker {
+  const { pin, count } = group;
+  if (!pin) {
     return {
-      id: `listing/${pin.id}`,
-      coordinate: toCoordinate(pin),
-      accessibilityLabel: getText('map.pin', { price }),
-      content: <MapLabel text={price} variant="price" />,
-      onPress: () => onOpenListing(pin.id),
+      id: `cluster/${group.lat},${group.lng},${count}`,
+      coordinate: toCoordinate(group),
+      accessibilityLabel: getText('map.cluster', { count }),
+      content: <MapLabel text={String(count)} variant="accent" />,
+      onPress: () => onOpenCluster(group),
     };
-  });
-  const clusters = (map?.clusters ?? []).map((cluster) => ({
-    id: `cluster/${cluster.lat},${cluster.lng},${cluster.count}`,
-    coordinate: toCoordinate(cluster),
-    accessibilityLabel: getText('map.cluster', { count: cluster.count }),
-    content: <MapLabel text={String(cluster.count)} variant="accent" />,
-    onPress: () => onOpenCluster(cluster),
-  }));
-  return [...pins, ...clusters];
+  }
+  const price = formatMoney(pin.priceMonthly, pin.currency);
+  return {
+    id: `listing/${pin.id}`,
+    coordinate: toCoordinate(group),
+    accessibilityLabel: getText('map.pin', { price }),
+    content: <MapLabel text={price} variant="price" />,
+    onPress: () => onOpenListing(pin.id),
+  };
 }
