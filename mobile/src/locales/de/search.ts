@@ -19,11 +19,13 @@ export const search: Messages['search'] = {
     },
   },
   empty: {
-    title: 'Keine Inserate für diese Filter',
+    title: 'Keine Treffer',
     filtered: 'Versuch eine größere Preisspanne oder weniger Filter.',
-    city: 'In %{city} gibt es noch keine Inserate. Setz die Filter zurück, um überall zu suchen.',
-    everywhere: 'Noch keine Inserate. Neue erscheinen hier, sobald wir sie geprüft haben.',
     reset: 'Filter zurücksetzen',
+    unfilteredTitle: 'Noch keine Inserate',
+    city: 'Speichere die Suche, und wir melden dir das erste Inserat in %{city}.',
+    everywhere: 'Neue Inserate erscheinen hier, sobald wir sie geprüft haben.',
+    searchAllCities: 'Überall suchen',
   },
 };
 
@@ -35,7 +37,7 @@ export const filters: Messages['filters'] = {
   rent: 'Miete',
   priceMin: 'Miete ab',
   priceMax: 'Miete bis',
-  priceOrder: 'Das liegt unter der Mindestmiete.',
+  priceOrder: 'Unter der Mindestmiete.',
   priceRange: { from: 'Ab %{min}', upTo: 'Bis %{max}', between: '%{min} bis %{max}' },
   type: 'Art',
   moveIn: 'Einzug',

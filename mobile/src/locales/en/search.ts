@@ -19,9 +19,11 @@ export const search = {
   empty: {
     title: 'No places match these filters',
     filtered: 'Try a wider rent range or fewer filters.',
-    city: 'Nothing is listed in %{city} yet. Reset to search every city.',
-    everywhere: 'Nothing is listed yet. New places appear here as soon as we’ve checked them.',
     reset: 'Reset filters',
+    unfilteredTitle: 'No places yet',
+    city: 'Save this search to hear about the first place in %{city}.',
+    everywhere: 'New places appear here as soon as we’ve checked them.',
+    searchAllCities: 'Search all cities',
   },
 } as const;
 

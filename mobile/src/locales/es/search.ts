@@ -21,9 +21,11 @@ export const search: Messages['search'] = {
   empty: {
     title: 'No hay anuncios con estos filtros',
     filtered: 'Prueba con un rango de precios más amplio o menos filtros.',
-    city: 'Aún no hay anuncios en %{city}. Borra los filtros para buscar en todas las ciudades.',
-    everywhere: 'Aún no hay anuncios. Los nuevos aparecen aquí en cuanto los revisamos.',
     reset: 'Borrar filtros',
+    unfilteredTitle: 'Aún no hay anuncios',
+    city: 'Guarda esta búsqueda y te avisamos del primer anuncio en %{city}.',
+    everywhere: 'Los anuncios nuevos aparecen aquí en cuanto los revisamos.',
+    searchAllCities: 'Ver todas las ciudades',
   },
 };
 
@@ -35,7 +37,7 @@ export const filters: Messages['filters'] = {
   rent: 'Precio',
   priceMin: 'Precio mín.',
   priceMax: 'Precio máx.',
-  priceOrder: 'Es menor que el precio mínimo.',
+  priceOrder: 'Menor que el precio mínimo.',
   priceRange: { from: 'Desde %{min}', upTo: 'Hasta %{max}', between: 'De %{min} a %{max}' },
   type: 'Tipo',
   moveIn: 'Entrada',

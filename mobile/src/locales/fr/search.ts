@@ -21,10 +21,11 @@ export const search: Messages['search'] = {
   empty: {
     title: 'Aucune annonce pour ces filtres',
     filtered: 'Élargis la fourchette de loyer ou retire des filtres.',
-    city: 'Pas encore d’annonce à %{city}. Efface les filtres pour chercher partout.',
-    everywhere:
-      'Pas encore d’annonce. Les nouvelles s’affichent ici dès que nous les avons vérifiées.',
     reset: 'Effacer les filtres',
+    unfilteredTitle: 'Pas encore d’annonce',
+    city: 'Enregistre cette recherche pour recevoir la première annonce à %{city}.',
+    everywhere: 'Les nouvelles annonces s’affichent ici dès que nous les avons vérifiées.',
+    searchAllCities: 'Chercher partout',
   },
 };
 
@@ -36,7 +37,7 @@ export const filters: Messages['filters'] = {
   rent: 'Loyer',
   priceMin: 'Loyer min.',
   priceMax: 'Loyer max.',
-  priceOrder: 'C’est en dessous du loyer minimum.',
+  priceOrder: 'Inférieur au loyer minimum.',
   priceRange: { from: 'Dès %{min}', upTo: 'Jusqu’à %{max}', between: '%{min} à %{max}' },
   type: 'Type',
   moveIn: 'Arrivée',

@@ -21,9 +21,11 @@ export const search: Messages['search'] = {
   empty: {
     title: 'Bu filtrelere uyan ilan yok',
     filtered: 'Kira aralığını genişlet ya da filtreleri azalt.',
-    city: '%{city} için henüz ilan yok. Tüm şehirlerde aramak için filtreleri sıfırla.',
-    everywhere: 'Henüz ilan yok. Yeni ilanlar biz inceler incelemez burada görünür.',
     reset: 'Filtreleri sıfırla',
+    unfilteredTitle: 'Henüz ilan yok',
+    city: 'Bu aramayı kaydet, %{city} için ilk ilanı sana bildirelim.',
+    everywhere: 'Yeni ilanlar biz inceler incelemez burada görünür.',
+    searchAllCities: 'Tüm şehirlerde ara',
   },
 };
 
@@ -35,7 +37,7 @@ export const filters: Messages['filters'] = {
   rent: 'Kira',
   priceMin: 'En az kira',
   priceMax: 'En çok kira',
-  priceOrder: 'Bu, en düşük kiranın altında.',
+  priceOrder: 'En düşük kiranın altında.',
   priceRange: { from: 'En az %{min}', upTo: 'En çok %{max}', between: '%{min} – %{max}' },
   type: 'Tür',
   moveIn: 'Taşınma',

@@ -33,7 +33,13 @@ export function CityTitle(): ReactElement {
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <Text variant="title" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+          style={styles.name}
+        >
           {cityName}
         </Text>
         <Icon icon={ChevronDown} size={20} color="foregroundMuted" />

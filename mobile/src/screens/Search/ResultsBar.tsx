@@ -7,9 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { useListingCount } from '../../api/listings';
 import { ChoiceSheet } from '../../components/ui/ChoiceSheet';
 import { Icon } from '../../components/ui/Icon';
+import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { Touchable } from '../../components/ui/Touchable';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { getText } from '../../locales';
 import { setSearchSort, useSearchSort } from '../../stores/searchFilters';
 import { sizes, spacing } from '../../theme';
@@ -26,7 +28,6 @@ interface ResultsBarProps {
 
 /** The number of results with their sort, and the way to the map. */
 export function ResultsBar({ parameters, resultsUpdatedAt }: ResultsBarProps): ReactElement {
-  const navigation = useNavigation();
   const sort = useSearchSort();
   const { data: count, refetch: refetchCount } = useListingCount(parameters);
   const [isSortOpen, setIsSortOpen] = useState(false);
@@ -50,11 +51,7 @@ export function ResultsBar({ parameters, resultsUpdatedAt }: ResultsBarProps): R
         <Icon icon={ChevronDown} size={16} color="foregroundMuted" />
       </Touchable>
       {count !== 0 && <SaveSearchButton isCompact />}
-      <TextButton
-        icon={MapIcon}
-        label={getText('map.title')}
-        onPress={() => navigation.navigate('ListingMap')}
-      />
+      <MapButton />
       <ChoiceSheet
         isOpen={isSortOpen}
         title={getText('search.sort.title')}
@@ -67,10 +64,24 @@ export function ResultsBar({ parameters, resultsUpdatedAt }: ResultsBarProps): R
   );
 }
 
+/** Leaves its label to screen readers in a compact window, so that the sort fits on one line. */
+function MapButton(): ReactElement {
+  const navigation = useNavigation();
+  const buttonProps = {
+    icon: MapIcon,
+    label: getText('map.title'),
+    onPress: () => navigation.navigate('ListingMap'),
+  };
+  return useIsCompactWindow() ? (
+    <IconButton {...buttonProps} fill="background" color="brand" style={styles.mapIcon} />
+  ) : (
+    <TextButton {...buttonProps} style={styles.mapLabel} />
+  );
+}
+
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    gap: spacing.xxs,
     paddingHorizontal: sizes.sideInset,
   },
   sortButton: {
@@ -82,4 +93,6 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
   },
   summary: { flexShrink: 1 },
+  mapIcon: { marginRight: -10 },
+  mapLabel: { marginLeft: spacing.xxs },
 });
