@@ -1,3 +1,4 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { formatCalendarDate } from '../../utils/dates';
 import { formatDistance, isAvailableNow } from '../../utils/listingText';
 import { formatMoney } from '../../utils/money';
 import { joinFacts } from '../../utils/text';
+import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { UserAvatar } from '../UserAvatar';
@@ -38,9 +40,17 @@ export function ListingFacts({ listing, children }: ListingFactsProps): ReactEle
         <Text variant="secondary" color="foregroundMuted">
           {joinFacts([
             type && street && getText(`listing.typeOnStreet.${type}`, { street }),
-            formatDistance(listing.distance) ?? listing.city?.name,
+            listing.city?.name,
           ])}
         </Text>
+        {listing.distance && (
+          <View style={styles.distance}>
+            <Icon icon={GraduationCap} size={18} color="brand" />
+            <Text variant="secondary" style={styles.distanceText}>
+              {formatDistance(listing.distance)}
+            </Text>
+          </View>
+        )}
       </View>
       {children}
       <View style={styles.rows}>
@@ -95,5 +105,7 @@ function TermRows({ listing }: { listing: ListingTerms }): ReactElement {
 const styles = StyleSheet.create({
   facts: { gap: spacing.md },
   heading: { gap: spacing.xxs },
+  distance: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  distanceText: { flex: 1 },
   rows: { marginTop: -spacing.xs },
 });

@@ -8,9 +8,14 @@ interface QueryFallbackProps {
   skeleton: ReactElement;
 }
 
+/** True if `query` is offline, or has an error and is not being retried. */
+export function hasQueryFailed(query: QueryFallbackProps['query']): boolean {
+  return query.isPaused || (query.error !== null && !query.isFetching);
+}
+
 /** What to show while a query has no data: its skeleton, its error, or the offline state. */
 export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactElement {
-  if (query.isPaused || (query.error && !query.isFetching)) {
+  if (hasQueryFailed(query)) {
     return <ErrorView error={query.error} onRetry={() => query.refetch()} />;
   }
   return skeleton;

@@ -8,6 +8,7 @@ import type { Schema } from '../../api/types';
 import { ListingPrice } from '../../components/listings/ListingPrice';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { Button } from '../../components/ui/Button';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { getMemberName } from '../../utils/chatText';
@@ -17,6 +18,7 @@ export function ListingActionBar({ listing }: { listing: Schema<'Listing'> }): R
   const navigation = useNavigation();
   const isOwnListing = useCurrentUser().id === listing.ownerId;
   const openConversation = useOpenConversation();
+  const buttonSize = useIsCompactWindow() ? 'small' : 'regular';
   return (
     <ActionBar hasSeparator>
       <View style={styles.content}>
@@ -27,6 +29,7 @@ export function ListingActionBar({ listing }: { listing: Schema<'Listing'> }): R
           {isOwnListing && (
             <Button
               label={getText('listing.edit')}
+              size={buttonSize}
               onPress={() => navigation.navigate('ListingEditor', { listingId: listing.id })}
             />
           )}
@@ -35,6 +38,7 @@ export function ListingActionBar({ listing }: { listing: Schema<'Listing'> }): R
               label={getText('conversation.messageLister', {
                 name: getMemberName(listing.owner),
               })}
+              size={buttonSize}
               isLoading={openConversation.isPending}
               onPress={() => openConversation.mutate({ listingId: listing.id })}
             />

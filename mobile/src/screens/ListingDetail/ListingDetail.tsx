@@ -11,6 +11,7 @@ import { ListingStatusNotice } from './ListingStatusNotice';
 import { ListingToolbar } from './ListingToolbar';
 import { PriceRangeNote } from './PriceRangeNote';
 
+export const GALLERY_ASPECT_RATIO = 6 / 5;
 /** The scroll offset past which the photo no longer lies behind the toolbar. */
 const PHOTO_SCROLL_DISTANCE = 170;
 
@@ -47,7 +48,7 @@ export function ListingDetail({ listing }: { listing: Schema<'Listing'> }): Reac
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { ...contentColumn, flex: 1 },
-  photo: { aspectRatio: 6 / 5 },
+  photo: { aspectRatio: GALLERY_ASPECT_RATIO },
   banner: { paddingVertical: spacing.xs },
   facts: { paddingHorizontal: sizes.sideInset, paddingBottom: spacing.xxl },
 }));
