@@ -18,7 +18,7 @@ export const common: Messages['common'] = {
   moreActions: 'Weitere Aktionen',
   openSettings: 'Einstellungen öffnen',
   clearField: '%{field} leeren',
-  offlineBanner: 'Du bist offline. Das ist vielleicht nicht aktuell.',
+  offlineBanner: 'Du bist offline',
   loadErrorTitle: 'Laden fehlgeschlagen',
   notCachedTitle: 'Keine Verbindung',
   notCachedMessage: 'Es geht weiter, sobald du wieder online bist.',

@@ -16,7 +16,7 @@ export const common = {
   moreActions: 'More actions',
   openSettings: 'Open settings',
   clearField: 'Clear %{field}',
-  offlineBanner: 'You’re offline. This may be out of date.',
+  offlineBanner: 'You’re offline',
   loadErrorTitle: 'This didn’t load',
   notCachedTitle: 'No connection',
   notCachedMessage: 'This will load as soon as you’re back online.',

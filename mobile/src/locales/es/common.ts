@@ -18,7 +18,7 @@ export const common: Messages['common'] = {
   moreActions: 'Más acciones',
   openSettings: 'Abrir ajustes',
   clearField: 'Borrar: %{field}',
-  offlineBanner: 'Sin conexión. Puede que esto no esté al día.',
+  offlineBanner: 'Sin conexión',
   loadErrorTitle: 'No se ha podido cargar',
   notCachedTitle: 'Sin conexión',
   notCachedMessage: 'Se cargará en cuanto vuelvas a tener conexión.',

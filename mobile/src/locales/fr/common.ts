@@ -18,7 +18,7 @@ export const common: Messages['common'] = {
   moreActions: 'Plus d’actions',
   openSettings: 'Ouvrir les réglages',
   clearField: 'Effacer : %{field}',
-  offlineBanner: 'Tu es hors ligne. Ce n’est peut-être plus à jour.',
+  offlineBanner: 'Tu es hors ligne',
   loadErrorTitle: 'Le chargement a échoué',
   notCachedTitle: 'Pas de connexion',
   notCachedMessage: 'Tout s’affichera dès le retour de la connexion.',

@@ -18,7 +18,7 @@ export const common: Messages['common'] = {
   moreActions: 'Diğer işlemler',
   openSettings: 'Ayarları aç',
   clearField: '%{field} alanını temizle',
-  offlineBanner: 'Çevrimdışısın. Bilgiler güncel olmayabilir.',
+  offlineBanner: 'Çevrimdışısın',
   loadErrorTitle: 'Yüklenemedi',
   notCachedTitle: 'Bağlantı yok',
   notCachedMessage: 'Bağlantın gelir gelmez yüklenecek.',
