@@ -115,7 +115,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  selectedTab: { backgroundColor: colors.brandContainer },
+  selectedTab: { backgroundColor: colors.activeTabBackground },
   badge: { position: 'absolute', top: -9, left: 14 },
   addButton: { boxShadow: FLOATING_SHADOW, pointerEvents: 'auto' },
 }));
