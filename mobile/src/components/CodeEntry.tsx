@@ -51,7 +51,7 @@ export function CodeEntry({ submitCode, resendCode }: CodeEntryProps): ReactElem
     <>
       <CodeField
         value={code}
-        error={isCodeRefused ? getErrorText(failure?.error) : undefined}
+        error={isCodeRefused && code === '' ? getErrorText(failure?.error) : undefined}
         onChange={(digits) => !isBusy && setCode(digits)}
         onComplete={(digits) => !isBusy && runStep(() => submitCode(digits))}
       />

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Schema } from '../api/types';
+import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { getText } from '../locales';
 import { createStylesHook, radii, spacing } from '../theme';
 import { formatMoney } from '../utils/money';
@@ -26,14 +27,15 @@ interface ListingSummaryProps {
 /** A listing in one row, for its owner or a moderator. */
 export function ListingSummary({ listing, children, onPress }: ListingSummaryProps): ReactElement {
   const styles = useStyles();
+  const photoStyle = [styles.photo, useIsCompactWindow() && styles.compactPhoto];
   const { photoKeys, priceMonthly, currency } = listing;
   const price = priceMonthly !== null && currency !== null && formatMoney(priceMonthly, currency);
   return (
     <Touchable onPress={() => onPress()} style={styles.summary}>
       {photoKeys[0] ? (
-        <MediaImage mediaKey={photoKeys[0]} size="thumbnail" style={styles.photo} />
+        <MediaImage mediaKey={photoKeys[0]} size="thumbnail" style={photoStyle} />
       ) : (
-        <View style={[styles.photo, styles.missingPhoto]}>
+        <View style={[photoStyle, styles.missingPhoto]}>
           <Icon icon={ImageOff} color="foregroundMuted" />
         </View>
       )}
@@ -41,7 +43,7 @@ export function ListingSummary({ listing, children, onPress }: ListingSummaryPro
         <Text variant="bodyStrong" numberOfLines={2}>
           {getListingTitle(listing)}
         </Text>
-        <Text variant="caption" color="foregroundMuted" numberOfLines={1}>
+        <Text variant="caption" color="foregroundMuted" numberOfLines={2}>
           {joinFacts([price, listing.exactAddress ?? listing.street ?? listing.city?.name])}
         </Text>
         {children}
@@ -53,6 +55,7 @@ export function ListingSummary({ listing, children, onPress }: ListingSummaryPro
 const useStyles = createStylesHook((colors) => ({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   photo: { width: 80, height: 80, borderRadius: radii.photo },
+  compactPhoto: { width: 64, height: 64 },
   missingPhoto: {
     alignItems: 'center',
     justifyContent: 'center',

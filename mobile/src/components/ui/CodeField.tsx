@@ -38,8 +38,8 @@ export function CodeField({ value, error, onChange, onComplete }: CodeFieldProps
               key={index}
               style={[
                 styles.cell,
-                !!error && styles.invalid,
                 isFocused && index === value.length && styles.focused,
+                !!error && styles.invalid,
               ]}
             >
               <Text variant="title">{value[index]}</Text>

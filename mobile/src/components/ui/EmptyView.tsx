@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { createStylesHook, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,13 +20,14 @@ interface EmptyViewProps {
 export function EmptyView({ icon, title, message, children }: EmptyViewProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
+  const isCompact = useIsCompactWindow();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.container, { paddingBottom }]}
     >
-      <View style={styles.arch}>
-        <Icon icon={icon} size={34} color="brand" />
+      <View style={[styles.arch, isCompact && styles.compactArch]}>
+        <Icon icon={icon} size={isCompact ? 26 : 34} color="brand" />
       </View>
       <Text role="heading" variant="heading" align="center">
         {title}
@@ -62,6 +64,7 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomRightRadius: 10,
     backgroundColor: colors.brandContainer,
   },
+  compactArch: { width: 56, height: 64, marginBottom: 0 },
   message: { maxWidth: 320 },
   actions: { minWidth: 200, maxWidth: '100%', gap: spacing.xs, marginTop: spacing.md },
 }));

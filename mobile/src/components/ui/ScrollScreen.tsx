@@ -1,11 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { sizes, spacing } from '../../theme';
 import { ActionBar } from './ActionBar';
+import { BackgroundFade } from './BackgroundFade';
 import { Screen } from './Screen';
 
 interface ScrollScreenProps {
@@ -49,6 +50,14 @@ export function ScrollScreen({
           offset={{ opened: bottomInset }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
+          <View>
+            <BackgroundFade
+              edge="bottom"
+              height={spacing.lg}
+              gradientHeight={spacing.lg}
+              maxOpacity={1}
+            />
+          </View>
           <ActionBar>{footer}</ActionBar>
         </KeyboardStickyView>
       )}

@@ -91,7 +91,7 @@ export const editor: Messages['editor'] = {
   proof: {
     step: 'Nachweis',
     message:
-      'Optional. Füge einen Mietvertrag oder eine Rechnung mit deinem Namen und dieser Adresse hinzu. Studierende sehen dann, dass wir das geprüft haben.',
+      'Optional: Mietvertrag oder Rechnung mit deinem Namen und dieser Adresse. Das Inserat zeigt dann, dass wir sie geprüft haben.',
     privacy:
       'Nur unser Moderationsteam kann den Nachweis öffnen. Wir löschen ihn 30 Tage nach der Entscheidung.',
   },
@@ -137,7 +137,7 @@ export const myListings: Messages['myListings'] = {
   },
   untitled: 'Inserat ohne Titel',
   pending: 'In Prüfung',
-  inReview: 'Änderungen in Prüfung',
+  inReview: 'Wird geprüft',
   rejectionTitle: 'Vom Moderationsteam',
   menuLabel: 'Aktionen für %{title}',
   edit: 'Bearbeiten',

@@ -13,7 +13,7 @@ export const moderation: Messages['moderation'] = {
   remaining: 'Noch %{count}',
   new: 'Neu',
   edited: 'Geändert',
-  waiting: 'wartet schon %{duration}',
+  waiting: 'wartet %{duration}',
   emptyTitle: 'Alles erledigt',
   emptyMessage: 'Kein Inserat wartet auf eine Prüfung.',
   refresh: 'Aktualisieren',

@@ -20,8 +20,9 @@ export const student: Messages['student'] = {
   code: { title: 'Sieh in dein Hochschulpostfach' },
   letter: {
     title: 'Schick uns deine Zulassung',
-    message:
-      'Dein Name und %{university} müssen auf dem Bescheid stehen. Nur unser Moderationsteam sieht ihn, und wir löschen ihn 30 Tage nach der Entscheidung.',
+    message: 'Dein Name und %{university} müssen auf dem Bescheid stehen.',
+    privacy:
+      'Nur unser Moderationsteam sieht den Bescheid, und wir löschen ihn 30 Tage nach der Entscheidung.',
     missing: 'Füge zuerst deinen Bescheid hinzu.',
     submit: 'Zur Prüfung senden',
     sent: 'Bescheid gesendet. Wir melden uns nach der Prüfung.',

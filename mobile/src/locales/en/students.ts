@@ -17,8 +17,8 @@ export const student = {
   code: { title: 'Check your university inbox' },
   letter: {
     title: 'Send your admission letter',
-    message:
-      'It must show your name and %{university}. Only our moderators see it, and we delete it 30 days after their decision.',
+    message: 'It must show your name and %{university}.',
+    privacy: 'Only our moderators see it, and we delete it 30 days after their decision.',
     missing: 'Add your letter first.',
     submit: 'Send for review',
     sent: 'Letter sent. We’ll tell you when it’s checked.',

@@ -20,8 +20,8 @@ export const student: Messages['student'] = {
   code: { title: 'Revisa tu correo universitario' },
   letter: {
     title: 'Envía tu carta de admisión',
-    message:
-      'Deben figurar tu nombre y %{university}. Solo la ve el equipo de moderación y la borramos 30 días después de su decisión.',
+    message: 'Deben figurar tu nombre y %{university}.',
+    privacy: 'Solo la ve el equipo de moderación y la borramos 30 días después de su decisión.',
     missing: 'Añade primero tu carta.',
     submit: 'Enviar a revisión',
     sent: 'Carta enviada. Te avisaremos cuando la revisemos.',

@@ -20,8 +20,8 @@ export const student: Messages['student'] = {
   code: { title: 'Regarde tes e-mails universitaires' },
   letter: {
     title: 'Envoie ta lettre d’admission',
-    message:
-      'Elle doit mentionner ton nom et %{university}. Seule la modération la voit, et nous la supprimons 30 jours après sa décision.',
+    message: 'Elle doit mentionner ton nom et %{university}.',
+    privacy: 'Seule la modération la voit, et nous la supprimons 30 jours après sa décision.',
     missing: 'Ajoute d’abord ta lettre.',
     submit: 'Envoyer pour examen',
     sent: 'Lettre envoyée. Nous te préviendrons après l’examen.',

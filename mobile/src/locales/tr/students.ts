@@ -19,8 +19,8 @@ export const student: Messages['student'] = {
   code: { title: 'Üniversite e-postana bak' },
   letter: {
     title: 'Kabul mektubunu gönder',
-    message:
-      'Mektupta adın ve %{university} yazmalı. Yalnızca moderatörlerimiz görür, karardan 30 gün sonra sileriz.',
+    message: 'Mektupta adın ve %{university} yazmalı.',
+    privacy: 'Yalnızca moderatörlerimiz görür, karardan 30 gün sonra sileriz.',
     missing: 'Önce mektubunu ekle.',
     submit: 'İncelemeye gönder',
     sent: 'Mektup gönderildi. İncelenince haber vereceğiz.',

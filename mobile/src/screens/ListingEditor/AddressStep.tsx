@@ -61,11 +61,9 @@ export function AddressStep({ form }: EditorStepProps): ReactElement {
         />
         {city.value && (
           <>
-            <LookupStatus
-              status={lookup.status}
-              hasPin={pin.value !== null}
-              error={address.error ? undefined : pin.error}
-            />
+            {!address.error && (
+              <LookupStatus status={lookup.status} hasPin={pin.value !== null} error={pin.error} />
+            )}
             <PinMap
               label={getText('editor.address.map')}
               key={city.value.id}
@@ -80,6 +78,7 @@ export function AddressStep({ form }: EditorStepProps): ReactElement {
           </>
         )}
       </View>
+      {city.value && <UniversityChoice form={form} city={city.value} pin={pin.value} />}
       <ControlledSwitchRow
         control={form.control}
         name="exactAddressAfterReply"
@@ -87,7 +86,6 @@ export function AddressStep({ form }: EditorStepProps): ReactElement {
         description={getText('editor.address.afterReplyHint')}
         hasSeparator={false}
       />
-      {city.value && <UniversityChoice form={form} city={city.value} pin={pin.value} />}
     </>
   );
 }

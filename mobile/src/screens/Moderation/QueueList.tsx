@@ -7,6 +7,7 @@ import { EmptyView } from '../../components/ui/EmptyView';
 import { QueryList } from '../../components/ui/QueryList';
 import { Text } from '../../components/ui/Text';
 import { getText } from '../../locales';
+import { spacing } from '../../theme';
 
 interface QueueListProps<Item> {
   queue: UseInfiniteQueryResult<Item[]>;
@@ -27,7 +28,7 @@ export function QueueList<Item extends { id: string }>(props: QueueListProps<Ite
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={
-        <Text variant="secondary" color="foregroundMuted">
+        <Text variant="secondary" color="foregroundMuted" style={{ paddingVertical: spacing.xxs }}>
           {countText}
         </Text>
       }

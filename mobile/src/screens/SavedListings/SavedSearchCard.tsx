@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useDeleteSavedSearch, useSetAlertEnabled } from '../../api/savedSearches';
 import type { Schema } from '../../api/types';
 import { IconButton } from '../../components/ui/IconButton';
+import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { getText } from '../../locales';
 import { requestConfirmation } from '../../stores/confirmation';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { formatSearchFilters, formatSearchTitle } from '../../utils/savedSearches';
-import { joinFacts } from '../../utils/text';
 
 interface SavedSearchCardProps {
   search: Schema<'SavedSearch'>;
@@ -30,7 +30,7 @@ export function SavedSearchCard({ search, onOpen }: SavedSearchCardProps): React
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: getText('savedSearches.deletion.title'),
-      message: joinFacts([title, filterText]),
+      message: `${title}\n${filterText}`,
       confirmLabel: getText('savedSearches.deletion.confirm'),
       isDestructive: true,
     });
@@ -69,6 +69,16 @@ export function SavedSearchCard({ search, onOpen }: SavedSearchCardProps): React
   );
 }
 
+export function SavedSearchCardsSkeleton(): ReactElement {
+  return (
+    <Skeleton style={useStyles().skeleton}>
+      {[0, 1, 2].map((index) => (
+        <SkeletonBlock key={index} height={140} borderRadius={radii.photo} />
+      ))}
+    </Skeleton>
+  );
+}
+
 const useStyles = createStylesHook((colors) => ({
   card: {
     marginBottom: spacing.sm,
@@ -85,5 +95,6 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomColor: colors.separator,
   },
   summary: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
+  skeleton: { paddingHorizontal: sizes.sideInset },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
 }));

@@ -5,11 +5,10 @@ import { useSavedSearches } from '../../api/savedSearches';
 import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { QueryList } from '../../components/ui/QueryList';
-import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { useOpenSavedSearch } from '../../hooks/useOpenSavedSearch';
 import { getText } from '../../locales';
-import { SavedSearchCard } from './SavedSearchCard';
+import { SavedSearchCard, SavedSearchCardsSkeleton } from './SavedSearchCard';
 
 export function SavedSearchList({ onBrowse }: { onBrowse: () => void }): ReactElement {
   const searches = useSavedSearches();
@@ -27,7 +26,7 @@ export function SavedSearchList({ onBrowse }: { onBrowse: () => void }): ReactEl
           {getText('savedSearches.channels')}
         </Text>
       }
-      skeleton={<RowsSkeleton />}
+      skeleton={<SavedSearchCardsSkeleton />}
       emptyView={
         <EmptyView
           icon={BellPlus}

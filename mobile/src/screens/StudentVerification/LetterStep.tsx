@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
@@ -81,6 +82,7 @@ export function LetterStep(props: LetterStepProps): ReactElement {
         />
       )}
       <DocumentField documents={documents} uploads={uploads} onChange={setDocuments} />
+      <Notice icon={Lock} tone="brand" message={getText('student.letter.privacy')} />
       {onChooseEmail && (
         <TextButton label={getText('student.letter.useEmail')} onPress={onChooseEmail} />
       )}
