@@ -112,3 +112,21 @@ scene('edit', async ({ page, text, stack, university, lister, moderator, capture
   await expect(page.getByText(text.editor.review.title)).toBeVisible();
   await capture('9f-review-notice');
 });
+
+scene('edit states', async ({ page, text, stack, university, lister, capture }) => {
+  const { id } = await createPendingListing(stack, lister, university);
+  async function openEditor(): Promise<void> {
+    await openApp(page, lister);
+    await page.getByRole('tab', { name: text.tabs.myListings }).click();
+    await page.getByRole('button', { name: /^Bright room/ }).click();
+  }
+
+  await stallRequests(page, `/listings/${id}`);
+  await openEditor();
+  await capture('9g-loading');
+
+  await failRequests(page, `/listings/${id}`);
+  await openEditor();
+  await expect(page.getByText(text.common.loadErrorTitle)).toBeVisible();
+  await capture('9h-error');
+});

@@ -4,6 +4,7 @@ import { uploadMedia } from '../../dev/client/media.ts';
 import { openApp } from '../support/app.ts';
 import { getButton, PDF_FILE } from '../support/listingEditor.ts';
 import { limitQueueToLister } from '../support/moderation.ts';
+import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';
 
 scene('queue', async ({ page, text, logins, capture }) => {
@@ -55,4 +56,35 @@ scene('edited item', async ({ page, text, stack, university, lister, moderator, 
   await getButton(page, text.common.continue).click();
   await expect(page.getByText(text.moderation.emptyTitle)).toBeVisible();
   await capture('8-empty');
+});
+
+scene('states', async ({ page, text, logins, capture }) => {
+  const itemPath = /^\/moderation\/verifications\/[0-9a-f-]{36}$/;
+  const firstRow = page.getByRole('button', { name: `${text.moderation.new}, ` }).first();
+  async function openQueue(): Promise<void> {
+    await openApp(page, logins.moderator);
+    await getButton(page, text.account.title).click();
+    await page.getByRole('button', { name: text.moderation.title }).click();
+  }
+
+  const resumeQueue = await stallRequests(page, '/moderation/verifications');
+  await openQueue();
+  await capture('9a-loading');
+
+  const restoreQueue = await failRequests(page, '/moderation/verifications');
+  await resumeQueue();
+  await openQueue();
+  await expect(page.getByText(text.common.loadErrorTitle)).toBeVisible();
+  await capture('9b-error');
+  await restoreQueue();
+
+  await failRequests(page, itemPath);
+  await getButton(page, text.common.retry).click();
+  await firstRow.click();
+  await expect(page.getByText(text.common.loadErrorTitle)).toBeVisible();
+  await capture('9c-item-error');
+
+  await getButton(page, text.common.back).click();
+  await setOffline(page);
+  await capture('9d-offline');
 });

@@ -1,7 +1,7 @@
 import { approveListing, createPendingListing, rejectListing } from '../../dev/client/listings.ts';
 import { openApp } from '../support/app.ts';
 import { getButton } from '../support/listingEditor.ts';
-import { failRequests, stallRequests } from '../support/network.ts';
+import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';
 
 scene('every status', async ({ page, text, stack, university, lister, moderator, capture }) => {
@@ -31,6 +31,9 @@ scene('every status', async ({ page, text, stack, university, lister, moderator,
   await getButton(page, text.common.close).click();
 
   await getButton(page, text.myListings.fix).hover();
+  await page.mouse.wheel(0, 500);
+  await capture('3-list-active');
+  await page.mouse.move(160, 300);
   await page.mouse.wheel(0, 2000);
   await capture('3-list-end');
 
@@ -61,9 +64,18 @@ scene('without listings', async ({ page, text, lister, capture }) => {
   await expect(page.getByRole('heading', { name: text.myListings.emptyTitle })).toBeVisible();
   await capture('8-empty');
 
-  await getButton(page, text.myListings.emptyAction).click();
+  await getButton(page, text.myListings.emptyAction).first().click();
   await page.getByRole('switch').click();
   await page.reload();
   await tab.click();
   await capture('9-unfinished');
+});
+
+scene('offline', async ({ page, text, logins, capture }) => {
+  await openApp(page, logins.landlord);
+  await page.getByRole('tab', { name: text.tabs.myListings }).click();
+  await expect(page.getByText(text.myListings.group.rejected.title)).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await setOffline(page);
+  await capture('7-offline');
 });

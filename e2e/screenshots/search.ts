@@ -41,8 +41,8 @@ scene('states', async ({ page, text, logins, capture }) => {
   await expect(page.getByRole('tab', { name: text.tabs.search, exact: true })).toBeVisible();
   await capture('5-loading');
 
-  await resumeRequests();
   const restoreRequests = await failRequests(page, '/listings');
+  await resumeRequests();
   await page.reload();
   await expect(page.getByText(text.common.loadErrorTitle)).toBeVisible();
   await capture('5-error');
@@ -75,8 +75,14 @@ scene('detail', async ({ page, text, logins, capture }) => {
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 420);
+  await capture('6-detail-facts');
+  await page.mouse.move(160, 400);
   await page.mouse.wheel(0, 2000);
   await capture('6-detail-location');
+
+  await page.getByRole('button', { name: text.common.moreActions }).click();
+  await capture('6-detail-menu');
 });
 
 scene('detail states', async ({ page, text, logins, capture }) => {
@@ -92,6 +98,17 @@ scene('detail states', async ({ page, text, logins, capture }) => {
   await page.getByRole('button', { name: CARD_NAME }).first().click();
   await expect(page.getByText(text.listing.gone.title)).toBeVisible();
   await capture('7-detail-gone');
+
+  await failRequests(page, detailPath);
+  await page.reload();
+  await page.getByRole('button', { name: CARD_NAME }).first().click();
+  await expect(page.getByText(text.common.loadErrorTitle)).toBeVisible();
+  await capture('7-detail-error');
+
+  await page.getByRole('button', { name: text.common.back }).click();
+  await setOffline(page);
+  await page.getByRole('button', { name: CARD_NAME }).nth(1).click();
+  await capture('7-detail-offline');
 });
 
 scene('map', async ({ page, text, logins, capture }) => {
@@ -105,6 +122,36 @@ scene('map', async ({ page, text, logins, capture }) => {
   await page.getByRole('checkbox', { name: 'RWTH' }).click();
   await expect(page.getByText(text.map.error)).toBeVisible();
   await capture('8-map-error');
+
+  await stallRequests(page, '/listings/map');
+  await page.reload();
+  await page.getByRole('button', { name: text.map.title, exact: true }).click();
+  await expect(page.getByText(text.map.loading)).toBeVisible();
+  await capture('8-map-loading');
+
+  await setOffline(page);
+  await page.getByRole('checkbox', { name: text.listing.type.room }).click();
+  await expect(page.getByText(text.map.offline)).toBeVisible();
+  await capture('8-map-offline');
+});
+
+scene('city without listings', async ({ page, text, seeker, university, capture }) => {
+  await openApp(page, seeker);
+  await expect(page.getByText(text.search.empty.unfilteredTitle)).toBeVisible();
+  await capture('3-empty-city');
+
+  await page.getByRole('button', { name: text.map.title, exact: true }).click();
+  await expect(page.getByText(text.map.empty)).toBeVisible();
+  await capture('8-map-empty');
+  await page.getByRole('button', { name: text.common.back }).click();
+
+  const changeCity = text.search.changeCity.replace('%{city}', university.city.name);
+  await page.getByRole('button', { name: changeCity }).click();
+  await expect(page.getByRole('button', { name: 'London' })).toBeVisible();
+  await capture('4-city');
+  await page.getByLabel(text.catalogue.city.search).fill('Atlantis');
+  await expect(page.getByText(text.catalogue.city.emptyTitle)).toBeVisible();
+  await capture('4-city-not-found');
 });
 
 scene('saved', async ({ page, text, seeker, logins, capture }) => {
@@ -123,4 +170,30 @@ scene('saved', async ({ page, text, seeker, logins, capture }) => {
   await page.getByRole('button', { name: text.saved.title }).click();
   await expect(page.getByRole('button', { name: text.listing.unsave }).first()).toBeVisible();
   await capture('9-saved');
+
+  await setOffline(page);
+  await capture('9-saved-offline');
+});
+
+scene('saved states', async ({ page, text, seeker, capture }) => {
+  await stallRequests(page, '/saved-listings');
+  await openApp(page, seeker);
+  await page.getByRole('button', { name: text.saved.title }).click();
+  await capture('9-saved-loading');
+
+  await failRequests(page, '/saved-listings');
+  await page.reload();
+  await page.getByRole('button', { name: text.saved.title }).click();
+  await expect(page.getByText(text.common.loadErrorTitle)).toBeVisible();
+  await capture('9-saved-error');
+});
+
+scene('cluster', async ({ page, text, seeker, createActiveListing, capture }) => {
+  await createActiveListing({ title: 'Attic room with a view' });
+  await createActiveListing({ title: 'Garden room in the same house' });
+  await openApp(page, seeker);
+  await page.getByRole('button', { name: text.map.title, exact: true }).click();
+  await page.getByRole('button', { name: text.map.cluster.other.replace('%{count}', '2') }).click();
+  await expect(page.getByRole('dialog').getByText('Garden room')).toBeVisible();
+  await capture('8-map-cluster');
 });

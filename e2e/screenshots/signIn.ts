@@ -1,7 +1,7 @@
 import { waitForCode } from '../../dev/client/devService.ts';
 import { generateEmail, signIn } from '../../dev/client/users.ts';
 import { openApp } from '../support/app.ts';
-import { failRequests } from '../support/network.ts';
+import { failRequests, setOffline } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';
 
 scene('email', async ({ page, text, capture }) => {
@@ -21,6 +21,11 @@ scene('email', async ({ page, text, capture }) => {
   await emailField.press('Enter');
   await expect(page.getByRole('button', { name: text.common.retry })).toBeVisible();
   await capture('2-email-server-error');
+
+  await setOffline(page);
+  await emailField.press('Enter');
+  await expect(page.getByText(text.errors.connection.offline)).toBeVisible();
+  await capture('2-email-offline');
 });
 
 scene('code', async ({ page, stack, text, capture }) => {
@@ -49,7 +54,12 @@ scene('onboarding', async ({ page, stack, text, capture }) => {
   await capture('5-role');
 
   await page.getByRole('button', { name: text.common.continue }).click();
+  const restoreRequests = await failRequests(page, '/universities');
   await page.getByRole('button', { name: text.catalogue.university.label }).click();
+  await expect(page.getByText(text.common.loadErrorTitle)).toBeVisible();
+  await capture('6-university-error');
+
+  await restoreRequests();
   await page.getByLabel(text.catalogue.university.search, { exact: true }).fill('aachen');
   await expect(page.getByText('FH Aachen')).toBeVisible();
   await capture('6-university-search');

@@ -3,6 +3,7 @@ import { rejectLetter } from '../../dev/client/roommates.ts';
 import { generateEmail, signIn } from '../../dev/client/users.ts';
 import { openApp, pickFiles } from '../support/app.ts';
 import { getButton, PDF_FILE } from '../support/listingEditor.ts';
+import { failRequests, stallRequests } from '../support/network.ts';
 import { openRoommatesTab } from '../support/roommates.ts';
 import { expect, scene } from '../support/scene.ts';
 
@@ -71,6 +72,23 @@ scene('no university', async ({ page, text, seeker, capture }) => {
   await capture('4a-account');
   await page.getByRole('button', { name: text.student.title }).click();
   await capture('4b-no-university');
+});
+
+scene('states', async ({ page, text, seeker, capture }) => {
+  async function openVerification(): Promise<void> {
+    await openApp(page, seeker);
+    await getButton(page, text.account.title).click();
+    await page.getByRole('button', { name: text.student.title }).click();
+  }
+
+  await stallRequests(page, '/student/verification');
+  await openVerification();
+  await capture('4c-loading');
+
+  await failRequests(page, '/student/verification');
+  await openVerification();
+  await expect(page.getByText(text.common.loadErrorTitle)).toBeVisible();
+  await capture('4d-error');
 });
 
 scene('review', async ({ page, text, logins, capture }) => {
