@@ -10,21 +10,11 @@ pub const UNIVERSITY_RADIUS_KM: f64 = 5.0;
 
 pub type SqlBuilder = QueryBuilder<Postgres>;
 
-/// The index through which a search in one city finds its listings.
-#[derive(Clone, Copy)]
-pub enum CityIndex {
-    /// The planner chooses between the price and the recency index.
-    Any,
-    /// Returns the listings in order of their distance from a point.
-    Position,
-}
-
 pub struct FilterConditions<'a> {
     pub filter: &'a ListingFilter,
     pub scope: &'a SearchScope,
     /// Whether only listings in the currency of the scope's city match.
     pub compares_prices: bool,
-    pub city_index: CityIndex,
     pub today: NaiveDate,
 }
 
@@ -51,12 +41,7 @@ impl FilterConditions<'_> {
     fn push_location_conditions(&self, sql: &mut SqlBuilder) {
         match self.scope.candidate_city_ids.as_deref() {
             // Only an equality lets the index return the city's listings in their order.
-            Some(&[city_id]) => sql
-                .push(match self.city_index {
-                    CityIndex::Any => " AND city_id = ",
-                    CityIndex::Position => " AND get_position_index_key(city_id) = ",
-                })
-                .push_bind(city_id),
+            Some(&[city_id]) => sql.push(" AND city_id = ").push_bind(city_id),
             Some(city_ids) => sql
                 .push(" AND city_id = ANY (")
                 .push_bind(city_ids)

@@ -5,11 +5,7 @@ use sqlx::{FromRow, PgConnection};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{
-    ListingSearch,
-    bounds::MapBounds,
-    conditions::{CityIndex, SqlBuilder},
-};
+use super::{ListingSearch, bounds::MapBounds, conditions::SqlBuilder};
 
 // On a phone, a cell of this grid is about as large as a price pin.
 const MAX_COLUMN_COUNT: f64 = 8.0;
@@ -69,9 +65,10 @@ impl ListingSearch {
             "SELECT cells.*, price_monthly, currency, verified FROM (
                  SELECT count(*) AS listing_count, (array_agg(id))[1] AS id,
                         min(approximate_lat) AS south, min(approximate_lng) AS west,
-                        max(approximate_lat) AS north, max(approximate_lng) AS east",
+                        max(approximate_lat) AS north, max(approximate_lng) AS east
+                 FROM listings",
         );
-        self.push_source(&mut sql, CityIndex::Any);
+        self.push_where_clause(&mut sql);
         self.push_bounds_conditions(&mut sql, bounds);
         // One integer per cell sorts faster than a row and a column do.
         sql.push(" GROUP BY (1e7 * floor(approximate_lat / ");

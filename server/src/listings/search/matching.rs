@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::{
     ListingFilter,
-    conditions::{CityIndex, FilterConditions, SqlBuilder},
+    conditions::{FilterConditions, SqlBuilder},
     scope::load_filter_scopes,
 };
 
@@ -31,7 +31,6 @@ pub async fn match_filters(
             filter,
             scope,
             compares_prices: filter.has_price_limit(),
-            city_index: CityIndex::Any,
             today: now.date_naive(),
         };
         sql.push(if index == 0 { "(" } else { ", (" });

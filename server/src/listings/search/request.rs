@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::{
     ListingFilter, ListingSort,
-    conditions::{CityIndex, FilterConditions, SqlBuilder},
+    conditions::{FilterConditions, SqlBuilder},
     scope::{SearchScope, load_scope},
 };
 use crate::{
@@ -70,16 +70,15 @@ impl ListingSearch {
         self.sort == ListingSort::Cheapest || self.filter.has_price_limit()
     }
 
-    /// Appends `FROM listings WHERE <the listing matches>`. More `AND` conditions can follow.
-    pub fn push_source(&self, sql: &mut SqlBuilder, city_index: CityIndex) {
+    /// Appends `WHERE <the listing matches>`. More `AND` conditions can follow.
+    pub fn push_where_clause(&self, sql: &mut SqlBuilder) {
         let conditions = FilterConditions {
             filter: &self.filter,
             scope: &self.scope,
             compares_prices: self.compares_prices(),
-            city_index,
             today: self.now.date_naive(),
         };
-        sql.push(" FROM listings WHERE ");
+        sql.push(" WHERE ");
         conditions.push_conditions(sql);
         sql.push(" AND owner_id NOT IN (SELECT user_id FROM list_hidden_users(");
         sql.push_bind(self.user_id).push("))");

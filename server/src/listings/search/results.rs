@@ -8,7 +8,7 @@ use uuid::Uuid;
 use super::{
     ListingSearch, ListingSort,
     bounds::MapBounds,
-    conditions::{CityIndex, SqlBuilder, push_point},
+    conditions::{SqlBuilder, push_point},
 };
 use crate::{
     error::ApiResult,
@@ -63,8 +63,8 @@ impl ListingSearch {
     }
 
     pub async fn count_matches(&self, executor: impl PgExecutor<'_>) -> sqlx::Result<i64> {
-        let mut sql = SqlBuilder::new("SELECT count(*)");
-        self.push_source(&mut sql, CityIndex::Any);
+        let mut sql = SqlBuilder::new("SELECT count(*) FROM listings");
+        self.push_where_clause(&mut sql);
         sql.build_query_scalar().fetch_one(executor).await
     }
 
@@ -77,17 +77,13 @@ impl ListingSearch {
         page: &PageRequest<SearchCursor>,
     ) -> SqlBuilder {
         let mut sql = SqlBuilder::new(
-            "SELECT sort_value::float8, is_unverified, id FROM (SELECT * FROM (SELECT id, ",
+            "SELECT sort_value::float8, is_unverified, id FROM (
+             SELECT * FROM (SELECT id, sort_value, verified = (verified_changed_at > ",
         );
-        self.push_sort_value(&mut sql);
-        sql.push(" AS sort_value, verified = (verified_changed_at > ");
-        sql.push_bind(started_at).push(") AS is_unverified");
-        // The few listings within bounds can be the last ones that the position index returns.
-        let city_index = match (self.get_sort_origin(), bounds) {
-            (Some(_), None) => CityIndex::Position,
-            _ => CityIndex::Any,
-        };
-        self.push_source(&mut sql, city_index);
+        sql.push_bind(started_at).push(") AS is_unverified FROM (");
+        self.push_listings_with_sort_value(&mut sql, bounds);
+        sql.push(") AS listings");
+        self.push_where_clause(&mut sql);
         if let Some(bounds) = bounds {
             self.push_bounds_conditions(&mut sql, bounds);
         }
@@ -102,6 +98,23 @@ impl ListingSearch {
               ORDER BY sort_value, is_unverified, id LIMIT {row_limit}"
         ));
         sql
+    }
+
+    fn push_listings_with_sort_value(&self, sql: &mut SqlBuilder, bounds: Option<MapBounds>) {
+        sql.push("SELECT *, ");
+        self.push_sort_value(sql);
+        sql.push(" AS sort_value FROM listings");
+        // The few listings within bounds could be the last that the position index returns.
+        if let Some(&[city_id]) = self.scope.candidate_city_ids.as_deref()
+            && self.get_sort_origin().is_some()
+            && bounds.is_none()
+        {
+            // This limits nothing. A limit that the planner cannot evaluate makes it expect an early
+            // stop, so it reads the position index in order and does not sort the whole city.
+            sql.push(" WHERE status = 'active' AND get_position_index_key(city_id) = ");
+            sql.push_bind(city_id);
+            sql.push(" ORDER BY sort_value LIMIT (SELECT NULL::bigint)");
+        }
     }
 
     fn push_sort_value(&self, sql: &mut SqlBuilder) {
