@@ -87,7 +87,7 @@ async fn conversations_are_paged_by_last_message() {
         .await
         .send_message(older_id, "Older")
         .await;
-    chat.app.clock.advance(TimeDelta::seconds(1));
+    chat.app.clock.advance_time(TimeDelta::seconds(1));
     chat.send_messages(&["Newer"]).await;
 
     let first = chat

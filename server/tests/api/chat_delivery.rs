@@ -35,7 +35,7 @@ struct Client<'a> {
 }
 
 impl<'a> Client<'a> {
-    async fn connect(
+    async fn new(
         name: &'static str,
         app: &'a TestApp,
         user: &'a TestUser,
@@ -53,7 +53,7 @@ impl<'a> Client<'a> {
     }
 
     /// Subscribes first, and then fetches what follows the last gapless sequence number.
-    async fn reconnect(&mut self) {
+    async fn reopen_socket(&mut self) {
         self.socket = self.app.open_socket(self.user).await;
         let held = (1..).take_while(|sequence| self.bodies_by_sequence.contains_key(sequence));
         let query = format!("after={}", held.count());
@@ -90,7 +90,7 @@ impl<'a> Client<'a> {
                     Fault::DropAfterSend => self.socket.send_event(&event).await,
                     Fault::LostAcknowledgement => drop(self.socket.submit_message(&event).await),
                 }
-                self.reconnect().await;
+                self.reopen_socket().await;
             }
             self.socket.send_event(&event).await;
             while self.receive_event().await["state"] != "sent" {}
@@ -105,8 +105,8 @@ impl<'a> Client<'a> {
 async fn check_delivery(first_faults: &[Vec<Fault>], second_faults: &[Vec<Fault>]) {
     let chat = spawn_test_chat().await;
     let second_instance = chat.spawn_second_instance().await;
-    let first = Client::connect("a", &chat.app, &chat.sender, chat.id).await;
-    let second = Client::connect("b", &second_instance, &chat.recipient, chat.id).await;
+    let first = Client::new("a", &chat.app, &chat.sender, chat.id).await;
+    let second = Client::new("b", &second_instance, &chat.recipient, chat.id).await;
 
     let (first_view, second_view) = join(
         first.exchange_messages(first_faults),

@@ -177,7 +177,7 @@ async fn rate_limited_message_is_accepted_after_the_stated_delay() {
     let event = create_send_event(chat.id, "second", "Second");
     let refusal = socket.submit_message(&event).await;
 
-    chat.app.clock.advance(TimeDelta::seconds(
+    chat.app.clock.advance_time(TimeDelta::seconds(
         refusal["retryAfterSeconds"].as_i64().unwrap(),
     ));
     let reply = socket.submit_message(&event).await;

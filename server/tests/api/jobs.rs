@@ -30,7 +30,7 @@ async fn failed_job_is_retried_after_backoff() {
 
     app.run_jobs().await;
     let count_before_backoff = app.smtp.get_mails(EMAIL).len();
-    app.clock.advance(TimeDelta::seconds(2));
+    app.clock.advance_time(TimeDelta::seconds(2));
     app.run_jobs().await;
 
     assert_eq!(count_before_backoff, 0);
@@ -64,7 +64,7 @@ async fn job_of_stopped_worker_runs_again_after_its_lease() {
         () = wait_until_claimed => code_lock.rollback().await.unwrap(),
     }
 
-    app.clock.advance(TimeDelta::seconds(90));
+    app.clock.advance_time(TimeDelta::seconds(90));
     app.spawn_second_instance().await.run_jobs().await;
 
     assert_eq!(app.smtp.get_mails(EMAIL).len(), 1);
@@ -113,7 +113,7 @@ async fn timed_jobs_delete_expired_rows() {
     app.create_user().await;
     app.request_sign_in_code(EMAIL).await;
     app.run_timed_jobs().await;
-    app.clock.advance(TimeDelta::days(90));
+    app.clock.advance_time(TimeDelta::days(90));
 
     app.run_timed_jobs().await;
 

@@ -16,7 +16,6 @@ mod jobs;
 mod listings;
 mod media;
 mod media_images;
-mod notification_mail;
 mod notifications;
 mod openapi;
 mod rate_limits;

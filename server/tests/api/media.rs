@@ -225,7 +225,7 @@ async fn unattached_upload_is_deleted_after_a_day(
 ) {
     let app = spawn_test_app().await;
     app.create_user().await.upload_photo("listing").await;
-    app.clock.advance(TimeDelta::hours(hours));
+    app.clock.advance_time(TimeDelta::hours(hours));
 
     app.run_timed_jobs().await;
 
@@ -240,7 +240,7 @@ async fn attached_upload_outlasts_a_day() {
     attach_media(&app, &owner, MediaCategory::Avatar, &[key])
         .await
         .unwrap();
-    app.clock.advance(TimeDelta::days(2));
+    app.clock.advance_time(TimeDelta::days(2));
 
     app.run_timed_jobs().await;
 

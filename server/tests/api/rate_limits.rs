@@ -25,7 +25,7 @@ async fn start_forwarded_sign_in(app: &TestApp, forwarded_for: &str) -> TestResp
 async fn sixth_code_in_an_hour_answers_429_with_retry_after() {
     let app = spawn_test_app().await;
     request_five_codes(&app).await;
-    app.clock.advance(TimeDelta::minutes(20));
+    app.clock.advance_time(TimeDelta::minutes(20));
 
     let response = app.start_sign_in(" ANA@uni.example").await;
 
@@ -38,7 +38,7 @@ async fn sixteenth_code_in_a_day_answers_429() {
     let app = spawn_test_app().await;
     for _ in 0..3 {
         request_five_codes(&app).await;
-        app.clock.advance(TimeDelta::hours(1));
+        app.clock.advance_time(TimeDelta::hours(1));
     }
 
     let response = app.start_sign_in(EMAIL).await;
@@ -52,7 +52,7 @@ async fn refused_requests_do_not_count_toward_daily_limit() {
     for _ in 0..20 {
         app.start_sign_in(EMAIL).await;
     }
-    app.clock.advance(TimeDelta::hours(1));
+    app.clock.advance_time(TimeDelta::hours(1));
 
     app.start_sign_in(EMAIL).await.assert_status_success();
 }

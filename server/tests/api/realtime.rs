@@ -84,7 +84,7 @@ async fn only_the_silent_socket_is_closed_after_60_seconds() {
     let chat = spawn_test_chat().await;
     let mut silent = chat.app.open_socket(&chat.sender).await;
     let mut active = chat.app.open_socket(&chat.sender).await;
-    chat.app.clock.advance(TimeDelta::seconds(60));
+    chat.app.clock.advance_time(TimeDelta::seconds(60));
     active.drain_events("pong").await;
 
     record_heartbeat(&chat.app.state).await.unwrap();
@@ -188,7 +188,7 @@ async fn going_offline_announces_last_seen_by_setting(
     let mut observer = second.open_socket(&chat.recipient).await;
     let socket = chat.app.open_socket(&chat.sender).await;
     wait_for_presence(&mut observer, true).await;
-    chat.app.clock.advance(TimeDelta::seconds(5));
+    chat.app.clock.advance_time(TimeDelta::seconds(5));
 
     drop(socket);
 
@@ -221,7 +221,7 @@ async fn users_of_an_instance_without_heartbeat_go_offline() {
     let second = chat.spawn_second_instance().await;
     let _socket = second.open_socket(&chat.sender).await;
     let mut observer = chat.app.open_socket(&chat.recipient).await;
-    chat.app.clock.advance(TimeDelta::seconds(30));
+    chat.app.clock.advance_time(TimeDelta::seconds(30));
 
     record_heartbeat(&chat.app.state).await.unwrap();
 
@@ -236,7 +236,7 @@ async fn instance_that_was_taken_for_dead_makes_its_clients_reconnect() {
     let chat = spawn_test_chat().await;
     let second = chat.spawn_second_instance().await;
     let mut socket = second.open_socket(&chat.sender).await;
-    chat.app.clock.advance(TimeDelta::seconds(30));
+    chat.app.clock.advance_time(TimeDelta::seconds(30));
     record_heartbeat(&chat.app.state).await.unwrap();
 
     record_heartbeat(&second.state).await.unwrap();

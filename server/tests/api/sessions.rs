@@ -32,7 +32,7 @@ async fn unused_session_expires_after_90_days() {
     let app = spawn_test_app().await;
     let user = app.create_user().await;
 
-    app.clock.advance(TimeDelta::days(90));
+    app.clock.advance_time(TimeDelta::days(90));
 
     user.get("/me").await.assert_error(401, "unauthenticated");
 }
@@ -41,10 +41,10 @@ async fn unused_session_expires_after_90_days() {
 async fn use_renews_session() {
     let app = spawn_test_app().await;
     let user = app.create_user().await;
-    app.clock.advance(TimeDelta::days(89));
+    app.clock.advance_time(TimeDelta::days(89));
     user.get("/me").await;
 
-    app.clock.advance(TimeDelta::days(89));
+    app.clock.advance_time(TimeDelta::days(89));
 
     user.get("/me").await.assert_status_ok();
 }

@@ -1,4 +1,3 @@
-use axum::http::Method;
 use axum_test::TestResponse;
 use rstest::rstest;
 use serde_json::{Value, json};
@@ -64,10 +63,7 @@ impl Scenario {
 
     async fn set_vote(&self, voter: &TestUser, vote: Value) -> TestResponse {
         let path = format!("/shortlist-entries/{}/vote", self.entry_id);
-        voter
-            .request(Method::PUT, &path)
-            .json(&json!({ "vote": vote }))
-            .await
+        voter.put(&path).json(&json!({ "vote": vote })).await
     }
 }
 
@@ -146,7 +142,7 @@ async fn partner_can_remove_an_entry() {
     let scenario = spawn_scenario().await;
     let path = format!("/shortlist-entries/{}", scenario.entry_id);
 
-    scenario.partner.request(Method::DELETE, &path).await;
+    scenario.partner.delete(&path).await;
 
     assert_eq!(
         scenario.read_shortlist(&scenario.adder).await["entries"],

@@ -147,7 +147,7 @@ async fn code_expires_after_15_minutes() {
     let app = spawn_test_app().await;
     let code = app.request_sign_in_code(EMAIL).await;
 
-    app.clock.advance(TimeDelta::minutes(15));
+    app.clock.advance_time(TimeDelta::minutes(15));
 
     app.verify_sign_in(EMAIL, &code)
         .await
@@ -158,10 +158,10 @@ async fn code_expires_after_15_minutes() {
 async fn delayed_mail_holds_code_with_full_lifetime() {
     let app = spawn_test_app().await;
     app.start_sign_in(EMAIL).await;
-    app.clock.advance(TimeDelta::minutes(30));
+    app.clock.advance_time(TimeDelta::minutes(30));
     let code = app.read_mailed_code(EMAIL).await;
 
-    app.clock.advance(TimeDelta::minutes(14));
+    app.clock.advance_time(TimeDelta::minutes(14));
 
     app.verify_sign_in(EMAIL, &code).await.assert_status_ok();
 }

@@ -66,7 +66,7 @@ async fn code_expires_after_15_minutes() {
     let user = app.create_unverified_student().await;
     let code = app.receive_student_code(&user, EMAIL).await;
 
-    app.clock.advance(TimeDelta::minutes(15));
+    app.clock.advance_time(TimeDelta::minutes(15));
 
     user.confirm_student_code(&code)
         .await

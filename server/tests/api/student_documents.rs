@@ -162,7 +162,7 @@ async fn letter_is_deleted_30_days_after_decision() {
     let letter = create_pending_letter().await;
     letter.approve_document().await.assert_status_success();
 
-    letter.app.clock.advance(TimeDelta::days(30));
+    letter.app.clock.advance_time(TimeDelta::days(30));
     letter.app.run_timed_jobs().await;
 
     assert_eq!(letter.app.count_stored_files(), 0);

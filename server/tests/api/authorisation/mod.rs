@@ -36,7 +36,11 @@ struct Expectation {
     body: &'static str,
 }
 
-fn expect(operation_id: &'static str, stranger_status: u16, blocked_status: u16) -> Expectation {
+fn expect_statuses(
+    operation_id: &'static str,
+    stranger_status: u16,
+    blocked_status: u16,
+) -> Expectation {
     Expectation {
         operation_id,
         stranger_status,
@@ -45,10 +49,10 @@ fn expect(operation_id: &'static str, stranger_status: u16, blocked_status: u16)
     }
 }
 
-fn expect_public(operation_id: &'static str, status: u16) -> Expectation {
+fn expect_public_status(operation_id: &'static str, status: u16) -> Expectation {
     Expectation {
         is_public: true,
-        ..expect(operation_id, status, status)
+        ..expect_statuses(operation_id, status, status)
     }
 }
 

@@ -145,7 +145,7 @@ async fn own_listings_are_paged_newest_first() {
     other_owner.post("/listings").await;
     let mut expected_ids = Vec::new();
     for _ in 0..3 {
-        app.clock.advance(TimeDelta::minutes(1));
+        app.clock.advance_time(TimeDelta::minutes(1));
         expected_ids.insert(0, get_id(&owner.post("/listings").await.expect_json()));
     }
 

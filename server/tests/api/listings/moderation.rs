@@ -35,7 +35,7 @@ async fn queue_is_paged_oldest_first_and_edit_keeps_position() {
     let mut listing_ids = Vec::new();
     for _ in 0..3 {
         listing_ids.push(app.create_pending_listing(&owner, json!({})).await);
-        app.clock.advance(TimeDelta::minutes(1));
+        app.clock.advance_time(TimeDelta::minutes(1));
     }
     owner
         .edit_listing(listing_ids[0], json!({ "title": "Edited" }))

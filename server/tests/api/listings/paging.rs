@@ -70,7 +70,7 @@ async fn listing_that_loses_badge_between_pages_is_not_repeated() {
     let owner = app.create_user().await;
     let expected_ids = create_equal_listings(&app, &owner).await;
     let edit = async {
-        app.clock.advance(TimeDelta::seconds(1));
+        app.clock.advance_time(TimeDelta::seconds(1));
         owner
             .edit_listing(expected_ids[0], json!({ "title": "Edited" }))
             .await;

@@ -85,7 +85,7 @@ async fn proof_is_deleted_30_days_after_decision(#[case] days: i64, #[case] expe
     let app = spawn_test_app().await;
     let (owner, moderator) = (app.create_user().await, app.create_moderator().await);
     let (_, proof_key) = create_listing_with_proof(&app, &owner).await;
-    app.clock.advance(TimeDelta::days(days));
+    app.clock.advance_time(TimeDelta::days(days));
 
     app.run_timed_jobs().await;
 
@@ -100,7 +100,7 @@ async fn proof_checked_outlives_proof_file() {
     let app = spawn_test_app().await;
     let owner = app.create_user().await;
     let (id, _) = create_listing_with_proof(&app, &owner).await;
-    app.clock.advance(TimeDelta::days(30));
+    app.clock.advance_time(TimeDelta::days(30));
 
     app.run_timed_jobs().await;
 
@@ -117,7 +117,7 @@ async fn proof_is_kept_while_listing_is_in_review_again() {
     let (owner, moderator) = (app.create_user().await, app.create_moderator().await);
     let (id, proof_key) = create_listing_with_proof(&app, &owner).await;
     owner.edit_listing(id, json!({ "title": "Edited" })).await;
-    app.clock.advance(TimeDelta::days(30));
+    app.clock.advance_time(TimeDelta::days(30));
 
     app.run_timed_jobs().await;
 

@@ -1,4 +1,3 @@
-use axum::http::Method;
 use chrono::TimeDelta;
 use rstest::rstest;
 use serde_json::json;
@@ -30,7 +29,7 @@ async fn saved_list_is_paged_by_first_save_newest_first() {
     let second_id = app.create_active_listing(&owner, json!({})).await;
 
     for id in [second_id, first_id, second_id] {
-        app.clock.advance(TimeDelta::minutes(1));
+        app.clock.advance_time(TimeDelta::minutes(1));
         seeker.save_listing(id).await.assert_status_success();
     }
 
@@ -47,9 +46,7 @@ async fn unsaving_removes_listing_from_list() {
     let id = app.create_active_listing(&owner, json!({})).await;
     seeker.save_listing(id).await;
 
-    seeker
-        .request(Method::DELETE, &format!("/saved-listings/{id}"))
-        .await;
+    seeker.delete(&format!("/saved-listings/{id}")).await;
 
     assert!(seeker.collect_item_ids("/saved-listings").await.is_empty());
 }

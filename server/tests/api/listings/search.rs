@@ -129,7 +129,7 @@ async fn ended_sublet_leaves_search() {
     let dates = json!({ "availableFrom": "2027-03-01", "availableUntil": "2027-03-10" });
     app.create_active_listing(&owner, dates).await;
 
-    app.clock.advance(TimeDelta::days(10));
+    app.clock.advance_time(TimeDelta::days(10));
 
     assert!(owner.search_listings("").await.is_empty());
 }

@@ -146,7 +146,7 @@ async fn today_is_the_date_in_the_listings_city() {
     let app = spawn_test_app().await;
     let owner = app.create_user().await;
     // 23:30 UTC on 1 March is 2 March in Aachen and 1 March in Los Angeles.
-    app.clock.advance(TimeDelta::minutes(11 * 60 + 30));
+    app.clock.advance_time(TimeDelta::minutes(11 * 60 + 30));
     let in_aachen = json!({ "availableFrom": "2027-03-01" });
     let in_los_angeles = json!({ "availableFrom": "2027-03-01", "cityId": LOS_ANGELES, "lat": 34.05, "lng": -118.24 });
 
@@ -165,7 +165,7 @@ async fn first_publication_refuses_date_that_has_passed() {
     let id = app
         .create_draft_listing(&owner, json!({ "availableFrom": "2027-03-01" }))
         .await;
-    app.clock.advance(TimeDelta::days(1));
+    app.clock.advance_time(TimeDelta::days(1));
 
     let response = owner.perform_listing_action(id, "publish").await;
 
@@ -179,7 +179,7 @@ async fn unchanged_past_date_does_not_block_fix_and_resubmission() {
     let id = app
         .create_pending_listing(&owner, json!({ "availableFrom": "2027-03-01" }))
         .await;
-    app.clock.advance(TimeDelta::days(2));
+    app.clock.advance_time(TimeDelta::days(2));
     app.reject_listing(id, "Unclear title").await;
 
     let fix = json!({ "title": "Clear title", "availableFrom": "2027-03-01" });

@@ -1,4 +1,5 @@
 mod gateway;
+mod mail;
 mod pushes;
 mod settings;
 mod tokens;

@@ -35,8 +35,8 @@ async fn deck_excludes_ineligible_student(
     let eligible = app.create_roommate(json!({})).await;
 
     match exclusion {
-        Exclusion::Liked => _ = viewer.swipe(&other, true).await,
-        Exclusion::Passed => _ = viewer.swipe(&other, false).await,
+        Exclusion::Liked => _ = viewer.send_swipe(&other, true).await,
+        Exclusion::Passed => _ = viewer.send_swipe(&other, false).await,
         Exclusion::BlockedByViewer => app.insert_block(&viewer, &other).await,
         Exclusion::BlockedViewer => app.insert_block(&other, &viewer).await,
         Exclusion::Paused => _ = other.save_profile(json!({ "active": false })).await,

@@ -10,9 +10,9 @@ use crate::support::{
 async fn like_of_a_student_who_passed_makes_no_match() {
     let app = spawn_test_app().await;
     let (first, second) = app.create_roommate_pair().await;
-    first.swipe(&second, false).await.assert_status_ok();
+    first.send_swipe(&second, false).await.assert_status_ok();
 
-    let result = second.swipe(&first, true).await.expect_json();
+    let result = second.send_swipe(&first, true).await.expect_json();
 
     assert_eq!(result["match"], Value::Null);
 }
@@ -38,7 +38,12 @@ async fn simultaneous_likes_make_exactly_one_match() {
     let pairs = join_all((0..8).map(|_| app.create_roommate_pair())).await;
 
     for (first, second) in &pairs {
-        for response in join_all([first.swipe(second, true), second.swipe(first, true)]).await {
+        for response in join_all([
+            first.send_swipe(second, true),
+            second.send_swipe(first, true),
+        ])
+        .await
+        {
             response.assert_status_ok();
         }
     }
@@ -52,7 +57,7 @@ async fn repeated_like_returns_same_match() {
     let (first, second) = app.create_roommate_pair().await;
     let created = first.create_match(&second).await;
 
-    let result = first.swipe(&second, true).await.expect_json();
+    let result = first.send_swipe(&second, true).await.expect_json();
 
     assert_eq!(result["match"], created);
 }
@@ -114,7 +119,7 @@ async fn matches_are_paged_newest_first() {
     let user = app.create_roommate(json!({})).await;
     let (first, second) = app.create_roommate_pair().await;
     let older_id = get_id(&user.create_match(&first).await);
-    app.clock.advance(TimeDelta::minutes(1));
+    app.clock.advance_time(TimeDelta::minutes(1));
     let newer_id = get_id(&user.create_match(&second).await);
 
     assert_eq!(
@@ -147,7 +152,7 @@ async fn unmatched_students_cannot_meet_again() {
 
     assert!(second.list_deck_ids("").await.is_empty());
     second
-        .swipe(&first, true)
+        .send_swipe(&first, true)
         .await
         .assert_error(404, "not_found");
 }
@@ -172,9 +177,9 @@ async fn ended_match_is_listed_for_30_days() {
     let id = get_id(&first.create_match(&second).await);
     first.delete_match(id).await.assert_status_success();
 
-    app.clock.advance(TimeDelta::days(29));
+    app.clock.advance_time(TimeDelta::days(29));
     assert_eq!(second.collect_item_ids("/matches/ended").await, [id]);
-    app.clock.advance(TimeDelta::days(1));
+    app.clock.advance_time(TimeDelta::days(1));
 
     assert!(second.collect_item_ids("/matches/ended").await.is_empty());
 }

@@ -103,7 +103,7 @@ async fn collect_responses(viewer: &TestUser, owner: &TestUser, is_matched: bool
         responses.push(viewer.get(path).await.expect_json());
     }
     // For a match, the swipe returns the match. For a stranger, the undo returns the card.
-    responses.push(viewer.swipe(owner, is_matched).await.expect_json());
+    responses.push(viewer.send_swipe(owner, is_matched).await.expect_json());
     if !is_matched {
         responses.push(viewer.post("/swipes/undo").await.expect_json());
     }

@@ -25,7 +25,7 @@ async fn hundredth_swipe_is_accepted() {
     let (viewer, other) = app.create_roommate_pair().await;
     insert_swipes(&app, &viewer, 99).await;
 
-    let result = viewer.swipe(&other, false).await.expect_json();
+    let result = viewer.send_swipe(&other, false).await.expect_json();
 
     assert_eq!(result["allowance"]["remainingCount"], 0);
 }
@@ -37,7 +37,7 @@ async fn swipe_101_is_refused_and_keeps_card() {
     insert_swipes(&app, &viewer, 100).await;
 
     viewer
-        .swipe(&other, true)
+        .send_swipe(&other, true)
         .await
         .assert_error(429, "swipe_limit_reached");
 
@@ -51,7 +51,7 @@ async fn concurrent_swipes_cannot_exceed_limit() {
     let others = join_all((0..4).map(|_| app.create_roommate(json!({})))).await;
     insert_swipes(&app, &viewer, 99).await;
 
-    join_all(others.iter().map(|other| viewer.swipe(other, true))).await;
+    join_all(others.iter().map(|other| viewer.send_swipe(other, true))).await;
 
     assert_eq!(app.count_rows("swipes").await, 100);
 }
@@ -66,14 +66,14 @@ async fn limit_resets_at_midnight_in_viewers_city() {
     insert_swipes(&app, &viewer, 100).await;
 
     app.clock
-        .advance(TimeDelta::hours(20) - TimeDelta::seconds(1));
+        .advance_time(TimeDelta::hours(20) - TimeDelta::seconds(1));
     viewer
-        .swipe(&other, true)
+        .send_swipe(&other, true)
         .await
         .assert_header("retry-after", "1");
-    app.clock.advance(TimeDelta::seconds(1));
+    app.clock.advance_time(TimeDelta::seconds(1));
 
-    viewer.swipe(&other, true).await.assert_status_ok();
+    viewer.send_swipe(&other, true).await.assert_status_ok();
 }
 
 #[tokio::test]
@@ -81,7 +81,7 @@ async fn reset_time_follows_daylight_saving() {
     let app = spawn_test_app().await;
     let viewer = app.create_roommate(json!({})).await;
 
-    app.clock.advance(TimeDelta::days(27));
+    app.clock.advance_time(TimeDelta::days(27));
 
     let deck = viewer.get("/deck").await.expect_json();
     assert_eq!(deck["allowance"]["resetsAt"], "2027-03-28T22:00:00Z");
@@ -91,9 +91,9 @@ async fn reset_time_follows_daylight_saving() {
 async fn repeated_swipe_counts_once() {
     let app = spawn_test_app().await;
     let (viewer, other) = app.create_roommate_pair().await;
-    viewer.swipe(&other, true).await.assert_status_ok();
+    viewer.send_swipe(&other, true).await.assert_status_ok();
 
-    let result = viewer.swipe(&other, true).await.expect_json();
+    let result = viewer.send_swipe(&other, true).await.expect_json();
 
     assert_eq!(result["allowance"]["remainingCount"], 99);
 }
@@ -104,7 +104,7 @@ async fn own_profile_cannot_be_swiped() {
     let viewer = app.create_roommate(json!({})).await;
 
     viewer
-        .swipe(&viewer, true)
+        .send_swipe(&viewer, true)
         .await
         .assert_error(404, "not_found");
 }
@@ -116,7 +116,7 @@ async fn blocked_student_cannot_be_swiped() {
     app.insert_block(&other, &viewer).await;
 
     viewer
-        .swipe(&other, true)
+        .send_swipe(&other, true)
         .await
         .assert_error(404, "not_found");
 }
@@ -126,8 +126,8 @@ async fn undo_restores_last_pass() {
     let app = spawn_test_app().await;
     let viewer = app.create_roommate(json!({})).await;
     let (first, second) = app.create_roommate_pair().await;
-    viewer.swipe(&first, false).await.assert_status_ok();
-    viewer.swipe(&second, false).await.assert_status_ok();
+    viewer.send_swipe(&first, false).await.assert_status_ok();
+    viewer.send_swipe(&second, false).await.assert_status_ok();
 
     viewer.post("/swipes/undo").await.assert_status_ok();
 
@@ -138,7 +138,7 @@ async fn undo_restores_last_pass() {
 async fn undo_returns_swipe() {
     let app = spawn_test_app().await;
     let (viewer, other) = app.create_roommate_pair().await;
-    viewer.swipe(&other, false).await.assert_status_ok();
+    viewer.send_swipe(&other, false).await.assert_status_ok();
 
     let result = viewer.post("/swipes/undo").await.expect_json();
 
@@ -149,7 +149,7 @@ async fn undo_returns_swipe() {
 async fn like_cannot_be_undone() {
     let app = spawn_test_app().await;
     let (viewer, other) = app.create_roommate_pair().await;
-    viewer.swipe(&other, true).await.assert_status_ok();
+    viewer.send_swipe(&other, true).await.assert_status_ok();
 
     viewer
         .post("/swipes/undo")

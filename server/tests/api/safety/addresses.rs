@@ -1,6 +1,5 @@
 //! What a suspension does to the addresses of a deleted account.
 
-use axum::http::Method;
 use axum_test::TestResponse;
 use rstest::rstest;
 use serde_json::json;
@@ -145,10 +144,7 @@ async fn new_account_can_sign_in_after_its_suspension_is_lifted() {
     moderator.resolve_first_case("suspend").await;
 
     let path = format!("/moderation/suspensions/{}", new_user.id);
-    moderator
-        .request(Method::DELETE, &path)
-        .await
-        .assert_status_success();
+    moderator.delete(&path).await.assert_status_success();
 
     sign_in(&app, &lister.email).await.assert_status_ok();
 }

@@ -69,8 +69,8 @@ async fn like_concurrent_with_a_block_leaves_no_match() {
     let pairs = join_all((0..8).map(|_| app.create_roommate_pair())).await;
 
     for (user, other) in &pairs {
-        user.swipe(other, true).await.assert_status_ok();
-        tokio::join!(other.swipe(user, true), user.block_user(other));
+        user.send_swipe(other, true).await.assert_status_ok();
+        tokio::join!(other.send_swipe(user, true), user.block_user(other));
         user.unblock_user(other).await.assert_status_success();
     }
 

@@ -26,7 +26,7 @@ async fn resolution_is_logged_with_its_reason(
     #[case] expected_action: &str,
 ) {
     let scenario = spawn_reported_listing().await;
-    scenario.app.clock.advance(TimeDelta::minutes(1));
+    scenario.app.clock.advance_time(TimeDelta::minutes(1));
 
     scenario.moderator.resolve_first_case(resolution).await;
 

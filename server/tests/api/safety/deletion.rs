@@ -151,7 +151,7 @@ async fn write_that_overlapped_with_the_deletion_is_erased() {
     user.delete_account().await;
     app.insert_block(&user, &other).await;
 
-    app.clock.advance(TimeDelta::minutes(10));
+    app.clock.advance_time(TimeDelta::minutes(10));
     app.run_jobs().await;
 
     assert_eq!(app.count_rows("blocks").await, 0);
@@ -168,7 +168,7 @@ async fn wait_for_blocked_statements(app: &TestApp, expected_count: i64) {
 async fn like_that_overlaps_with_the_deletion_leaves_no_match() {
     let app = spawn_test_app().await;
     let (user, other) = app.create_roommate_pair().await;
-    user.swipe(&other, true).await.assert_status_ok();
+    user.send_swipe(&other, true).await.assert_status_ok();
     // The lock stops the like just before it inserts the match.
     let mut transaction = app.pool.begin().await.unwrap();
     sqlx::query("LOCK matches IN SHARE MODE")
@@ -177,7 +177,7 @@ async fn like_that_overlaps_with_the_deletion_leaves_no_match() {
         .unwrap();
 
     let (response, ..) = tokio::join!(
-        other.swipe(&user, true),
+        other.send_swipe(&user, true),
         async {
             wait_for_blocked_statements(&app, 1).await;
             user.delete_account().await;

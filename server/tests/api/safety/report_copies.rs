@@ -66,7 +66,7 @@ async fn copy_is_kept_for_90_days_after_the_resolution(
     scenario.lister.delete_listing(scenario.listing_id).await;
     scenario.moderator.resolve_first_case("dismiss").await;
 
-    scenario.app.clock.advance(TimeDelta::days(day_count));
+    scenario.app.clock.advance_time(TimeDelta::days(day_count));
     scenario.app.run_timed_jobs().await;
 
     assert_eq!(scenario.app.count_rows("reports").await, i64::from(is_kept));
@@ -78,7 +78,7 @@ async fn expiry_of_a_copy_keeps_a_photo_that_is_in_use() {
     let scenario = spawn_reported_listing().await;
     scenario.moderator.resolve_first_case("dismiss").await;
 
-    scenario.app.clock.advance(TimeDelta::days(90));
+    scenario.app.clock.advance_time(TimeDelta::days(90));
     scenario.app.run_timed_jobs().await;
 
     assert!(scenario.app.has_stored_file(scenario.photo_key));

@@ -79,7 +79,7 @@ async fn ended_match_can_be_reported_for_30_days(
         .await;
     other.save_profile(json!({ "active": false })).await;
 
-    app.clock.advance(TimeDelta::days(day_count));
+    app.clock.advance_time(TimeDelta::days(day_count));
 
     assert_eq!(
         user.report_target("user", other.id).await.status_code(),
@@ -135,7 +135,7 @@ async fn repeated_request_adds_one_report() {
 #[tokio::test]
 async fn queue_pages_through_cases_oldest_first() {
     let scenario = spawn_reported_listing().await;
-    scenario.app.clock.advance(TimeDelta::minutes(1));
+    scenario.app.clock.advance_time(TimeDelta::minutes(1));
     scenario
         .seeker
         .report_target("user", scenario.lister.id)

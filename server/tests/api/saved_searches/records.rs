@@ -1,4 +1,3 @@
-use axum::http::Method;
 use rstest::rstest;
 use serde_json::{Value, json};
 use uuid::Uuid;
@@ -73,9 +72,9 @@ async fn only_the_owner_deletes_a_search() {
     let scenario = spawn_scenario().await;
     let path = format!("/saved-searches/{}", scenario.search_id);
 
-    scenario.lister.request(Method::DELETE, &path).await;
+    scenario.lister.delete(&path).await;
     let count_after_stranger = scenario.app.count_rows("saved_searches").await;
-    scenario.seeker.request(Method::DELETE, &path).await;
+    scenario.seeker.delete(&path).await;
 
     assert_eq!(count_after_stranger, 1);
     assert_eq!(scenario.app.count_rows("saved_searches").await, 0);

@@ -29,7 +29,7 @@ fn create_original_photo() -> Vec<u8> {
 
 /// Advances the clock first, so that uploads have an order.
 async fn upload_listing_photo(app: &TestApp, owner: &TestUser, jpeg: Vec<u8>) -> Value {
-    app.clock.advance(TimeDelta::seconds(1));
+    app.clock.advance_time(TimeDelta::seconds(1));
     owner.upload_file("listing", jpeg).await.expect_json()["key"].take()
 }
 

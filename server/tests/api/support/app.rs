@@ -13,9 +13,9 @@ use url::Url;
 
 use super::{
     clock::FakeClock,
-    database::TestDatabase,
+    database::{TestDatabase, create_test_database},
     schema::{SchemaViolations, record_schema_violations},
-    smtp::FakeSmtpServer,
+    smtp::{FakeSmtpServer, spawn_smtp_server},
 };
 
 /// The real router on a loopback port, with a database, a clock, an SMTP server and a media
@@ -55,8 +55,8 @@ pub async fn spawn_test_app() -> TestApp {
 
 /// `overrides` are environment variables.
 pub async fn spawn_test_app_with(overrides: &[(&str, &str)]) -> TestApp {
-    let database = TestDatabase::create().await;
-    let smtp = FakeSmtpServer::start().await;
+    let database = create_test_database().await;
+    let smtp = spawn_smtp_server().await;
     let media_directory = TempDir::new().unwrap();
     let database_url = database.get_url();
     let smtp_url = format!("smtp://{}", smtp.address);
@@ -69,7 +69,7 @@ pub async fn spawn_test_app_with(overrides: &[(&str, &str)]) -> TestApp {
     ];
     let config = Config::parse(&create_environment(&[&variables, overrides].concat())).unwrap();
     let clock = Arc::new(FakeClock::new());
-    TestApp::start(
+    TestApp::spawn_instance(
         config,
         clock,
         smtp,
@@ -80,7 +80,7 @@ pub async fn spawn_test_app_with(overrides: &[(&str, &str)]) -> TestApp {
 }
 
 impl TestApp {
-    async fn start(
+    async fn spawn_instance(
         config: Config,
         clock: Arc<FakeClock>,
         smtp: FakeSmtpServer,
@@ -113,7 +113,7 @@ impl TestApp {
 
     /// Starts another server instance on the same database, clock, SMTP server and storage.
     pub async fn spawn_second_instance(&self) -> Self {
-        Self::start(
+        Self::spawn_instance(
             self.state.config.clone(),
             self.clock.clone(),
             self.smtp.clone(),

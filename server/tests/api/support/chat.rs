@@ -73,7 +73,7 @@ impl TestApp {
 
     /// Advances the clock, and sends the message notifications that fall due.
     pub async fn send_notifications_after(&self, delay: TimeDelta) {
-        self.clock.advance(delay);
+        self.clock.advance_time(delay);
         chat::enqueue_due_notifications(&self.state).await.unwrap();
         self.run_jobs().await;
     }

@@ -11,7 +11,7 @@ impl FakeClock {
         Self(Mutex::new("2027-03-01T12:00:00Z".parse().unwrap()))
     }
 
-    pub fn advance(&self, duration: TimeDelta) {
+    pub fn advance_time(&self, duration: TimeDelta) {
         *self.0.lock().unwrap() += duration;
     }
 }

@@ -10,13 +10,13 @@ pub struct TestDatabase {
     name: String,
 }
 
-impl TestDatabase {
-    pub async fn create() -> Self {
-        let name = format!("semestead_test_{}", Uuid::new_v4().simple());
-        execute_on_server(format!("CREATE DATABASE {name}")).await;
-        Self { name }
-    }
+pub async fn create_test_database() -> TestDatabase {
+    let name = format!("semestead_test_{}", Uuid::new_v4().simple());
+    execute_on_server(format!("CREATE DATABASE {name}")).await;
+    TestDatabase { name }
+}
 
+impl TestDatabase {
     pub fn get_url(&self) -> String {
         let mut url = get_server_url();
         url.set_path(&self.name);

@@ -1,4 +1,3 @@
-use axum::http::Method;
 use axum_test::TestResponse;
 use chrono::TimeDelta;
 use semestead_server::users::grant_moderator_role;
@@ -38,13 +37,11 @@ impl TestUser {
     }
 
     pub async fn delete_listing(&self, id: Uuid) -> TestResponse {
-        self.request(Method::DELETE, &format!("/listings/{id}"))
-            .await
+        self.delete(&format!("/listings/{id}")).await
     }
 
     pub async fn save_listing(&self, id: Uuid) -> TestResponse {
-        self.request(Method::PUT, &format!("/saved-listings/{id}"))
-            .await
+        self.put(&format!("/saved-listings/{id}")).await
     }
 
     /// Returns the ids on the first page of `GET /listings?{query}`.
@@ -154,7 +151,7 @@ impl TestApp {
 
     /// Advances the clock by a second first, so that approvals have an order.
     pub async fn approve_listing(&self, listing_id: Uuid) {
-        self.clock.advance(TimeDelta::seconds(1));
+        self.clock.advance_time(TimeDelta::seconds(1));
         let id = self.find_verification_id(listing_id).await.unwrap();
         self.create_moderator()
             .await

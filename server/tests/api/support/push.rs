@@ -1,4 +1,3 @@
-use axum::http::Method;
 use serde_json::{Value, json};
 use wiremock::{Mock, MockServer, ResponseTemplate, matchers::method};
 
@@ -43,7 +42,7 @@ impl FakePushGateway {
 
 impl TestUser {
     pub async fn set_push_token(&self, token: Option<&str>) {
-        self.request(Method::PUT, "/me/push-token")
+        self.put("/me/push-token")
             .json(&json!({ "token": token }))
             .await
             .assert_status_success();

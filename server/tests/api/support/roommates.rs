@@ -1,4 +1,3 @@
-use axum::http::Method;
 use axum_test::TestResponse;
 use serde_json::{Value, json};
 use uuid::Uuid;
@@ -58,7 +57,7 @@ impl TestUser {
     }
 
     pub async fn save_profile(&self, overrides: Value) -> TestResponse {
-        let request = self.request(Method::PUT, "/me/roommate-profile");
+        let request = self.put("/me/roommate-profile");
         request.json(&create_profile(&overrides)).await
     }
 
@@ -72,19 +71,18 @@ impl TestUser {
         items.iter().map(|item| get_id(&item["user"])).collect()
     }
 
-    pub async fn swipe(&self, target: &TestUser, liked: bool) -> TestResponse {
+    pub async fn send_swipe(&self, target: &TestUser, liked: bool) -> TestResponse {
         let body = json!({ "toId": target.id, "liked": liked });
         self.post("/swipes").json(&body).await
     }
 
     /// Makes both users like each other, and returns the match as this user receives it.
     pub async fn create_match(&self, other: &TestUser) -> Value {
-        other.swipe(self, true).await.assert_status_ok();
-        self.swipe(other, true).await.expect_json()["match"].take()
+        other.send_swipe(self, true).await.assert_status_ok();
+        self.send_swipe(other, true).await.expect_json()["match"].take()
     }
 
     pub async fn delete_match(&self, id: Uuid) -> TestResponse {
-        self.request(Method::DELETE, &format!("/matches/{id}"))
-            .await
+        self.delete(&format!("/matches/{id}")).await
     }
 }

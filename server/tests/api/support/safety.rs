@@ -1,4 +1,3 @@
-use axum::http::Method;
 use axum_test::TestResponse;
 use serde_json::{Value, json};
 use uuid::Uuid;
@@ -7,13 +6,11 @@ use super::{AACHEN, ResponseExt, TestApp, TestUser, create_send_event, get_id};
 
 impl TestUser {
     pub async fn block_user(&self, other: &TestUser) -> TestResponse {
-        self.request(Method::PUT, &format!("/blocks/{}", other.id))
-            .await
+        self.put(&format!("/blocks/{}", other.id)).await
     }
 
     pub async fn unblock_user(&self, other: &TestUser) -> TestResponse {
-        self.request(Method::DELETE, &format!("/blocks/{}", other.id))
-            .await
+        self.delete(&format!("/blocks/{}", other.id)).await
     }
 
     pub async fn report_target(&self, target_type: &str, id: Uuid) -> TestResponse {
@@ -22,9 +19,7 @@ impl TestUser {
     }
 
     pub async fn delete_account(&self) {
-        self.request(Method::DELETE, "/me")
-            .await
-            .assert_status_success();
+        self.delete("/me").await.assert_status_success();
     }
 
     pub async fn request_university(&self, name: &str) -> TestResponse {

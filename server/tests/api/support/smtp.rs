@@ -24,23 +24,23 @@ pub struct FakeSmtpServer {
     recipient_reply: Arc<Mutex<&'static str>>,
 }
 
-impl FakeSmtpServer {
-    pub async fn start() -> Self {
-        let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
-        let server = Self {
-            address: listener.local_addr().unwrap(),
-            mails: watch::Sender::default(),
-            recipient_reply: Arc::new(Mutex::new("250 OK")),
-        };
-        let acceptor = server.clone();
-        tokio::spawn(async move {
-            while let Ok((stream, _)) = listener.accept().await {
-                tokio::spawn(acceptor.clone().serve_connection(stream));
-            }
-        });
-        server
-    }
+pub async fn spawn_smtp_server() -> FakeSmtpServer {
+    let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
+    let server = FakeSmtpServer {
+        address: listener.local_addr().unwrap(),
+        mails: watch::Sender::default(),
+        recipient_reply: Arc::new(Mutex::new("250 OK")),
+    };
+    let acceptor = server.clone();
+    tokio::spawn(async move {
+        while let Ok((stream, _)) = listener.accept().await {
+            tokio::spawn(acceptor.clone().serve_connection(stream));
+        }
+    });
+    server
+}
 
+impl FakeSmtpServer {
     /// Sets the reply to `RCPT TO`, such as "451 Try again later".
     pub fn set_recipient_reply(&self, reply: &'static str) {
         *self.recipient_reply.lock().unwrap() = reply;

@@ -17,22 +17,30 @@ pub struct TestUser {
 }
 
 impl TestUser {
-    pub fn request(&self, method: Method, path: &str) -> TestRequest {
+    fn build_request(&self, method: Method, path: &str) -> TestRequest {
         self.server
             .method(method, path)
             .authorization_bearer(&self.token)
     }
 
     pub fn get(&self, path: &str) -> TestRequest {
-        self.request(Method::GET, path)
+        self.build_request(Method::GET, path)
     }
 
     pub fn post(&self, path: &str) -> TestRequest {
-        self.request(Method::POST, path)
+        self.build_request(Method::POST, path)
+    }
+
+    pub fn put(&self, path: &str) -> TestRequest {
+        self.build_request(Method::PUT, path)
+    }
+
+    pub fn delete(&self, path: &str) -> TestRequest {
+        self.build_request(Method::DELETE, path)
     }
 
     pub fn patch(&self, path: &str) -> TestRequest {
-        self.request(Method::PATCH, path)
+        self.build_request(Method::PATCH, path)
     }
 
     /// Follows `nextCursor` through all pages of a list, and returns the ids of its items.

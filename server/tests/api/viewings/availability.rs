@@ -9,7 +9,7 @@ const QUESTION_SUBJECT: &str = "Still available?";
 
 /// Runs the timed jobs after `day_count` days, and returns the listing as its owner sees it.
 async fn advance_days(scenario: &Scenario, day_count: i64) -> Value {
-    scenario.app.clock.advance(TimeDelta::days(day_count));
+    scenario.app.clock.advance_time(TimeDelta::days(day_count));
     scenario.app.run_timed_jobs().await;
     scenario
         .lister

@@ -120,7 +120,7 @@ async fn time_that_was_not_offered_is_refused() {
 async fn time_that_has_passed_is_refused() {
     let scenario = spawn_scenario().await;
     let id = scenario.create_offer().await;
-    scenario.app.clock.advance(TimeDelta::days(5));
+    scenario.app.clock.advance_time(TimeDelta::days(5));
 
     let response = scenario.seeker.book_viewing(id, THURSDAY).await;
 

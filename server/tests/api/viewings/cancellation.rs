@@ -132,7 +132,7 @@ async fn cancellation_frees_the_time() {
 async fn viewing_that_has_started_cannot_be_cancelled() {
     let scenario = spawn_scenario().await;
     let id = scenario.create_booking().await;
-    scenario.app.clock.advance(TimeDelta::days(4));
+    scenario.app.clock.advance_time(TimeDelta::days(4));
 
     let response = scenario.seeker.cancel_viewing(id).await;
 

@@ -9,7 +9,7 @@ async fn unanswered_enquiries_come_first_across_pages() {
     let scenario = spawn_scenario().await;
     let mut ids = vec![scenario.conversation_id];
     for _ in 0..2 {
-        scenario.app.clock.advance(TimeDelta::minutes(1));
+        scenario.app.clock.advance_time(TimeDelta::minutes(1));
         ids.push(create_enquiry(&scenario.app, scenario.listing_id).await.1);
     }
     scenario

@@ -94,7 +94,7 @@ async fn both_members_are_reminded_two_hours_before() {
     scenario.create_booking().await;
     assert_eq!(scenario.count_mails(&scenario.seeker, REMINDER_SUBJECT), 0);
 
-    scenario.app.clock.advance(TIME_UNTIL_REMINDER);
+    scenario.app.clock.advance_time(TIME_UNTIL_REMINDER);
     scenario.app.run_jobs().await;
 
     assert_eq!(scenario.count_mails(&scenario.seeker, REMINDER_SUBJECT), 1);
@@ -107,7 +107,7 @@ async fn cancelled_viewing_has_no_reminder() {
     let id = scenario.create_booking().await;
     scenario.lister.cancel_viewing(id).await;
 
-    scenario.app.clock.advance(TIME_UNTIL_REMINDER);
+    scenario.app.clock.advance_time(TIME_UNTIL_REMINDER);
     scenario.app.run_jobs().await;
 
     assert_eq!(scenario.count_mails(&scenario.seeker, REMINDER_SUBJECT), 0);
@@ -128,7 +128,7 @@ async fn reminder_mail_holds_the_video_url() {
     let scenario = spawn_scenario().await;
     scenario.create_video_booking().await;
 
-    scenario.app.clock.advance(TIME_UNTIL_REMINDER);
+    scenario.app.clock.advance_time(TIME_UNTIL_REMINDER);
     scenario.app.run_jobs().await;
 
     let body = scenario.read_last_mail_body(&scenario.seeker);

@@ -18,7 +18,7 @@ async fn reminder_is_pushed_to_both_members() {
     let (scenario, gateway) = spawn_scenario_with_gateway().await;
     scenario.create_booking().await;
 
-    scenario.app.clock.advance(TIME_UNTIL_REMINDER);
+    scenario.app.clock.advance_time(TIME_UNTIL_REMINDER);
     scenario.app.run_jobs().await;
 
     let pushes = gateway.list_pushes_of_type("viewing_reminder").await;
@@ -32,7 +32,7 @@ async fn reminder_push_names_the_viewing_without_its_video_url() {
     let (scenario, gateway) = spawn_scenario_with_gateway().await;
     let id = scenario.create_video_booking().await;
 
-    scenario.app.clock.advance(TIME_UNTIL_REMINDER);
+    scenario.app.clock.advance_time(TIME_UNTIL_REMINDER);
     scenario.app.run_jobs().await;
 
     let push = &gateway.list_pushes_of_type("viewing_reminder").await[0];
@@ -50,7 +50,7 @@ async fn reminder_push_names_the_viewing_without_its_video_url() {
 async fn availability_question_is_pushed_to_the_owner() {
     let (scenario, gateway) = spawn_scenario_with_gateway().await;
 
-    scenario.app.clock.advance(TimeDelta::days(30));
+    scenario.app.clock.advance_time(TimeDelta::days(30));
     scenario.app.run_timed_jobs().await;
 
     let pushes = gateway.list_pushes_of_type("listing_availability").await;

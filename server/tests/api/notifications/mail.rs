@@ -1,11 +1,9 @@
-use chrono::TimeDelta;
 use rstest::rstest;
 use semestead_server::chat::enqueue_due_notifications;
 use serde_json::json;
 
+use super::{MAIL_DELAY, count_mails};
 use crate::support::spawn_test_chat;
-
-const MAIL_DELAY: TimeDelta = TimeDelta::minutes(15);
 
 #[tokio::test]
 async fn unread_conversation_is_mailed_after_15_minutes_in_the_users_language() {
@@ -27,7 +25,7 @@ async fn unread_conversation_is_mailed_after_15_minutes_in_the_users_language() 
 async fn sign_in_code_overtakes_queued_notification_mail() {
     let chat = spawn_test_chat().await;
     chat.send_messages(&["Hello"]).await;
-    chat.app.clock.advance(MAIL_DELAY);
+    chat.app.clock.advance_time(MAIL_DELAY);
     enqueue_due_notifications(&chat.app.state).await.unwrap();
     chat.app.start_sign_in(&chat.recipient.email).await;
 
@@ -55,10 +53,7 @@ async fn only_a_read_receipt_prevents_the_mail(
 
     chat.app.send_notifications_after(MAIL_DELAY).await;
 
-    assert_eq!(
-        chat.app.smtp.get_mails(&chat.recipient.email).len(),
-        expected_count
-    );
+    assert_eq!(count_mails(&chat), expected_count);
 }
 
 #[rstest]
@@ -81,10 +76,7 @@ async fn conversation_is_mailed_again_only_after_it_was_read(
     chat.send_messages(&["Anyone there?"]).await;
     chat.app.send_notifications_after(MAIL_DELAY).await;
 
-    assert_eq!(
-        chat.app.smtp.get_mails(&chat.recipient.email).len(),
-        expected_count
-    );
+    assert_eq!(count_mails(&chat), expected_count);
 }
 
 #[tokio::test]
@@ -101,4 +93,17 @@ async fn rejection_mail_has_the_title_and_the_reason_as_typed() {
 
     let body = &chat.app.smtp.get_mails(&chat.recipient.email)[0].body;
     assert!(body.contains("“<b>%{reason}</b>”: Too dark"), "{body}");
+}
+
+#[tokio::test]
+async fn approval_is_mailed() {
+    let chat = spawn_test_chat().await;
+    chat.app
+        .create_active_listing(&chat.recipient, json!({}))
+        .await;
+
+    chat.app.run_jobs().await;
+
+    let mails = chat.app.smtp.get_mails(&chat.recipient.email);
+    assert_eq!(mails[0].subject, "Your place is verified");
 }
