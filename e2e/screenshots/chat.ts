@@ -89,6 +89,8 @@ scene(
     await getButton(page, text.conversation.openPhoto).click();
     await capture('10-viewer');
     await getButton(page, text.common.close).click();
+    // The browser scrolls back to the photo when the closed viewer returns the focus to it.
+    await expect(getButton(page, text.conversation.openPhoto)).toBeFocused();
 
     await setOffline(page);
     await sendText('Great, let me check my train.');

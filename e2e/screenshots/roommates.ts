@@ -154,6 +154,7 @@ scene('matches', async ({ page, text, logins, capture }) => {
   await getButton(page, text.common.cancel).click();
   await menuButton.click();
   await getButton(page, text.deck.openProfile).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await capture('6e-matched-profile');
   await getButton(page, text.common.back).click();
   await getButton(page, text.matches.ended.title).click();

@@ -15,7 +15,7 @@ export const shortlist: Messages['shortlist'] = {
   },
   find: 'Wohnung für uns finden',
   budget: 'Zusammen bis zu %{amount} im Monat',
-  noBudget: 'Wir addieren eure Budgets, wenn ihr beide sie in der Währung dieser Stadt teilt.',
+  noBudget: 'Teilt beide euer Budget in der Währung der Stadt, um die Summe zu sehen.',
   searchingWith: 'Suche mit %{name}',
   add: 'Zur Auswahl hinzufügen',
   addWith: 'Zur Auswahl mit %{name}',

@@ -43,7 +43,7 @@ export const viewing: Messages['viewing'] = {
 };
 
 export const viewingOffer: Messages['viewingOffer'] = {
-  title: 'Besichtigung anbieten',
+  title: 'Termine anbieten',
   modeLabel: 'Art der Besichtigung',
   mode: {
     in_person: 'Vor Ort',
@@ -75,7 +75,7 @@ export const enquiries: Messages['enquiries'] = {
   unansweredCount: '%{count} offen',
   unanswered: 'Unbeantwortet',
   answered: 'Beantwortet',
-  viewingAt: 'Besichtigung am %{time}',
+  viewingAt: 'Termin: %{time}',
   emptyTitle: 'Keine offenen Anfragen',
   emptyMessage: 'Wenn jemand zu dieser Unterkunft schreibt, findest du die Anfrage hier.',
   rented: {

@@ -56,7 +56,12 @@ export function ViewingCard({
         />
       )}
       {!viewing && !isFetching && (
-        <TextButton label={getText('common.retry')} onPress={refetch} style={styles.action} />
+        <>
+          <Text variant="secondary" color="foregroundMuted" style={styles.error}>
+            {getText('common.loadErrorTitle')}
+          </Text>
+          <TextButton label={getText('common.retry')} onPress={refetch} style={styles.action} />
+        </>
       )}
     </View>
   );
@@ -153,6 +158,7 @@ const useStyles = createStylesHook((colors) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flex: 1 },
   details: { gap: 2, paddingVertical: spacing.xs },
+  error: { paddingTop: spacing.xs },
   cancelledTime: { textDecorationLine: 'line-through' },
   join: { marginTop: spacing.xs, marginBottom: spacing.xxs },
   action: { alignSelf: 'flex-start' },

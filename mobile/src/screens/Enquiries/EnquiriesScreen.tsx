@@ -11,16 +11,23 @@ import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { getText } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { ConversationRow } from '../Chats/ConversationRow';
 
 export function EnquiriesScreen({ route }: ScreenProps<'Enquiries'>): ReactElement {
   const enquiries = useEnquiries(route.params.listingId);
-  return (
-    <Screen header={<NavigationBar title={getText('enquiries.title')} />}>
-      <Text variant="secondary" color="foregroundMuted" numberOfLines={2} style={styles.listing}>
+  const title = (
+    <>
+      <Text role="heading" variant="heading" numberOfLines={1}>
+        {getText('enquiries.title')}
+      </Text>
+      <Text variant="caption" color="foregroundMuted" numberOfLines={1}>
         {route.params.title}
       </Text>
+    </>
+  );
+  return (
+    <Screen header={<NavigationBar title={title} />}>
       <QueryList
         query={enquiries}
         items={enquiries.data}
@@ -52,7 +59,4 @@ export function EnquiriesScreen({ route }: ScreenProps<'Enquiries'>): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
-  listing: { paddingHorizontal: sizes.sideInset },
-  heading: { paddingTop: spacing.lg },
-});
+const styles = StyleSheet.create({ heading: { paddingTop: spacing.md } });
