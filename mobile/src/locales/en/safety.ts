@@ -71,7 +71,7 @@ export const accountData = {
       messages: 'Every message you sent',
     },
     keptTitle: 'What stays',
-    kept: 'People you wrote to keep their own messages and see “Deleted user”. A copy of anything that was reported is kept for 90 days after the decision. If a report leads to a suspension, your email addresses can’t be used again.',
+    kept: 'The other people in your chats keep their own messages and see “Deleted user”. A copy of anything that was reported is kept for 90 days after the decision. If a report leads to a suspension, your email addresses can’t be used again.',
     keptSuspended: 'Because your account is suspended, this email address can’t sign up again.',
     action: 'Delete my account',
     confirm: {
