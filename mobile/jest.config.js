@@ -27,4 +27,6 @@ module.exports = {
   globalTeardown: '<rootDir>/tests/support/globalTeardown.mjs',
   testTimeout: 60_000,
   maxWorkers: '50%',
+  // On a busy machine, a worker takes longer than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5_000,
 };
