@@ -1,11 +1,11 @@
 import { readData, type Schemas } from './api.ts';
 import type { SignedInUser } from './users.ts';
 
-/** Returns the queue's items of one lister as a single page. All tests of a run share the queue. */
-export async function loadQueueOfLister(
+/** Returns the queue's items of one lister. All tests of a run share the queue. */
+export async function listQueueItemsOfLister(
   moderator: SignedInUser,
   lister: SignedInUser,
-): Promise<{ items: Schemas['VerificationItem'][]; nextCursor: null }> {
+): Promise<Schemas['VerificationItem'][]> {
   const items: Schemas['VerificationItem'][] = [];
   let cursor: string | undefined;
   do {
@@ -14,5 +14,5 @@ export async function loadQueueOfLister(
     items.push(...page.items.filter(({ listing }) => listing.ownerId === lister.id));
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
-  return { items, nextCursor: null };
+  return items;
 }

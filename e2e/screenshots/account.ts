@@ -1,5 +1,4 @@
-import { openApp } from '../support/app.ts';
-import { getButton } from '../support/listingEditor.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { failRequests, setOffline } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';
 

@@ -4,8 +4,7 @@ import { openChatSocket, sendMessages, startConversation } from '../../dev/clien
 import type { Schemas } from '../../dev/client/api.ts';
 import { fetchRoomPhoto } from '../../dev/client/devService.ts';
 import { uploadMedia } from '../../dev/client/media.ts';
-import { openApp } from '../support/app.ts';
-import { getButton } from '../support/listingEditor.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { captureLoadStates } from '../support/loadStates.ts';
 import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';

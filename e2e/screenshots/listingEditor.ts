@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { approveListing, createPendingListing } from '../../dev/client/listings.ts';
 import { findUniversity } from '../../dev/client/users.ts';
-import { openApp, pickFiles } from '../support/app.ts';
-import { addPhotos, getButton, PDF_FILE } from '../support/listingEditor.ts';
+import { getButton, openApp, pickFiles } from '../support/app.ts';
+import { addPhotos, PDF_FILE } from '../support/listingEditor.ts';
 import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';
 

@@ -1,8 +1,8 @@
 import { fetchRoomPhoto } from '../../dev/client/devService.ts';
 import { approveListing, createPendingListing } from '../../dev/client/listings.ts';
 import { uploadMedia } from '../../dev/client/media.ts';
-import { openApp } from '../support/app.ts';
-import { getButton, PDF_FILE } from '../support/listingEditor.ts';
+import { getButton, openApp } from '../support/app.ts';
+import { PDF_FILE } from '../support/listingEditor.ts';
 import { limitQueueToLister } from '../support/moderation.ts';
 import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';

@@ -1,6 +1,5 @@
 import { approveListing, createPendingListing, rejectListing } from '../../dev/client/listings.ts';
-import { openApp } from '../support/app.ts';
-import { getButton } from '../support/listingEditor.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';
 

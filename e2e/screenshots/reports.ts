@@ -1,8 +1,8 @@
 import { listCasesOfAuthor, reportTarget, resolveCase } from '../../dev/client/safety.ts';
-import { openApp } from '../support/app.ts';
-import { getButton } from '../support/listingEditor.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { captureLoadStates } from '../support/loadStates.ts';
-import { chooseMenuAction, limitList, openQueueOfKind } from '../support/safety.ts';
+import { stubList } from '../support/network.ts';
+import { chooseMenuAction, openQueueOfKind } from '../support/safety.ts';
 import { expect, scene } from '../support/scene.ts';
 
 scene('report queue', async ({ page, text, logins, capture }) => {
@@ -36,7 +36,7 @@ scene(
     await createActiveListing();
     await reportTarget(seeker, 'user', lister.id, { reason: 'impersonation' });
     await lister.api.DELETE('/me');
-    await limitList(page, '/moderation/reports', () => listCasesOfAuthor(moderator, lister));
+    await stubList(page, '/moderation/reports', () => listCasesOfAuthor(moderator, lister));
     await openApp(page, moderator);
     await openQueueOfKind(page, 'reports', text);
     await page.getByRole('button', { name: 'Lena' }).click();
@@ -97,12 +97,12 @@ scene('no past decisions', async ({ page, text, logins, capture }) => {
     await chooseMenuAction(page, text.decisionLog.title, text);
   });
 
-  await limitList(page, apiPath, async () => []);
+  await stubList(page, apiPath, async () => []);
   await getButton(page, text.common.retry).click();
   await expect(page.getByText(text.decisionLog.emptyTitle)).toBeVisible();
   await capture('5c-log-empty');
 
-  await limitList(page, '/moderation/suspensions', async () => []);
+  await stubList(page, '/moderation/suspensions', async () => []);
   await getButton(page, text.common.back).click();
   await chooseMenuAction(page, text.suspendedAccounts.title, text);
   await expect(page.getByText(text.suspendedAccounts.emptyTitle)).toBeVisible();

@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Schemas } from '../../dev/client/api.ts';
 import { createRoommate, likeStudent, verifyStudent } from '../../dev/client/roommates.ts';
-import { openApp } from '../support/app.ts';
-import { getButton } from '../support/listingEditor.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { captureLoadStates } from '../support/loadStates.ts';
 import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { dragTopCard, getTopCard, openNearbyDeck, openRoommatesTab } from '../support/roommates.ts';

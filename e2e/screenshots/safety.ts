@@ -1,9 +1,8 @@
 import { sendMessages, startConversation } from '../../dev/client/chat.ts';
 import { reportTarget, resolveCase } from '../../dev/client/safety.ts';
 import { signIn } from '../../dev/client/users.ts';
-import { openApp } from '../support/app.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { getMessage } from '../support/chat.ts';
-import { getButton } from '../support/listingEditor.ts';
 import { captureLoadStates } from '../support/loadStates.ts';
 import { failRequests, setOffline } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';

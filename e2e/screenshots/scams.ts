@@ -1,6 +1,5 @@
 import { SCAM_LISTING_TITLE } from '../../dev/seed/scam.ts';
-import { openApp } from '../support/app.ts';
-import { getButton } from '../support/listingEditor.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { expect, scene } from '../support/scene.ts';
 
 scene('chat warning', async ({ page, text, logins, capture }) => {

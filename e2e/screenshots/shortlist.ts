@@ -4,8 +4,7 @@ import { sendMessages } from '../../dev/client/chat.ts';
 import { createMatch, createRoommate } from '../../dev/client/roommates.ts';
 import { shortlistListing } from '../../dev/client/searches.ts';
 import type { en } from '../../mobile/src/locales/en/index.ts';
-import { openApp } from '../support/app.ts';
-import { getButton } from '../support/listingEditor.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';
 

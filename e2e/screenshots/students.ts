@@ -1,8 +1,8 @@
 import { waitForCode } from '../../dev/client/devService.ts';
 import { rejectLetter } from '../../dev/client/roommates.ts';
 import { generateEmail, signIn } from '../../dev/client/users.ts';
-import { openApp, pickFiles } from '../support/app.ts';
-import { getButton, PDF_FILE } from '../support/listingEditor.ts';
+import { getButton, openApp, pickFiles } from '../support/app.ts';
+import { PDF_FILE } from '../support/listingEditor.ts';
 import { failRequests, stallRequests } from '../support/network.ts';
 import { openRoommatesTab } from '../support/roommates.ts';
 import { expect, scene } from '../support/scene.ts';

@@ -6,8 +6,7 @@ import {
   getViewingTime,
   offerViewing,
 } from '../../dev/client/viewings.ts';
-import { openApp } from '../support/app.ts';
-import { getButton } from '../support/listingEditor.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { captureLoadStates } from '../support/loadStates.ts';
 import { failRequests, setOffline, stallRequests } from '../support/network.ts';
 import { expect, scene } from '../support/scene.ts';

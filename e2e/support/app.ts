@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { LaunchOptions } from '../../dev/app/browser/launchOptions.ts';
 import type { SignedInUser } from '../../dev/client/users.ts';
@@ -34,6 +34,10 @@ export async function openRegisteredApp(page: Page, user: SignedInUser): Promise
   );
   await openApp(page, user, { pushPermission: 'granted' });
   await registration;
+}
+
+export function getButton(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
 }
 
 /** Runs `openPicker`, and answers the photo or document picker that it opens with `files`. */

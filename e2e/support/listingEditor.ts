@@ -1,11 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { readData, type Schemas } from '../../dev/client/api.ts';
 import { fetchRoomPhoto } from '../../dev/client/devService.ts';
 import { getStackAddress } from '../../dev/client/stackAddress.ts';
 import type { SignedInUser } from '../../dev/client/users.ts';
 import * as commonText from '../../mobile/src/locales/en/common.ts';
-import { pickFiles, type PickedFile } from './app.ts';
+import { getButton, pickFiles, type PickedFile } from './app.ts';
 import { expect } from './fixtures.ts';
 
 export const PDF_FILE: PickedFile = {
@@ -13,10 +13,6 @@ export const PDF_FILE: PickedFile = {
   mimeType: 'application/pdf',
   buffer: Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n'),
 };
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 async function createPhotoFile(): Promise<PickedFile> {
   const photo = await fetchRoomPhoto(getStackAddress());

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { loadQueueOfLister } from '../../dev/client/moderation.ts';
+import { listQueueItemsOfLister } from '../../dev/client/moderation.ts';
 import type { SignedInUser } from '../../dev/client/users.ts';
 import { expect } from './fixtures.ts';
+import { stubList } from './network.ts';
 
 /** Leaves the items of other tests out of the queue that `page` receives. */
 export async function limitQueueToLister(
@@ -10,9 +11,8 @@ export async function limitQueueToLister(
   moderator: SignedInUser,
   lister: SignedInUser,
 ): Promise<void> {
-  await page.route(
-    ({ pathname }) => pathname === '/moderation/verifications',
-    async (route) => route.fulfill({ json: await loadQueueOfLister(moderator, lister) }),
+  await stubList(page, '/moderation/verifications', () =>
+    listQueueItemsOfLister(moderator, lister),
   );
 }
 

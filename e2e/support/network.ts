@@ -40,6 +40,17 @@ export function failRequests(
   return interceptRequests(page, apiPath, (route) => route.fulfill({ status, json }));
 }
 
+/** Answers the list at `apiPath` with one page, such as to leave out the items of other tests. */
+export function stubList(
+  page: Page,
+  apiPath: ApiPath,
+  loadItems: () => Promise<unknown[]>,
+): Promise<Restore> {
+  return interceptRequests(page, apiPath, async (route) =>
+    route.fulfill({ json: { items: await loadItems(), nextCursor: null } }),
+  );
+}
+
 export async function setOffline(page: Page, isOffline = true): Promise<void> {
   await page.context().setOffline(isOffline);
 }

@@ -2,9 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { SignedInUser } from '../../dev/client/users.ts';
 import { en } from '../../mobile/src/locales/en/index.ts';
-import { openApp } from './app.ts';
+import { getButton, openApp } from './app.ts';
 import { expect } from './fixtures.ts';
-import { getButton } from './listingEditor.ts';
 
 export function getTopCard(page: Page): Locator {
   return page.getByRole('article');

@@ -1,19 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { en } from '../../mobile/src/locales/en/index.ts';
-import { getButton } from './listingEditor.ts';
-
-/** Answers the list at `apiPath` with `loadItems`, which leaves out the items of other tests. */
-export async function limitList(
-  page: Page,
-  apiPath: string,
-  loadItems: () => Promise<unknown[]>,
-): Promise<void> {
-  await page.route(
-    ({ pathname }) => pathname === apiPath,
-    async (route) => route.fulfill({ json: { items: await loadItems(), nextCursor: null } }),
-  );
-}
+import { getButton } from './app.ts';
 
 export async function openQueueOfKind(
   page: Page,

@@ -1,6 +1,6 @@
 import { listMessageBodies, sendMessages } from '../../dev/client/chat.ts';
 import { fetchRoomPhoto } from '../../dev/client/devService.ts';
-import { openApp, pickFiles, setForeground } from '../support/app.ts';
+import { getButton, openApp, pickFiles, setForeground } from '../support/app.ts';
 import {
   getComposer,
   getMarks,
@@ -10,7 +10,6 @@ import {
   test,
 } from '../support/chat.ts';
 import { expect } from '../support/fixtures.ts';
-import { getButton } from '../support/listingEditor.ts';
 import { setOffline } from '../support/network.ts';
 
 const FIRST_MESSAGE = 'Is the room still free?';

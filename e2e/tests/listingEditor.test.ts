@@ -1,14 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { openApp } from '../support/app.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
-import {
-  addPhotos,
-  fillNewListing,
-  getButton,
-  listOwnListings,
-  openStep,
-} from '../support/listingEditor.ts';
+import { addPhotos, fillNewListing, listOwnListings, openStep } from '../support/listingEditor.ts';
 import { failRequests } from '../support/network.ts';
 
 async function startAtStep(page: Page, title: string): Promise<void> {

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { openApp } from '../support/app.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { fillNewListing, getButton, listOwnListings, openStep } from '../support/listingEditor.ts';
+import { fillNewListing, listOwnListings, openStep } from '../support/listingEditor.ts';
 import { openQueue, openQueueItem } from '../support/moderation.ts';
 
 const EMPTY_SEARCH = /^No places/;

@@ -1,7 +1,7 @@
 import { approveListing } from '../../dev/client/listings.ts';
-import { openApp } from '../support/app.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { getButton, listOwnListings } from '../support/listingEditor.ts';
+import { listOwnListings } from '../support/listingEditor.ts';
 import { limitQueueToLister, openQueue, openQueueItem } from '../support/moderation.ts';
 
 const PAGE_SIZE = 20;

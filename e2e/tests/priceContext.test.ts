@@ -1,7 +1,7 @@
 import { createPriceRange } from '../../dev/client/listings.ts';
-import { openApp } from '../support/app.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { getButton, openStep } from '../support/listingEditor.ts';
+import { openStep } from '../support/listingEditor.ts';
 
 const USUAL_RANGE = /^Most rooms in .* ask €340 to €460\.$/;
 

@@ -7,9 +7,9 @@ import {
   type ProfileFields,
 } from '../../dev/client/roommates.ts';
 import { generateEmail, type SignedInUser } from '../../dev/client/users.ts';
-import { openApp } from '../support/app.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { test as baseTest, expect } from '../support/fixtures.ts';
-import { getButton, PDF_FILE } from '../support/listingEditor.ts';
+import { PDF_FILE } from '../support/listingEditor.ts';
 import { openQueue } from '../support/moderation.ts';
 import { failRequests } from '../support/network.ts';
 import { dragTopCard, getTopCard, openNearbyDeck, openRoommatesTab } from '../support/roommates.ts';

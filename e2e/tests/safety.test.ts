@@ -12,12 +12,12 @@ import {
   resolveCase,
 } from '../../dev/client/safety.ts';
 import { signIn } from '../../dev/client/users.ts';
-import { openApp } from '../support/app.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { getMessage, openConversation, sendText, showConversation, test } from '../support/chat.ts';
 import { expect } from '../support/fixtures.ts';
-import { getButton } from '../support/listingEditor.ts';
+import { stubList } from '../support/network.ts';
 import { getTopCard, openNearbyDeck } from '../support/roommates.ts';
-import { chooseMenuAction, limitList, openQueueOfKind } from '../support/safety.ts';
+import { chooseMenuAction, openQueueOfKind } from '../support/safety.ts';
 
 async function deleteAccount(page: Page) {
   await getButton(page, 'Profile & privacy').click();
@@ -137,7 +137,7 @@ test('a message reported by a long press is removed by a moderator', async ({
   await page.getByRole('radio', { name: 'Scam or asks for money' }).click();
   await getButton(page, 'Send report').click();
   await getButton(page, 'Done').click();
-  await limitList(otherPage, '/moderation/reports', () => listCasesOfAuthor(moderator, lister));
+  await stubList(otherPage, '/moderation/reports', () => listCasesOfAuthor(moderator, lister));
   await openApp(otherPage, moderator);
 
   await openQueueOfKind(otherPage, 'reports');
@@ -196,7 +196,7 @@ test('a student goes on with a city and gets the university that a moderator add
   await getButton(page, 'Ask us to add it').click();
   await getButton(page, 'Get started').click();
   await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
-  await limitList(otherPage, '/moderation/university-requests', () =>
+  await stubList(otherPage, '/moderation/university-requests', () =>
     listRequestsOfCity(moderator, city.id),
   );
   await openApp(otherPage, moderator);

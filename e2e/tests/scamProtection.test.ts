@@ -3,10 +3,9 @@ import { fetchRoomPhoto } from '../../dev/client/devService.ts';
 import { createPriceRange } from '../../dev/client/listings.ts';
 import { uploadMedia } from '../../dev/client/media.ts';
 import { shrinkPhoto } from '../../dev/seed/pictures/copies.ts';
-import { openApp } from '../support/app.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { getMessage, openConversation, sendText, test } from '../support/chat.ts';
 import { expect } from '../support/fixtures.ts';
-import { getButton } from '../support/listingEditor.ts';
 import { limitQueueToLister, openQueue } from '../support/moderation.ts';
 
 const SCAM_MESSAGE = 'Please pay the deposit before the viewing.';

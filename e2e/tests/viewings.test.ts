@@ -1,10 +1,9 @@
 import { addDays, format } from 'date-fns';
 
 import { listMail } from '../../dev/client/devService.ts';
-import { openApp } from '../support/app.ts';
+import { getButton, openApp } from '../support/app.ts';
 import { getMessage, openConversation, test } from '../support/chat.ts';
 import { expect } from '../support/fixtures.ts';
-import { getButton } from '../support/listingEditor.ts';
 
 test.beforeEach(({ conversationId }) => void conversationId);
 

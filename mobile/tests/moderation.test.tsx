@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { readData } from '../../dev/client/api';
 import { approveListing, createPendingListing } from '../../dev/client/listings';
 import { uploadMedia } from '../../dev/client/media';
-import { loadQueueOfLister } from '../../dev/client/moderation';
+import { listQueueItemsOfLister } from '../../dev/client/moderation';
 import { createUniversity, createUser, type SignedInUser } from '../../dev/client/users';
 import { stubList } from './support/network';
 import { fillField, pressButton, renderApp, stack } from './support/renderApp';
@@ -20,10 +20,7 @@ async function createQueueItem() {
 }
 
 async function openQueueItem(moderator: SignedInUser, lister: SignedInUser) {
-  stubList(
-    '/moderation/verifications',
-    async () => (await loadQueueOfLister(moderator, lister)).items,
-  );
+  stubList('/moderation/verifications', () => listQueueItemsOfLister(moderator, lister));
   const services = await renderApp(moderator);
   await pressButton('Profile & privacy');
   await pressButton(/^Moderation queue/);

@@ -5,7 +5,14 @@ import { verifyStudent } from '../../dev/client/roommates';
 import { createUser, type SignedInUser } from '../../dev/client/users';
 import { askAvailability, bookViewing, offerViewing } from '../../dev/client/viewings';
 import { createConversation, showConversation } from './support/chat';
-import { fillField, pressButton, renderApp, stack } from './support/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+  pressTab,
+  renderApp,
+  stack,
+} from './support/renderApp';
 
 async function openOfferForm() {
   const { lister } = await createConversation();
@@ -16,7 +23,7 @@ async function openOfferForm() {
 
 async function openMyListings(lister: SignedInUser) {
   await renderApp(lister);
-  await userEvent.press(await screen.findByRole('tab', { name: 'My listings' }));
+  await pressTab('My listings');
 }
 
 describe('viewing offer', () => {
@@ -41,7 +48,7 @@ describe('viewing offer', () => {
 
   it('shows a link without https as an error at its field', async () => {
     await openOfferForm();
-    await userEvent.press(await screen.findByRole('radio', { name: 'By video' }));
+    await pressRadio('By video');
     await fillField('Video link', 'http://meet.example/room');
 
     await pressButton('Send times');
@@ -83,14 +90,17 @@ describe('viewing card', () => {
 
   it('loses a time when another enquirer books it', async () => {
     const { seeker, lister, university, listingId, conversationId } = await createConversation();
-    const rival = await createUser(stack, { university });
-    const rivalOffer = await offerViewing(lister, await startConversation(stack, rival, listingId));
+    const otherSeeker = await createUser(stack, { university });
+    const otherOffer = await offerViewing(
+      lister,
+      await startConversation(stack, otherSeeker, listingId),
+    );
     await offerViewing(lister, conversationId);
     await renderApp(seeker);
     await showConversation('Lena');
     await screen.findAllByRole('button', { name: /, Choose$/ });
 
-    const booking = bookViewing(rival, rivalOffer);
+    const booking = bookViewing(otherSeeker, otherOffer);
 
     expect(await screen.findByText('Not free')).toBeOnTheScreen();
     await booking;
