@@ -6,7 +6,7 @@ import {
   reportTarget,
   resolveCase,
 } from '../../dev/client/safety';
-import { createUser, type SignedInUser } from '../../dev/client/users';
+import { createUser, signIn, type SignedInUser } from '../../dev/client/users';
 import { createCityWithListings } from './support/listings';
 import { stubList } from './support/network';
 import { fillField, pressButton, pressRadio, renderApp, stack } from './support/renderApp';
@@ -76,6 +76,22 @@ describe('a reported case', () => {
 
     await screen.findByText('Suspended, with your reason.');
     expect((await lister.api.GET('/me')).data?.suspensionReason).toMatch(/^Spam and advertising/);
+  });
+
+  it('suspends the address of an author who has deleted the account', async () => {
+    const { seeker, lister, moderator, listings } = await createCityWithListings({});
+    await reportTarget(seeker, 'listing', listings[0]!.id);
+    await lister.api.DELETE('/me');
+    stubList('/moderation/reports', () => listCasesOfAuthor(moderator, lister));
+    await openQueue(moderator, /^Reports/);
+    await pressButton(/^Bright room near campus/);
+
+    await pressButton('Take action');
+    await pressButton('Suspend the account');
+    await pressButton(/^Spam and advertising/);
+
+    await screen.findByText('Suspended, with your reason.');
+    await expect(signIn(stack, lister.email)).rejects.toThrow(/suspended/);
   });
 });
 
