@@ -169,6 +169,12 @@ fn resolve_address(
 ) -> (TextChange, TextChange) {
     let street = check_text(errors, "street", street, validate_address);
     let exact_address = check_text(errors, "exactAddress", exact_address, validate_address);
+    // Only its house number shows that the "Seven" of "12 Seven Sisters Road" belongs to the name.
+    if let (Some(Some(name)), Some(Some(address))) = (&street, &exact_address)
+        && extract_street_name(address) == Some(name)
+    {
+        return (street, exact_address);
+    }
     let (field, typed_text) = match (&street, &exact_address) {
         (Some(Some(text)), _) => ("street", text.clone()),
         (_, Some(Some(text))) => ("exactAddress", text.clone()),

@@ -62,6 +62,14 @@ static SPELLED_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
     compile_pattern(&[NUMBER_LABEL, r"\b", word, "(?:", joiner, word, r")*\b"])
 });
 
+/// Matches the start of a street's name that a spelled number continues, as in "Calle Dos de Mayo"
+/// and "rue des Quatre Vents".
+static NAME_PREFIX: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(&[r"
+        ^\s*(?:rue|avenue|boulevard|chemin|quai|place|calle|carrer|carrera|avenida|paseo|plaza)
+        (?:\s+(?:de|del|des|du|la|las|les|los))*\s+$"])
+});
+
 /// Matches the name of a building or a resident. The group `street_type` marks a street that is
 /// named after a building, such as "Carlton House Terrace".
 static BUILDING_NAME: LazyLock<Regex> = LazyLock::new(|| {
@@ -121,8 +129,10 @@ fn list_candidates(address: &str) -> Vec<Candidate<'_>> {
         let mut parts = split_at_numbers(segment);
         // Beside a house number in digits, a spelled number is part of the name: "12 Nine Elms Lane".
         if !has_house_number {
-            let split_part = |part| SPELLED_NUMBER.split(part);
-            parts = parts.into_iter().flat_map(split_part).collect();
+            parts = parts
+                .into_iter()
+                .flat_map(split_at_spelled_numbers)
+                .collect();
         }
         let names = parts
             .into_iter()
@@ -154,6 +164,20 @@ fn split_at_numbers(segment: &str) -> Vec<&str> {
         }
     }
     parts.push(&segment[part_start..]);
+    parts
+}
+
+fn split_at_spelled_numbers(text: &str) -> Vec<&str> {
+    let mut parts = Vec::new();
+    let mut part_start = 0;
+    for number in SPELLED_NUMBER.find_iter(text) {
+        let preceding_text = &text[part_start..number.start()];
+        if !NAME_PREFIX.is_match(preceding_text) {
+            parts.push(preceding_text);
+            part_start = number.end();
+        }
+    }
+    parts.push(&text[part_start..]);
     parts
 }
 

@@ -80,6 +80,10 @@ fn house_name_is_removed(#[case] typed: &str, #[case] expected: &str) {
 #[case("vingt et un rue de Rivoli", "rue de Rivoli")]
 #[case("Calle Mayor treinta y cinco", "Calle Mayor")]
 #[case("Calle Mayor dieciséis, 3º B", "Calle Mayor")]
+#[case("Calle Dos de Mayo cinco", "Calle Dos de Mayo")]
+#[case("Calle Mayor cinco piso dos", "Calle Mayor")]
+#[case("douze rue des Quatre Vents", "rue des Quatre Vents")]
+#[case("Park Avenue twelve", "Park Avenue")]
 #[case("Atatürk Cad. No: On İki", "Atatürk Cad.")]
 fn spelled_house_number_is_removed(#[case] typed: &str, #[case] expected: &str) {
     assert_eq!(extract_street_name(typed), Some(expected));
@@ -89,6 +93,10 @@ fn spelled_house_number_is_removed(#[case] typed: &str, #[case] expected: &str) 
 #[case("12 Seven Sisters Road", "Seven Sisters Road")]
 #[case("12, rue des Quatre Vents", "rue des Quatre Vents")]
 #[case("Calle Dos de Mayo, nº 5", "Calle Dos de Mayo")]
+#[case("Calle Dos de Mayo", "Calle Dos de Mayo")]
+#[case("rue des Quatre Vents", "rue des Quatre Vents")]
+#[case("Calle de las Tres Cruces", "Calle de las Tres Cruces")]
+#[case("Calle Ocho", "Calle Ocho")]
 #[case("3 Carlton House Terrace", "Carlton House Terrace")]
 #[case("7 Old Farm Road", "Old Farm Road")]
 #[case("Tennyson Road", "Tennyson Road")]
@@ -119,4 +127,21 @@ async fn public_street_has_no_house_number() {
         .expect_json();
 
     assert_eq!(response, json!({ "street": "Turmstraße" }));
+}
+
+#[rstest]
+#[case("Calle Dos de Mayo", "Calle Dos de Mayo 5")]
+#[case("Seven Sisters Road", "12 Seven Sisters Road")]
+#[tokio::test]
+async fn street_that_agrees_with_the_exact_address_is_kept(
+    #[case] street: &str,
+    #[case] exact_address: &str,
+) {
+    let app = spawn_test_app().await;
+    let owner = app.create_user().await;
+    let address = json!({ "street": street, "exactAddress": exact_address });
+
+    let listing = app.post_listing(&owner, address).await.expect_json();
+
+    assert_eq!(listing["street"], street);
 }
