@@ -19,7 +19,7 @@ export const riskSignals = {
     title: 'Foto aus einem anderen Konto',
     description: 'Es wurde zuerst für „%{title}“ hochgeladen.',
     thisPhoto: 'Dieses Inserat',
-    otherPhoto: 'Das andere Inserat',
+    otherPhoto: 'Das andere',
     open: 'Anderes Inserat öffnen',
   },
   lowRent: {

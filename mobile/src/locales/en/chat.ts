@@ -1,6 +1,6 @@
 export const chats = {
   filter: { all: 'All', listing: 'Places', roommate: 'Roommates' },
-  role: { seeker: 'Seeker', lister: 'Lister', roommate: 'Roommate match' },
+  role: { seeker: 'Seeker', lister: 'Lister', roommate: 'Match' },
   typing: 'typing…',
   ownPreview: 'You: %{text}',
   draftPreview: 'Draft: %{text}',

@@ -18,7 +18,7 @@ export const riskSignals = {
     title: 'Photo used by another account',
     description: 'It was uploaded first for “%{title}”.',
     thisPhoto: 'This listing',
-    otherPhoto: 'The other listing',
+    otherPhoto: 'Other listing',
     open: 'Open the other listing',
   },
   lowRent: {

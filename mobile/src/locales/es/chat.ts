@@ -2,7 +2,7 @@ import type { Messages } from '../types';
 
 export const chats: Messages['chats'] = {
   filter: { all: 'Todos', listing: 'Anuncios', roommate: 'Compañeros' },
-  role: { seeker: 'Busca', lister: 'Anunciante', roommate: 'Match de piso' },
+  role: { seeker: 'Busca', lister: 'Anunciante', roommate: 'Match' },
   typing: 'escribiendo…',
   ownPreview: 'Tú: %{text}',
   draftPreview: 'Borrador: %{text}',

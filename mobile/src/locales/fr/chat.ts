@@ -2,7 +2,7 @@ import type { Messages } from '../types';
 
 export const chats: Messages['chats'] = {
   filter: { all: 'Toutes', listing: 'Annonces', roommate: 'Colocs' },
-  role: { seeker: 'En recherche', lister: 'Propose un logement', roommate: 'Match coloc' },
+  role: { seeker: 'En recherche', lister: 'Annonceur', roommate: 'Match coloc' },
   typing: 'écrit…',
   ownPreview: 'Toi : %{text}',
   draftPreview: 'Brouillon : %{text}',
