@@ -43,7 +43,9 @@ function buildSystemBarStyle({ top, bottom }: { top: number; bottom: number }): 
 async function waitForImages(page: Page): Promise<void> {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+    [...document.images].every(
+      (image) => (image.complete || image.loading === 'lazy') && image.getAnimations().length === 0,
+    ),
   );
 }
 
