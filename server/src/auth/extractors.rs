@@ -66,7 +66,8 @@ impl FromRequestParts<AppState> for PossiblySuspended {
 }
 
 /// A `CurrentUser`, with the connection that authenticated them. The pool tests each connection
-/// that returns to it, so a route that keeps this one saves a round trip.
+/// that returns to it, so a route that keeps this one saves a round trip. Such a route must not
+/// also use `state.pool`, which concurrent requests could then exhaust.
 pub struct ConnectedUser(pub CurrentUser, pub PoolConnection<Postgres>);
 
 impl FromRequestParts<AppState> for ConnectedUser {

@@ -1,5 +1,5 @@
 //! Commits the concurrent writes of many sockets in one transaction, because the transaction costs
-//! more than the write. No write waits for others: a batch is what queued during the previous one.
+//! more than the write. There is no timer: a batch is what queued during the previous one.
 
 use std::{slice, time::Duration};
 
@@ -67,25 +67,37 @@ async fn run_worker<W: BatchedWrite>(
         // Every batch locks its conversations in the same order.
         entries.sort_by_key(|(write, _)| write.get_conversation_id());
         let (batch, replies): (Vec<W>, Vec<Reply<W>>) = entries.drain(..).unzip();
-        if let Ok(Ok(outputs)) = time::timeout(BATCH_TIMEOUT, commit_batch(&pool, &batch)).await {
-            for (reply, output) in replies.into_iter().zip(outputs) {
-                reply.send(Ok(output)).ok();
+        match commit_batch(&pool, &batch).await {
+            Ok(outputs) => {
+                for (reply, output) in replies.into_iter().zip(outputs) {
+                    reply.send(Ok(output)).ok();
+                }
             }
-        } else {
             // Separately, each write waits for its own locks and reports its own error.
-            for (reply, write) in replies.into_iter().zip(batch) {
-                let pool = pool.clone();
-                tokio::spawn(async move { reply.send(commit_single(&pool, &write).await).ok() });
+            Err(error) => {
+                tracing::warn!("repeating {} writes separately: {error}", batch.len());
+                for (reply, write) in replies.into_iter().zip(batch) {
+                    let pool = pool.clone();
+                    tokio::spawn(
+                        async move { reply.send(commit_single(&pool, &write).await).ok() },
+                    );
+                }
             }
         }
     }
 }
 
-async fn commit_batch<W: BatchedWrite>(pool: &PgPool, batch: &[W]) -> sqlx::Result<Vec<W::Output>> {
-    let mut transaction = pool.begin_with(BEGIN_STATEMENT).await?;
-    let outputs = W::execute_batch(&mut transaction, batch).await?;
-    transaction.commit().await?;
-    Ok(outputs)
+async fn commit_batch<W: BatchedWrite>(
+    pool: &PgPool,
+    batch: &[W],
+) -> anyhow::Result<Vec<W::Output>> {
+    let run_transaction = async {
+        let mut transaction = pool.begin_with(BEGIN_STATEMENT).await?;
+        let outputs = W::execute_batch(&mut transaction, batch).await?;
+        transaction.commit().await?;
+        Ok(outputs)
+    };
+    time::timeout(BATCH_TIMEOUT, run_transaction).await?
 }
 
 async fn commit_single<W: BatchedWrite>(pool: &PgPool, write: &W) -> sqlx::Result<W::Output> {

@@ -7,9 +7,7 @@ use tokio::time;
 
 use super::messages::load_messages;
 use crate::{
-    notifications::{Notification, enqueue_mail, enqueue_push},
-    realtime::ServerEvent,
-    state::AppState,
+    jobs::enqueue_jobs, notifications::Notification, realtime::ServerEvent, state::AppState,
 };
 
 pub(super) const PUSH_DELAY: TimeDelta = TimeDelta::seconds(3);
@@ -55,17 +53,20 @@ pub async fn enqueue_due_notifications(state: &AppState) -> sqlx::Result<()> {
     )
     .fetch_all(&mut *transaction)
     .await?;
+    let mut jobs = Vec::new();
     for row in &rows {
         let notification = Notification::Message {
             conversation_id: row.conversation_id,
         };
         if row.is_push_due && state.config.push_gateway_url.is_some() {
-            enqueue_push(&mut transaction, row.user_id, notification, now).await?;
+            jobs.push(notification.into_push_job(row.user_id));
         }
         if row.is_mail_due {
-            enqueue_mail(&mut transaction, row.user_id, notification, now).await?;
+            jobs.push(notification.into_mail_job(row.user_id));
         }
     }
+    // One statement, because messages and receipts wait for the locked rows.
+    enqueue_jobs(&mut *transaction, &jobs, now).await?;
     transaction.commit().await?;
 
     // An online recipient misses a message if its instance stops between the commit and the relay.

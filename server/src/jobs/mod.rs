@@ -4,6 +4,8 @@
 mod scheduler;
 mod worker;
 
+use std::slice;
+
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::{PgExecutor, types::Json};
@@ -136,10 +138,22 @@ pub async fn enqueue_job(
     job: &Job,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
+    enqueue_jobs(executor, slice::from_ref(job), now).await
+}
+
+/// Does what `enqueue_job` does for each of `jobs`, in one statement.
+pub async fn enqueue_jobs(
+    executor: impl PgExecutor<'_>,
+    jobs: &[Job],
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    if jobs.is_empty() {
+        return Ok(());
+    }
     sqlx::query!(
-        "WITH job AS (INSERT INTO jobs (payload, run_at) VALUES ($1, $2))
+        "WITH job AS (INSERT INTO jobs (payload, run_at) SELECT jsonb_array_elements($1), $2)
          SELECT FROM pg_notify($3, '')",
-        Json(job) as _,
+        Json(jobs) as _,
         now,
         NOTIFICATION_CHANNEL,
     )

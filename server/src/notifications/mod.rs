@@ -14,7 +14,7 @@ use uuid::Uuid;
 pub use self::{
     content::Channel, mail::send_notification_mail, push::send_push, routes::create_router,
 };
-use crate::jobs::{Job, enqueue_job};
+use crate::jobs::{Job, enqueue_job, enqueue_jobs};
 
 /// What a notification is about. It is the `data` of a push, which tells the app what a tap opens.
 #[derive(Clone, Copy, Debug, Deserialize, Serialize, ToSchema)]
@@ -46,42 +46,31 @@ pub enum Notification {
     StudentStatus,
 }
 
-/// The job composes the text, and sends nothing if the notification is off or obsolete by then.
+/// A job composes the text, and sends nothing if the notification is off or obsolete by then.
+impl Notification {
+    pub fn into_push_job(self, user_id: Uuid) -> Job {
+        Job::SendPush {
+            push_id: Uuid::new_v4(),
+            user_id,
+            notification: self,
+        }
+    }
+
+    pub fn into_mail_job(self, user_id: Uuid) -> Job {
+        Job::SendNotificationMail {
+            user_id,
+            notification: self,
+        }
+    }
+}
+
 pub async fn enqueue_push(
     connection: &mut PgConnection,
     user_id: Uuid,
     notification: Notification,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
-    let push_id = Uuid::new_v4();
-    enqueue_job(
-        connection,
-        &Job::SendPush {
-            push_id,
-            user_id,
-            notification,
-        },
-        now,
-    )
-    .await
-}
-
-/// The job composes the text, and sends nothing if the notification is off or obsolete by then.
-pub async fn enqueue_mail(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    notification: Notification,
-    now: DateTime<Utc>,
-) -> sqlx::Result<()> {
-    enqueue_job(
-        connection,
-        &Job::SendNotificationMail {
-            user_id,
-            notification,
-        },
-        now,
-    )
-    .await
+    enqueue_job(connection, &notification.into_push_job(user_id), now).await
 }
 
 pub async fn enqueue_push_and_mail(
@@ -90,6 +79,9 @@ pub async fn enqueue_push_and_mail(
     notification: Notification,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
-    enqueue_push(connection, user_id, notification, now).await?;
-    enqueue_mail(connection, user_id, notification, now).await
+    let jobs = [
+        notification.into_push_job(user_id),
+        notification.into_mail_job(user_id),
+    ];
+    enqueue_jobs(connection, &jobs, now).await
 }

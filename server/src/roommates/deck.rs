@@ -12,7 +12,8 @@ use crate::{
 };
 
 const NEARBY_RADIUS_KM: f64 = 50.0;
-/// A student of another university lacks its 20 points, or 10 of them if it is not visible.
+/// A student of another university lacks its 20 points, or 10 of them if it is not visible. Both
+/// values follow from the weights in the SQL function `list_compatibility_scores`.
 const MAX_SCORE_WITH_OTHER_UNIVERSITY: i32 = 80;
 const MAX_SCORE_WITH_PRIVATE_UNIVERSITY: i32 = 90;
 

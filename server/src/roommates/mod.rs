@@ -1,5 +1,5 @@
 //! Roommate profiles, the deck, swipes and matches. The score and the visibility rule are SQL
-//! functions in migrations/0011_roommates.sql, because the deck is ranked in the database.
+//! functions in the migrations, because the deck is ranked in the database.
 
 mod compatibility;
 mod deck;

@@ -1,5 +1,5 @@
 use chrono::{DateTime, Utc};
-use sqlx::{PgConnection, PgPool, types::Json};
+use sqlx::{PgConnection, types::Json};
 use uuid::Uuid;
 
 use crate::{
@@ -12,7 +12,7 @@ const MAX_SAVED_SEARCHES: i64 = 10;
 
 pub struct SavedSearchRecord {
     pub id: Uuid,
-    pub filter: Json<ListingFilter>,
+    pub filter: ListingFilter,
     pub is_alert_enabled: bool,
     /// The name of the filter's university, or else of its city.
     pub location_name: String,
@@ -24,46 +24,43 @@ pub struct SavedSearchRecord {
 
 /// Lists the user's searches, newest first.
 pub async fn list_records(state: &AppState, user_id: Uuid) -> sqlx::Result<Vec<SavedSearchRecord>> {
-    let mut records = load_unchecked_records(&state.pool, user_id).await?;
-    let filters: Vec<_> = records.iter().map(|record| &record.filter.0).collect();
-    let unseen_ids: Vec<Uuid> = records
-        .iter()
-        .flat_map(|record| record.new_listing_ids.clone())
-        .collect();
-    let matches = match_filters(&state.pool, &filters, &unseen_ids, state.now()).await?;
-    for (record, mut matching_ids) in records.iter_mut().zip(matches) {
-        matching_ids.retain(|id| record.new_listing_ids.contains(id));
-        record.new_listing_ids = matching_ids;
-    }
-    Ok(records)
-}
-
-/// Leaves in `new_listing_ids` the listings that have stopped matching.
-async fn load_unchecked_records(
-    pool: &PgPool,
-    user_id: Uuid,
-) -> sqlx::Result<Vec<SavedSearchRecord>> {
-    sqlx::query_as!(
-        SavedSearchRecord,
+    let rows = sqlx::query!(
         r#"SELECT s.id, filter AS "filter: Json<ListingFilter>", is_alert_enabled,
                   coalesce(u.short_name, c.name, '') AS "location_name!",
                   ARRAY(
                       SELECT listing_id FROM saved_search_matches JOIN listings l ON l.id = listing_id
                       WHERE saved_search_id = s.id AND NOT is_seen
                         AND owner_id NOT IN (SELECT hidden.user_id FROM list_hidden_users($1) hidden)
-                  ) AS "new_listing_ids!",
+                  ) AS "unseen_ids!",
                   ARRAY(
                       SELECT listing_id FROM saved_search_matches
                       WHERE saved_search_id = s.id AND NOT is_seen AND is_mail_pending
-                  ) AS "unmailed_listing_ids!"
+                  ) AS "unmailed_ids!"
            FROM saved_searches s
            LEFT JOIN universities u ON u.id = s.university_id
            LEFT JOIN cities c ON c.id = s.city_id
            WHERE user_id = $1 ORDER BY s.created_at DESC, s.id DESC"#,
         user_id,
     )
-    .fetch_all(pool)
-    .await
+    .fetch_all(&state.pool)
+    .await?;
+    let filters: Vec<_> = rows.iter().map(|row| &row.filter.0).collect();
+    let unseen_ids: Vec<Uuid> = rows.iter().flat_map(|row| row.unseen_ids.clone()).collect();
+    let matches = match_filters(&state.pool, &filters, &unseen_ids, state.now()).await?;
+
+    let mut records = Vec::new();
+    for (row, mut new_listing_ids) in rows.into_iter().zip(matches) {
+        new_listing_ids.retain(|id| row.unseen_ids.contains(id));
+        records.push(SavedSearchRecord {
+            id: row.id,
+            filter: row.filter.0,
+            is_alert_enabled: row.is_alert_enabled,
+            location_name: row.location_name,
+            new_listing_ids,
+            unmailed_listing_ids: row.unmailed_ids,
+        });
+    }
+    Ok(records)
 }
 
 /// Returns the search's id. A filter that is already saved keeps its id, and its alert is enabled.

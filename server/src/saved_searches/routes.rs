@@ -60,7 +60,7 @@ async fn list_saved_searches(
 
     let mut items = Vec::new();
     for record in records {
-        let filter = record.filter.0;
+        let filter = record.filter;
         let city = cities.iter().find(|city| Some(city.id) == filter.city_id);
         let university = universities
             .iter()

@@ -1,6 +1,7 @@
 //! Writes that share a transaction stay independent of each other.
 
-use futures_util::future::join_all;
+use futures_util::future::{join_all, try_join_all};
+use semestead_server::chat::{MessageState, NewMessage, record_receipt, send_message};
 use sqlx::{Postgres, Transaction};
 use uuid::Uuid;
 
@@ -25,6 +26,67 @@ async fn lock_conversation(chat: &TestChat) -> Transaction<'static, Postgres> {
     let query = sqlx::query("SELECT FROM conversations WHERE id = $1 FOR UPDATE").bind(chat.id);
     query.execute(&mut *transaction).await.unwrap();
     transaction
+}
+
+/// Returns the sequence number of each message, or `None` if it is refused. A test has one thread,
+/// so all are queued before the worker runs, and they form one batch.
+async fn send_batch(chat: &TestChat, sends: &[(Uuid, &str)]) -> Vec<Option<i32>> {
+    let results = sends.iter().map(async |&(sender_id, client_message_id)| {
+        let message = NewMessage {
+            conversation_id: chat.id,
+            client_message_id: client_message_id.to_owned(),
+            body: "Hello".to_owned(),
+            image_key: None,
+        };
+        let result = send_message(&chat.app.state, sender_id, &message).await;
+        result.ok().map(|message| message.sequence)
+    });
+    join_all(results).await
+}
+
+#[tokio::test]
+async fn refusal_in_a_batch_leaves_the_other_messages_stored() {
+    let chat = spawn_test_chat().await;
+    let stranger = chat.app.create_user().await;
+    let sends = [
+        (chat.sender.id, "a"),
+        (stranger.id, "b"),
+        (chat.recipient.id, "c"),
+    ];
+
+    assert_eq!(send_batch(&chat, &sends).await, [Some(1), None, Some(2)]);
+}
+
+#[tokio::test]
+async fn resend_in_the_same_batch_returns_the_original() {
+    let chat = spawn_test_chat().await;
+    let sends = [(chat.sender.id, "a"), (chat.sender.id, "a")];
+
+    assert_eq!(send_batch(&chat, &sends).await, [Some(1), Some(1)]);
+}
+
+#[tokio::test]
+async fn two_receipts_of_one_member_in_a_batch_both_count() {
+    let chat = spawn_test_chat().await;
+    chat.send_messages(&["First", "Second"]).await;
+    let receipts = [(MessageState::Delivered, 2), (MessageState::Read, 1)];
+
+    let results = receipts.map(|(new_state, sequence)| {
+        record_receipt(
+            &chat.app.state,
+            chat.recipient.id,
+            chat.id,
+            new_state,
+            sequence,
+        )
+    });
+    try_join_all(results).await.unwrap();
+
+    let messages = &chat.sender.list_messages(chat.id, "after=0").await["items"];
+    assert_eq!(
+        [&messages[0]["state"], &messages[1]["state"]],
+        ["read", "delivered"]
+    );
 }
 
 #[tokio::test]

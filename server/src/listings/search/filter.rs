@@ -10,7 +10,7 @@ use crate::{
 };
 
 /// A listing must meet every parameter that is given.
-#[derive(Clone, Default, Deserialize, Serialize, IntoParams, ToSchema)]
+#[derive(Clone, Debug, Default, Deserialize, Serialize, IntoParams, ToSchema)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct ListingFilter {

@@ -3,13 +3,14 @@
 use rstest::rstest;
 use serde_json::{Value, json};
 
-use crate::support::{CHARLES_UNIVERSITY, spawn_test_app};
+use crate::support::{AACHEN, CHARLES_UNIVERSITY, spawn_test_app};
 
 #[rstest]
-#[case::visible_university("everyone", json!({ "cleanliness": 1, "partyLevel": 1, "pets": "have" }))]
-#[case::private_university("hidden", json!({ "cleanliness": 1, "partyLevel": 3 }))]
+#[case::nearby("limit=1&nearby=true", "everyone", json!({ "cleanliness": 1, "partyLevel": 1, "pets": "have" }))]
+#[case::private_university("limit=1", "hidden", json!({ "cleanliness": 1, "partyLevel": 3 }))]
 #[tokio::test]
 async fn student_of_another_university_can_rank_first(
+    #[case] query: &str,
     #[case] visibility: &str,
     #[case] classmate_answers: Value,
 ) {
@@ -23,6 +24,7 @@ async fn student_of_another_university_can_rank_first(
     profile["visibility"] = json!({ "university": visibility });
     let expected = app.create_roommate(profile).await;
     app.transfer_student(&expected, CHARLES_UNIVERSITY).await;
+    expected.update_account(json!({ "cityId": AACHEN })).await;
 
-    assert_eq!(viewer.list_deck_ids("limit=1").await, [expected.id]);
+    assert_eq!(viewer.list_deck_ids(query).await, [expected.id]);
 }
