@@ -23,7 +23,7 @@ import { buildListingMarker, buildUniversityMarker, getMapFocus } from './mapMar
 import { MapStatus } from './MapStatus';
 import { calculateLabelSpan, layOutMarkers } from './markerLayout';
 
-const CITY_SPAN_METERS = 3_200;
+const CITY_SPAN_METERS = 2_400;
 const STREET_SPAN_METERS = 500;
 
 export function ListingMapScreen({ navigation }: ScreenProps<'ListingMap'>): ReactElement {

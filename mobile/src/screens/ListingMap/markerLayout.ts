@@ -1,10 +1,10 @@
 import type { Schema } from '../../api/types';
 import type { MapRegion } from '../../services/map';
 
-/** The space that a round `MapLabel` needs, in points. */
-const LABEL_SIZE = 33;
+/** The space that a round `MapLabel` needs, in points. Its padding may be covered, its text not. */
+const LABEL_SIZE = 29;
 /** How many times wider than a round label a price is. */
-const PRICE_WIDTH_FACTOR = 1.75;
+const PRICE_WIDTH_FACTOR = 1.8;
 
 interface Position {
   lat: number;
