@@ -92,8 +92,8 @@ scene('detail states', async ({ page, text, logins, capture }) => {
   await page.getByRole('button', { name: CARD_NAME }).first().click();
   await capture('7-detail-loading');
 
-  await resumeRequests();
   await failRequests(page, detailPath, 'not_found');
+  await resumeRequests();
   await page.reload();
   await page.getByRole('button', { name: CARD_NAME }).first().click();
   await expect(page.getByText(text.listing.gone.title)).toBeVisible();

@@ -46,6 +46,15 @@ describe('search', () => {
     expect(await screen.findByText('No places match these filters')).toBeOnTheScreen();
   });
 
+  it('offers the other cities when the own city has no places', async () => {
+    const { seeker } = await createCityWithListings();
+    await renderApp(seeker);
+
+    await pressButton('Search all cities');
+
+    expect(await screen.findByRole('button', { name: /^All cities/ })).toBeOnTheScreen();
+  });
+
   it('shows the cached results under a banner after an offline start', async () => {
     const { seeker } = await createCityWithListings({ title: 'Attic studio' });
     const services = await renderApp(seeker);

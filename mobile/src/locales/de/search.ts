@@ -23,7 +23,7 @@ export const search: Messages['search'] = {
     filtered: 'Versuch eine größere Preisspanne oder weniger Filter.',
     reset: 'Filter zurücksetzen',
     unfilteredTitle: 'Noch keine Inserate',
-    city: 'Speichere die Suche, und wir melden dir das erste Inserat in %{city}.',
+    city: 'Erfahre zuerst, wenn es in %{city} ein Inserat gibt.',
     everywhere: 'Neue Inserate erscheinen hier, sobald wir sie geprüft haben.',
     searchAllCities: 'Überall suchen',
   },

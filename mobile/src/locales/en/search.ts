@@ -21,7 +21,7 @@ export const search = {
     filtered: 'Try a wider rent range or fewer filters.',
     reset: 'Reset filters',
     unfilteredTitle: 'No places yet',
-    city: 'Save this search to hear about the first place in %{city}.',
+    city: 'Be the first to know when a place is listed in %{city}.',
     everywhere: 'New places appear here as soon as we’ve checked them.',
     searchAllCities: 'Search all cities',
   },

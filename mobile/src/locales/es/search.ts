@@ -23,7 +23,7 @@ export const search: Messages['search'] = {
     filtered: 'Prueba con un rango de precios más amplio o menos filtros.',
     reset: 'Borrar filtros',
     unfilteredTitle: 'Aún no hay anuncios',
-    city: 'Guarda esta búsqueda y te avisamos del primer anuncio en %{city}.',
+    city: 'Recibe un aviso con el primer anuncio en %{city}.',
     everywhere: 'Los anuncios nuevos aparecen aquí en cuanto los revisamos.',
     searchAllCities: 'Ver todas las ciudades',
   },

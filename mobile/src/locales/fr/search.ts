@@ -23,7 +23,7 @@ export const search: Messages['search'] = {
     filtered: 'Élargis la fourchette de loyer ou retire des filtres.',
     reset: 'Effacer les filtres',
     unfilteredTitle: 'Pas encore d’annonce',
-    city: 'Enregistre cette recherche pour recevoir la première annonce à %{city}.',
+    city: 'Reçois une alerte dès la première annonce à %{city}.',
     everywhere: 'Les nouvelles annonces s’affichent ici dès que nous les avons vérifiées.',
     searchAllCities: 'Chercher partout',
   },

@@ -23,7 +23,7 @@ export const search: Messages['search'] = {
     filtered: 'Kira aralığını genişlet ya da filtreleri azalt.',
     reset: 'Filtreleri sıfırla',
     unfilteredTitle: 'Henüz ilan yok',
-    city: 'Bu aramayı kaydet, %{city} için ilk ilanı sana bildirelim.',
+    city: '%{city} için ilk ilan geldiğinde haberin olsun.',
     everywhere: 'Yeni ilanlar biz inceler incelemez burada görünür.',
     searchAllCities: 'Tüm şehirlerde ara',
   },
