@@ -257,6 +257,6 @@ describe('an edit of an approved listing', () => {
 
     await pressButton('Save anyway');
 
-    expect(await screen.findByText('Changes in review')).toBeOnTheScreen();
+    expect(await screen.findByText('Edits in review')).toBeOnTheScreen();
   });
 });

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
@@ -20,6 +21,7 @@ interface NavigationBarProps {
 /** The header of a pushed screen: a back button, a title and actions. */
 export function NavigationBar({ title, onBack, children }: NavigationBarProps): ReactElement {
   const navigation = useNavigation();
+  const titleVariant = useIsCompactWindow() ? 'price' : 'heading';
   return (
     <View style={styles.bar}>
       <IconButton
@@ -29,7 +31,7 @@ export function NavigationBar({ title, onBack, children }: NavigationBarProps): 
       />
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text role="heading" variant={titleVariant} numberOfLines={2}>
             {title}
           </Text>
         ) : (

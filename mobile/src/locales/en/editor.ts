@@ -126,7 +126,7 @@ export const myListings = {
   },
   untitled: 'Untitled listing',
   pending: 'Pending',
-  inReview: 'Changes in review',
+  inReview: 'Edits in review',
   rejectionTitle: 'From the moderator',
   menuLabel: 'Actions for %{title}',
   edit: 'Edit',
