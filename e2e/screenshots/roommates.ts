@@ -153,7 +153,9 @@ scene('matches', async ({ page, text, logins, capture }) => {
   await getButton(page, text.common.cancel).click();
   await menuButton.click();
   await getButton(page, text.deck.openProfile).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(
+    getButton(page, text.roommateProfile.message.replace('%{name}', 'Mei')),
+  ).toBeVisible();
   await capture('6e-matched-profile');
   await getButton(page, text.common.back).click();
   await getButton(page, text.matches.ended.title).click();
