@@ -49,7 +49,7 @@ export const tabs: Messages['tabs'] = {
 };
 
 export const photos: Messages['photos'] = {
-  addTitle: { one: 'Foto hinzufügen', other: 'Fotos hinzufügen' },
+  addTitle: { one: 'Foto wählen', other: 'Fotos wählen' },
   viewer: 'Fotos',
   position: '%{position} von %{total}',
   photoLabel: 'Foto %{position} von %{total}',
