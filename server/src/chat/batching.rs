@@ -10,8 +10,8 @@ use tokio::{
 };
 use uuid::Uuid;
 
-/// One worker can execute its batch while the other waits for its commit.
-const WORKER_COUNT: usize = 2;
+/// Some workers execute their batches while others wait for their commits.
+const WORKER_COUNT: usize = 4;
 const MAX_BATCH_LENGTH: usize = 64;
 const BATCH_TIMEOUT: Duration = Duration::from_secs(5);
 /// A batch must not wait long for one locked conversation. The timeout is also shorter than

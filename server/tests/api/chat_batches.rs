@@ -8,7 +8,7 @@ use uuid::Uuid;
 use crate::support::{TestChat, TestSocket, create_send_event, spawn_test_chat};
 
 /// With this many, some share a batch worker with any given conversation.
-const CONVERSATION_COUNT: usize = 12;
+const CONVERSATION_COUNT: usize = 16;
 
 /// Returns new conversations with the chat's recipient, each with a socket of its other member.
 async fn open_conversations(chat: &TestChat) -> Vec<(Uuid, TestSocket)> {
