@@ -169,12 +169,32 @@ scene('matches not loaded', async ({ page, text, logins, capture }) => {
   });
 });
 
+scene('profile not loaded', async ({ page, text, logins, capture }) => {
+  const path = /^\/roommate-profiles\//;
+  await captureLoadStates({ page, text, capture }, '6h-profile', path, async () => {
+    await openApp(page, logins.seeker);
+    await page.getByRole('tab', { name: text.tabs.chats }).click();
+    await page.getByRole('button', { name: /^Mei, / }).click();
+    await getButton(page, text.common.moreActions).click();
+    await getButton(page, text.deck.openProfile).click();
+  });
+});
+
 scene('profile gone', async ({ page, text, logins, capture }) => {
   await failRequests(page, /^\/roommate-profiles\//, 'not_found');
   await openRoommatesTab(page, logins.seeker, text);
   await getButton(page, text.deck.openProfile).click();
   await expect(page.getByText(text.roommateProfile.gone.title)).toBeVisible();
   await capture('6h-profile-gone');
+});
+
+scene('editor not loaded', async ({ page, text, logins, capture }) => {
+  await openRoommatesTab(page, logins.seeker, text);
+  await getButton(page, text.deck.settings).click();
+  await stallRequests(page, '/me/roommate-profile');
+  await getButton(page, text.profileEditor.open).click();
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await capture('7-editor-loading');
 });
 
 scene('editor', async ({ page, text, logins, capture }) => {

@@ -1,4 +1,5 @@
-import { formatMoney, formatPriceInput, parsePriceInput } from './money';
+import { useAppLocale } from '../locales';
+import { formatMoney, formatPriceInput, isCurrencySymbolTrailing, parsePriceInput } from './money';
 
 describe('parsePriceInput', () => {
   it.each(['512,05', '512.05', '€ 512.05', '512,05 €', ' 512.05 EUR ', 'CHF 512.05'])(
@@ -48,5 +49,19 @@ describe('formatMoney', () => {
 
   it('shows both decimals of a fractional amount', () => {
     expect(formatMoney(45050, 'EUR')).toBe('€450.50');
+  });
+});
+
+describe('isCurrencySymbolTrailing', () => {
+  afterEach(() => useAppLocale.setState(useAppLocale.getInitialState()));
+
+  it.each([
+    ['en-GB', false],
+    ['de-DE', true],
+    ['de-AT', false],
+  ])('follows the locale %s', (tag, expected) => {
+    useAppLocale.setState({ tag });
+
+    expect(isCurrencySymbolTrailing('EUR')).toBe(expected);
   });
 });

@@ -44,6 +44,11 @@ export function getCurrencySymbol(currency: string): string {
   return formatMoney(0, currency).replace(/[\d\s]/g, '');
 }
 
+/** True where the language writes "420 €", and false where it writes "€420". */
+export function isCurrencySymbolTrailing(currency: string): boolean {
+  return /^\d/.test(formatMoney(0, currency));
+}
+
 function formatCents(cents: number, options: Intl.NumberFormatOptions): string {
   const fractionDigits = cents % CENTS_PER_UNIT === 0 ? 0 : 2;
   return (cents / CENTS_PER_UNIT).toLocaleString(getFormattingLocale(), {

@@ -6,7 +6,6 @@ import { useCurrentUser } from '../../api/currentUser';
 import { getText } from '../../locales';
 import { spacing } from '../../theme';
 import { toCalendarDate } from '../../utils/dates';
-import { getCurrencySymbol } from '../../utils/money';
 import { getSearchCurrency, LISTING_TYPES, toggleType } from '../../utils/searchFilters';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { ControlledTextField } from '../ui/ControlledTextField';
@@ -36,7 +35,7 @@ export function FilterFields({ form: { control }, onOpenList }: FilterFieldsProp
             control={control}
             name={name}
             label={getText(`filters.${name}`)}
-            prefix={currency && getCurrencySymbol(currency)}
+            currency={currency}
             placeholder={getText('filters.any')}
             inputMode="decimal"
             style={styles.price}

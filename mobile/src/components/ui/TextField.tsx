@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 
 import { createStylesHook, radii, sizes, spacing, typography, useColors } from '../../theme';
+import { getCurrencySymbol, isCurrencySymbolTrailing } from '../../utils/money';
 import { countCodePoints } from '../../utils/text';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
@@ -22,8 +23,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLengt
   isLabelHidden?: boolean;
   value: string;
   icon?: LucideIcon;
-  /** Shown before the text, such as a currency symbol. */
-  prefix?: string;
+  /** Shows this currency's symbol on the side where the language puts it. */
+  currency?: string;
   hint?: string;
   error?: string;
   /** Shows a counter. Longer text is kept, so that a paste loses nothing; the form refuses it. */
@@ -35,7 +36,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   icon,
-  prefix,
+  currency,
   hint,
   error,
   lengthLimit,
@@ -57,9 +58,16 @@ export function TextField({
           )}
         </View>
       )}
-      <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+      <View
+        style={[
+          styles.frame,
+          !!currency && isCurrencySymbolTrailing(currency) && styles.reversed,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+        ]}
+      >
         {icon && <Icon icon={icon} size={20} color="foregroundMuted" />}
-        {prefix !== undefined && <Text color="foregroundMuted">{prefix}</Text>}
+        {!!currency && <Text color="foregroundMuted">{getCurrencySymbol(currency)}</Text>}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.foregroundMuted}
@@ -108,6 +116,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.inputBackground,
     backgroundColor: colors.inputBackground,
   },
+  reversed: { flexDirection: 'row-reverse' },
   focused: { borderColor: colors.brand },
   invalid: { borderColor: colors.error },
   input: {

@@ -10,7 +10,7 @@ import { Text } from '../../components/ui/Text';
 import { usePriceRangeText } from '../../hooks/usePriceRangeText';
 import { getText } from '../../locales';
 import { createStylesHook, radii, sizes, spacing, typography, useColors } from '../../theme';
-import { getCurrencySymbol } from '../../utils/money';
+import { getCurrencySymbol, isCurrencySymbolTrailing } from '../../utils/money';
 import type { EditorStepProps } from './listingForm';
 import { useListingField } from './useListingField';
 
@@ -21,11 +21,12 @@ export function PriceStep({ form }: EditorStepProps): ReactElement {
   const price = useListingField(form, 'price', 'deposit');
   const deposit = useListingField(form, 'deposit');
   const symbol = city ? getCurrencySymbol(city.currency) : '';
+  const isSymbolTrailing = !!city && isCurrencySymbolTrailing(city.currency);
   return (
     <>
-      <RentInput symbol={symbol} hint={hint} {...price} />
+      <RentInput symbol={symbol} isSymbolTrailing={isSymbolTrailing} hint={hint} {...price} />
       <View>
-        <DepositRow symbol={symbol} {...deposit} />
+        <DepositRow symbol={symbol} isSymbolTrailing={isSymbolTrailing} {...deposit} />
         <ControlledSwitchRow
           control={form.control}
           name="billsIncluded"
@@ -39,6 +40,7 @@ export function PriceStep({ form }: EditorStepProps): ReactElement {
 
 interface AmountProps {
   symbol: string;
+  isSymbolTrailing: boolean;
   value: string;
   error: string | undefined;
   onChange: (value: string) => void;
@@ -49,6 +51,7 @@ const MAX_LARGE_AMOUNT_LENGTH = 7;
 
 function RentInput({
   symbol,
+  isSymbolTrailing,
   hint,
   value,
   error,
@@ -62,7 +65,7 @@ function RentInput({
   return (
     <View style={styles.rent}>
       <FieldLabel text={label} />
-      <View style={styles.line}>
+      <View style={[styles.line, isSymbolTrailing && styles.reversed]}>
         <Text aria-hidden variant="hero" allowFontScaling={false} style={size}>
           {symbol}
         </Text>
@@ -89,7 +92,13 @@ function RentInput({
   );
 }
 
-function DepositRow({ symbol, value, error, onChange }: AmountProps): ReactElement {
+function DepositRow({
+  symbol,
+  isSymbolTrailing,
+  value,
+  error,
+  onChange,
+}: AmountProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const inputRef = useRef<TextInputInstance>(null);
@@ -100,7 +109,7 @@ function DepositRow({ symbol, value, error, onChange }: AmountProps): ReactEleme
         label={label}
         error={error}
         trailing={
-          <View style={[styles.line, styles.depositFrame]}>
+          <View style={[styles.line, styles.depositFrame, isSymbolTrailing && styles.reversed]}>
             <Text aria-hidden color="foregroundMuted">
               {symbol}
             </Text>
@@ -125,6 +134,7 @@ function DepositRow({ symbol, value, error, onChange }: AmountProps): ReactEleme
 const useStyles = createStylesHook((colors) => ({
   rent: { gap: spacing.xxs },
   line: { flexDirection: 'row', alignItems: 'center' },
+  reversed: { flexDirection: 'row-reverse', gap: spacing.xxs },
   input: {
     flex: 1,
     minWidth: 0,

@@ -11,7 +11,6 @@ import { PhotoGrid } from '../../components/uploads/PhotoGrid';
 import type { Uploads } from '../../components/uploads/useUploads';
 import { getText } from '../../locales';
 import { spacing } from '../../theme';
-import { getCurrencySymbol } from '../../utils/money';
 import { formatMonth } from '../../utils/roommateText';
 import { FieldWithVisibility } from './FieldWithVisibility';
 import {
@@ -51,7 +50,7 @@ export function BudgetField({ control }: FieldProps): ReactElement {
             control={control}
             name={name}
             label={getText(`profileEditor.${name}`)}
-            prefix={currency && getCurrencySymbol(currency)}
+            currency={currency}
             inputMode="decimal"
             style={styles.amount}
           />
