@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Pressable, TextInput, View, type TextInputInstance } from 'react-native';
+import { Pressable, StyleSheet, TextInput, View, type TextInputInstance } from 'react-native';
 
 import { ControlledSwitchRow } from '../../components/ui/ControlledSwitchRow';
 import { FieldError } from '../../components/ui/FieldError';
@@ -65,7 +65,19 @@ function RentInput({
   return (
     <View style={styles.rent}>
       <FieldLabel text={label} />
-      <View style={[styles.line, isSymbolTrailing && styles.reversed]}>
+      <View style={[styles.line, styles.rentLine]}>
+        {isSymbolTrailing && (
+          // The input lies over this copy of its text, which makes the symbol follow the digits.
+          <Text
+            aria-hidden
+            variant="hero"
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.spacer, size]}
+          >
+            {value || '0'}
+          </Text>
+        )}
         <Text aria-hidden variant="hero" allowFontScaling={false} style={size}>
           {symbol}
         </Text>
@@ -79,7 +91,12 @@ function RentInput({
           inputMode="decimal"
           autoFocus={startsEmpty}
           allowFontScaling={false}
-          style={[styles.input, styles.rentInput, size]}
+          style={[
+            styles.input,
+            styles.rentInput,
+            size,
+            isSymbolTrailing && StyleSheet.absoluteFill,
+          ]}
         />
       </View>
       <FieldError message={error} />
@@ -143,6 +160,8 @@ const useStyles = createStylesHook((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  rentLine: { minHeight: 76 },
+  spacer: { flexShrink: 1, opacity: 0, letterSpacing: -0.8, marginRight: spacing.sm },
   rentInput: { fontFamily: typography.hero.fontFamily, letterSpacing: -0.8, minHeight: 76 },
   large: { fontSize: 62, lineHeight: 76 },
   small: { fontSize: 38, lineHeight: 48 },
